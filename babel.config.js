@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module:react-native-dotenv', { moduleName: '@env', allowUndefined: true }],
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};
