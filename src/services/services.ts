@@ -1,0 +1,45 @@
+import type { AuthService, ProfileService } from './accounts';
+import type { ContentService } from './content';
+import type {
+  ClipboardService,
+  Clock,
+  DisplayService,
+  HapticsService,
+  KeyValueStorage,
+  LinkService,
+  LocaleService,
+  NetworkService,
+  PlatformComponents,
+  ShareService,
+} from './device';
+import type { GroupService } from './groups';
+import type { LocalNotificationService } from './localNotifications';
+import type { InboxService, PushService } from './push';
+import type { ReleaseSettings } from './releaseSettings';
+
+/** What the phone provides: services/native/ on a phone, dev/ in the preview and in tests. */
+export type DeviceServices = {
+  storage: KeyValueStorage;
+  clock: Clock;
+  network: NetworkService;
+  locale: LocaleService;
+  links: LinkService;
+  share: ShareService;
+  clipboard: ClipboardService;
+  haptics: HapticsService;
+  display: DisplayService;
+  notifications: LocalNotificationService;
+  content: ContentService;
+  components: PlatformComponents;
+};
+
+/** What Firebase provides: services/firebase/ in every entry point. */
+export type BackendServices = {
+  auth: AuthService;
+  profiles: ProfileService;
+  groups: GroupService;
+  push: PushService;
+  inbox: InboxService;
+};
+
+export type Services = DeviceServices & BackendServices & { settings: ReleaseSettings };
