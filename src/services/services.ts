@@ -40,6 +40,8 @@ export type BackendServices = {
   groups: GroupService;
   push: PushService;
   inbox: InboxService;
+  /** Restarts the live connection now instead of after its backoff delay. */
+  reconnect: () => Promise<void>;
 };
 
 export type Services = DeviceServices & BackendServices & { settings: ReleaseSettings };

@@ -1,0 +1,45 @@
+import type { Unit } from '../groups/group';
+import { applyPageChange, type PageChange } from '../groups/unitProgress';
+import { getPageChange, type PageLog, type PageLogEntry } from './pageLogEntries';
+
+/** A unit as its holder sees it. `confirmed` is set while the server lacks some of their taps. */
+export type DisplayedUnit = Unit & { confirmed?: Pick<Unit, 'pagesRead' | 'status'> };
+
+/** Applies the queued entries that `unit` does not include yet. */
+export function applyPendingLogs(
+  unit: Unit,
+  entries: PageLogEntry[],
+  userId: string,
+): DisplayedUnit {
+  if (unit.holderId !== userId) return unit;
+  const pendingEntries = entries.filter(
+    entry =>
+      entry.unit?.groupId === unit.groupId &&
+      entry.unit.unitId === unit.id &&
+      !unit.recentOperationIds.includes(entry.operationId),
+  );
+  if (pendingEntries.length === 0) return unit;
+  return {
+    ...pendingEntries.map(getPageChange).reduce(applyPageChange, unit),
+    confirmed: { pagesRead: unit.pagesRead, status: unit.status },
+  };
+}
+
+/** Returns the log for `change` on the displayed `unit`, or null if it changes nothing. */
+export function createUnitLog(unit: Unit, change: PageChange): PageLog | null {
+  const { pagesRead } = applyPageChange(unit, change);
+  if (pagesRead === unit.pagesRead) return null;
+  return {
+    unit: { groupId: unit.groupId, unitId: unit.id },
+    pageCount: pagesRead - unit.pagesRead,
+    pagesRead: 'pagesRead' in change ? pagesRead : null,
+  };
+}
+
+/** Whether `change` finishes the last of the group's displayed `units`. */
+export function isGroupFinishingChange(units: Unit[], unit: Unit, change: PageChange): boolean {
+  return (
+    applyPageChange(unit, change).status === 'done' &&
+    units.every(other => other.id === unit.id || other.status === 'done')
+  );
+}

@@ -1,0 +1,27 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import type { KeyValueStorage } from '../device';
+import type { BackendServices } from '../services';
+import { createAuthService } from './authService';
+import { createFirebaseClient, type FirebaseOptions } from './client';
+import { createGroupService } from './groupService';
+import { createInboxService } from './inboxService';
+import { createProfileService } from './profileService';
+import { createPushService } from './pushService';
+
+export function createFirebaseServices(
+  options: FirebaseOptions & { storage: KeyValueStorage },
+): BackendServices {
+  const client = createFirebaseClient(options);
+  const inbox = createInboxService(client);
+  return {
+    auth: createAuthService(client),
+    profiles: createProfileService(client),
+    groups: createGroupService(client),
+    inbox,
+    push: createPushService(client, inbox, options.storage),
+    reconnect: async () => {
+      await disableNetwork(client.firestore);
+      await enableNetwork(client.firestore);
+    },
+  };
+}

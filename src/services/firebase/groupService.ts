@@ -1,0 +1,54 @@
+import { collection, collectionGroup, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { AppError } from '../../features/errors/AppError';
+import type { Group } from '../../features/groups/group';
+import type { GroupService } from '../groups';
+import type { FirebaseClient } from './client';
+import { watchDocument, watchQuery } from './snapshots';
+import { watchMyGroups } from './watchMyGroups';
+
+export function createGroupService({ firestore, callFunction }: FirebaseClient): GroupService {
+  return {
+    watchMyGroups: (userId, observer) => watchMyGroups(firestore, userId, observer),
+
+    watchMyOpenUnits: (userId, observer) =>
+      watchQuery(
+        query(
+          collectionGroup(firestore, 'units'),
+          where('holderId', '==', userId),
+          where('status', '==', 'taken'),
+        ),
+        observer,
+      ),
+
+    watchGroup: (groupId, observer) =>
+      watchDocument<Group>(doc(firestore, 'groups', groupId), {
+        next: group =>
+          group ? observer.next(group) : observer.error(new AppError('groupNotFound')),
+        error: observer.error,
+      }),
+
+    watchUnits: (groupId, observer) =>
+      watchQuery(
+        query(collection(firestore, 'groups', groupId, 'units'), orderBy('startPage')),
+        observer,
+      ),
+
+    watchMembers: (groupId, memberLimit, observer) =>
+      watchQuery(
+        query(
+          collection(firestore, 'groups', groupId, 'members'),
+          orderBy('joinedAt'),
+          limit(memberLimit),
+        ),
+        observer,
+      ),
+
+    createGroup: input => callFunction('createGroup', input),
+    getGroupPreview: input => callFunction('getGroupPreview', input),
+    joinGroup: input => callFunction('joinGroup', input),
+    takeUnit: input => callFunction('takeUnit', input),
+    releaseUnit: input => callFunction('releaseUnit', input),
+    logPages: input => callFunction('logPages', input),
+    transferClosingPrayer: input => callFunction('transferClosingPrayer', input),
+  };
+}

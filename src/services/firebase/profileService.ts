@@ -1,0 +1,14 @@
+import { doc, updateDoc } from 'firebase/firestore';
+import type { ProfileService } from '../accounts';
+import type { FirebaseClient } from './client';
+import { awaitRequest } from './errors';
+import { watchDocument } from './snapshots';
+
+export function createProfileService({ firestore, callFunction }: FirebaseClient): ProfileService {
+  return {
+    watchProfile: (userId, observer) => watchDocument(doc(firestore, 'users', userId), observer),
+    createProfile: input => callFunction('createProfile', input),
+    updateProfile: (userId, changes) =>
+      awaitRequest(updateDoc(doc(firestore, 'users', userId), changes)),
+  };
+}
