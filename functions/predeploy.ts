@@ -1,0 +1,3 @@
+import { buildFunctions } from './buildFunctions';
+
+void buildFunctions(__dirname);

@@ -1,0 +1,38 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { getFirestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
+import { AppError } from '../../../src/features/errors/AppError';
+
+const MAX_ATTEMPT_COUNT = 12;
+const BACKOFF_STEP_MS = 25;
+
+const CONFLICT_STATUSES = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+];
+
+export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
+  return (error as { code?: unknown }).code === status;
+}
+
+/**
+ * Runs `stageWrites`, which reads without locks and adds writes with preconditions to `batch`, then
+ * commits. After a conflict it runs `stageWrites` again, so that must have no other side effect.
+ */
+export async function commitWithRetry<Result>(
+  stageWrites: (batch: WriteBatch) => Promise<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    const batch = getFirestore().batch();
+    const result = await stageWrites(batch);
+    try {
+      await batch.commit();
+      return result;
+    } catch (error) {
+      if (!CONFLICT_STATUSES.some(status => hasGrpcStatus(error, status))) throw error;
+      if (attempt === MAX_ATTEMPT_COUNT) throw new AppError('unavailable', { cause: error });
+      await sleep(Math.random() * BACKOFF_STEP_MS * attempt);
+    }
+  }
+}

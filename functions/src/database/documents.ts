@@ -1,0 +1,53 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { Profile } from '../../../src/features/accounts/profile';
+import type { CalendarDate } from '../../../src/features/dates/calendarDate';
+import type { Group, Member, Unit } from '../../../src/features/groups/group';
+import type { NotificationPayload } from '../../../src/features/notifications/notification';
+
+/** The stored form of `Model`: no `id` field, and Timestamps for the epoch milliseconds. */
+type Stored<Model, TimeField extends keyof Model> = Omit<Model, 'id' | TimeField> & {
+  [Field in TimeField]: null extends Model[Field] ? Timestamp | null : Timestamp;
+};
+
+export type ProfileDocument = Stored<Profile, 'createdAt'>;
+export type MemberDocument = Stored<Member, 'joinedAt'>;
+export type UnitDocument = Stored<Unit, 'updatedAt'>;
+
+export type GroupDocument = Stored<Group, 'createdAt' | 'completedAt'> & {
+  /** The holder of the unit that was finished last. */
+  lastFinisherId: string | null;
+};
+
+export type SeriesDocument = {
+  inviteCode: string;
+  latestRoundNumber: number;
+  createdAt: Timestamp;
+};
+
+/** Names the round that the user joined last; rules cannot search the rounds for a member. */
+export type JoinedSeriesDocument = { groupId: string };
+
+export type InviteCodeDocument = { seriesId: string };
+export type BanDocument = { userId: string };
+export type HabitSummaryDocument = { readingDates: CalendarDate[] };
+
+export type ReadingLogDocument = {
+  userId: string;
+  groupId: string | null;
+  unitId: string | null;
+  /** The change after clamping; negative for an undo. */
+  pages: number;
+  date: CalendarDate;
+  createdAt: Timestamp;
+};
+
+export type NotificationDocument = NotificationPayload & {
+  createdAt: Timestamp;
+  readAt: Timestamp | null;
+};
+
+export type RateLimitDocument = {
+  subjectId: string;
+  /** Epoch milliseconds of the counted events. */
+  eventTimes: number[];
+};
