@@ -1,0 +1,35 @@
+import { randomInt } from 'node:crypto';
+import { AppError } from '../../../src/features/errors/AppError';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '../../../src/features/groups/inviteCode';
+import { commitWithRetry } from '../database/commitWithRetry';
+import { readDocuments } from '../database/readDocuments';
+import { collections } from '../database/references';
+import { checkRateLimit } from '../limits/rateLimit';
+import { getRoundId } from './groupDocuments';
+import { WRONG_INVITE_CODE_LIMIT } from './groupLimits';
+
+/** Every code has a digit, which tells it from the words of a pasted chat message. */
+export function generateInviteCode(): string {
+  const code = Array.from(
+    { length: INVITE_CODE_LENGTH },
+    () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
+  ).join('');
+  return /\d/.test(code) ? code : generateInviteCode();
+}
+
+/** Returns the id of the round that `inviteCode` leads to. A wrong code counts against `userId`. */
+export async function resolveInviteCode(inviteCode: string, userId: string): Promise<string> {
+  const invite = await commitWithRetry(async batch => {
+    const [stageWrongCode, [invite]] = await Promise.all([
+      checkRateLimit(WRONG_INVITE_CODE_LIMIT, userId),
+      readDocuments(collections.inviteCodes().doc(inviteCode)),
+    ]);
+    if (!invite) stageWrongCode(batch);
+    return invite;
+  });
+  if (!invite) throw new AppError('inviteCodeNotFound');
+
+  const [series] = await readDocuments(collections.series().doc(invite.data.seriesId));
+  if (!series) throw new AppError('groupNotFound');
+  return getRoundId(series.id, series.data.latestRoundNumber);
+}

@@ -1,0 +1,14 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import type { GroupDocument } from '../database/documents';
+import { inboxPush } from '../push/inboxPush';
+import { region } from '../settings';
+import { completeGroup, isAwaitingCompletion } from './completeGroup';
+
+/** Runs after every take and page log, so it decides from the event alone whether there is work. */
+export const onGroupUpdated = onDocumentUpdated(
+  { document: 'groups/{groupId}', region, retry: true },
+  async event => {
+    const group = event.data?.after.data() as GroupDocument;
+    if (isAwaitingCompletion(group)) await completeGroup(event.params.groupId, inboxPush);
+  },
+);

@@ -1,0 +1,74 @@
+import { FieldValue, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import { AppError } from '../../../src/features/errors/AppError';
+import {
+  logPagesSchema,
+  type ChangedUnits,
+  type LogPagesInput,
+} from '../../../src/features/groups/groupRequests';
+import { applyPageChange } from '../../../src/features/groups/unitProgress';
+import { createCallable } from '../callables/createCallable';
+import { commitWithRetry } from '../database/commitWithRetry';
+import type { ReadingLogDocument } from '../database/documents';
+import { readDocuments } from '../database/readDocuments';
+import { collections } from '../database/references';
+import { readUnitContext } from './readUnitContext';
+import { stageUnitChanges } from './stageUnitChanges';
+import { toUnit } from './unitDocuments';
+
+const RECENT_OPERATION_COUNT = 10;
+
+type UnitLogInput = Extract<LogPagesInput, { unitId: string }>;
+type LogEffect = ChangedUnits & Pick<ReadingLogDocument, 'groupId' | 'unitId' | 'pages'>;
+
+async function stageUnitProgress(
+  batch: WriteBatch,
+  input: UnitLogInput,
+  userId: string,
+): Promise<LogEffect> {
+  const { group, unit } = await readUnitContext(input, userId);
+  if (unit.data.holderId !== userId) throw new AppError('notHolder');
+
+  const nextUnit = {
+    ...applyPageChange(unit.data, input),
+    recentOperationIds: [...unit.data.recentOperationIds, input.operationId].slice(
+      -RECENT_OPERATION_COUNT,
+    ),
+  };
+  return {
+    groupId: group.id,
+    unitId: unit.id,
+    pages: nextUnit.pagesRead - unit.data.pagesRead,
+    units: stageUnitChanges(batch, group, [{ unit, parts: [nextUnit] }]),
+  };
+}
+
+/** Returns the current state of the unit that `log` counted, if its author may still see it. */
+async function readLoggedUnit(log: ReadingLogDocument): Promise<ChangedUnits> {
+  if (log.groupId === null || log.unitId === null) return { units: [] };
+  const [member, unit] = await readDocuments(
+    collections.members(log.groupId).doc(log.userId),
+    collections.units(log.groupId).doc(log.unitId),
+  );
+  return { units: member && unit ? [toUnit(unit.data)] : [] };
+}
+
+/** Writes at most four documents: the log, the unit, the group and the user's reading dates. */
+export const logPages = createCallable(logPagesSchema, async (input, { userId }) => {
+  const logRef = collections.readingLogs().doc(`${userId}_${input.operationId}`);
+  return commitWithRetry<ChangedUnits>(async batch => {
+    const [countedLog] = await readDocuments(logRef);
+    if (countedLog) return readLoggedUnit(countedLog.data);
+
+    const { units, ...effect } =
+      'unitId' in input
+        ? await stageUnitProgress(batch, input, userId)
+        : { units: [], groupId: null, unitId: null, pages: input.pageDelta };
+    // localDate is not compared with the server's clock: a wrong phone clock must not lose pages.
+    batch.create(logRef, { ...effect, userId, date: input.localDate, createdAt: Timestamp.now() });
+    if (effect.pages > 0) {
+      const readingDates = FieldValue.arrayUnion(input.localDate);
+      batch.set(collections.habits(userId).doc('summary'), { readingDates }, { merge: true });
+    }
+    return { units };
+  });
+});
