@@ -1,0 +1,49 @@
+import { MUSHAF_LINE_COUNT, type MushafWordLine } from './mushafPage';
+
+/**
+ * Marks reach up to this many em beyond a word's width. Android clips a Text to its box, so pad each
+ * word horizontally by this much and cancel the padding with a negative margin.
+ */
+export const MUSHAF_INK_OVERHANG = 1;
+
+/** In em: the font's highest mark (1.22) plus its lowest (0.62), so that lines never touch. */
+export const MUSHAF_MIN_LINE_HEIGHT = 1.85;
+
+const MAX_LINE_HEIGHT = 2.4;
+/** In em. About five lines in six fit; the others get a smaller font. */
+const NOMINAL_LINE_WIDTH = 17;
+const MIN_WORD_GAP = 0.14;
+const CENTERED_WORD_GAP = 0.3;
+
+/** In points. The same for all 604 pages, so that the text does not change size on a page turn. */
+export type MushafMetrics = { fontSize: number; lineWidth: number; lineHeight: number };
+
+/** In points. The words and gaps take `contentWidth`, which is at most `lineWidth`. */
+export type MushafLineFit = { fontSize: number; wordGap: number; contentWidth: number };
+
+/** Fits 15 lines into a box. Pass `Infinity` as `height` for a page that scrolls or is zoomed. */
+export function getMushafMetrics(width: number, height: number): MushafMetrics {
+  const availableLineHeight = height / MUSHAF_LINE_COUNT;
+  const fontSize = Math.min(
+    width / NOMINAL_LINE_WIDTH,
+    availableLineHeight / MUSHAF_MIN_LINE_HEIGHT,
+  );
+  return {
+    fontSize,
+    lineWidth: fontSize * NOMINAL_LINE_WIDTH,
+    lineHeight: Math.min(availableLineHeight, fontSize * MAX_LINE_HEIGHT),
+  };
+}
+
+/** Justifies `line` by its word gaps, and reduces its font size if the minimum gap does not fit. */
+export function fitMushafLine(line: MushafWordLine, metrics: MushafMetrics): MushafLineFit {
+  const gapCount = line.words.length - 1;
+  const minGap = line.isCentered ? CENTERED_WORD_GAP : MIN_WORD_GAP;
+  const minWidth = line.width + gapCount * minGap;
+  const fontSize = Math.min(metrics.fontSize, metrics.lineWidth / minWidth);
+  if (line.isCentered || gapCount === 0) {
+    return { fontSize, wordGap: minGap * fontSize, contentWidth: minWidth * fontSize };
+  }
+  const wordGap = (metrics.lineWidth - line.width * fontSize) / gapCount;
+  return { fontSize, wordGap, contentWidth: metrics.lineWidth };
+}

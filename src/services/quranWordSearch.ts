@@ -1,0 +1,32 @@
+import type { SearchSourceId } from '../features/quran/contentPaths';
+import type { TranslationId } from '../features/quran/editions';
+import {
+  checkWordQuery,
+  findMatchingVerses,
+  selectSearchSources,
+} from '../features/quranSearch/wordSearch';
+import type { ContentService } from './content';
+import { loadSearchCorpus } from './quranContent';
+
+/** `verseIndexes` are ranked; convert each with `getVerseAtIndex` when its row is shown. */
+export type WordSearchResult = { sourceId: SearchSourceId; verseIndexes: number[] };
+
+export type WordSearch = (query: string, translationId: TranslationId) => Promise<WordSearchResult>;
+
+/** Creates a search that keeps each corpus it loads. Create one per mounted search screen. */
+export function createWordSearch(content: ContentService): WordSearch {
+  const corpora = new Map<SearchSourceId, string[]>();
+  return async function searchWords(query, translationId) {
+    const sourceIds =
+      checkWordQuery(query) === 'valid' ? selectSearchSources(query, translationId) : [];
+    for (const sourceId of sourceIds) {
+      const corpus = corpora.get(sourceId) ?? (await loadSearchCorpus(content, sourceId));
+      corpora.set(sourceId, corpus);
+      const verseIndexes = findMatchingVerses(corpus, query);
+      if (verseIndexes.length > 0) {
+        return { sourceId, verseIndexes };
+      }
+    }
+    return { sourceId: sourceIds[0] ?? translationId, verseIndexes: [] };
+  };
+}
