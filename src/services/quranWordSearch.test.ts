@@ -1,0 +1,45 @@
+import { createFileContentService } from '../../dev/fakes/content';
+import { TRANSLATION_IDS } from '../features/quran/editions';
+import { findPassage } from '../features/quran/passages';
+import { formatVerseKey, getVerseAtIndex } from '../features/quran/verses';
+import { findMatchRanges } from '../features/quranSearch/wordSearch';
+import { loadSearchResultText, loadSurahText, loadTranslation } from './quranContent';
+import { createWordSearch } from './quranWordSearch';
+
+const content = createFileContentService();
+const searchWords = createWordSearch(content);
+
+async function findVerseKeys(query, translationId = 'sahih') {
+  const { verseIndexes } = await searchWords(query, translationId);
+  return verseIndexes.map(index => formatVerseKey(getVerseAtIndex(index)));
+}
+
+test('finds an Arabic phrase typed without vowels or hamza', async () => {
+  expect(await findVerseKeys('لا تاخذه سنه ولا نوم')).toEqual(['2:255']);
+});
+
+test.each(['hafs', 'hafsBold', 'simple'])('finds a verse pasted from the %s text', async fontId => {
+  const { verses } = await loadSurahText(content, 2, fontId);
+  expect(await findVerseKeys(verses[281].text)).toEqual(['2:282']);
+});
+
+test.each(TRANSLATION_IDS)('finds the longest verse pasted from %s', async translationId => {
+  const { text } = findPassage(await loadTranslation(content, 2, translationId), 282);
+  expect(await findVerseKeys(text, translationId)).toEqual(['2:282']);
+});
+
+test.each([
+  ['الصبر', 'sahih'],
+  ['patience prayer', 'sahih'],
+  ['SABIR', 'diyanet'],
+  ['gläubigen', 'bubenheim'],
+  ['oracion', 'garcia'],
+  ['礼拝', 'japanese'],
+])('every result for "%s" has a range to mark', async (query, translationId) => {
+  const { sourceId, verseIndexes } = await searchWords(query, translationId);
+  expect(verseIndexes).not.toEqual([]);
+  for (const index of verseIndexes) {
+    const { text } = await loadSearchResultText(content, sourceId, getVerseAtIndex(index));
+    expect(findMatchRanges(text, query)).not.toEqual([]);
+  }
+});
