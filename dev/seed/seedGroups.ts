@@ -10,7 +10,7 @@ import { describeFamilyGroup } from './familyGroup';
 import { createSampleReaders, pickReader } from './sampleReaders';
 import type { SeedUsers } from './seedUsers';
 
-function describeGroups({ elif, ayse, hasan, omar }: SeedUsers): TestGroupOptions[] {
+export function describeGroups({ elif, ayse, hasan, omar }: SeedUsers): TestGroupOptions[] {
   const now = Date.now();
   const today = toLocalDate(now);
   const friends = createSampleReaders(9);
