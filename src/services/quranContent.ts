@@ -27,7 +27,7 @@ import {
   WORD_DELIMITER,
   type WordGloss,
 } from '../features/quran/verseText';
-import { decodeCorpus, type EncodedCorpus } from '../features/quranSearch/searchCorpus';
+import type { SearchCorpus } from '../features/quranSearch/searchCorpus';
 import type { ContentService } from './content';
 import { loadContentJson } from './contentFiles';
 
@@ -143,17 +143,16 @@ export async function loadWordGlosses(
   }));
 }
 
-/** Returns the input of `findMatchingVerses`: one search key for each verse index. */
-export async function loadSearchCorpus(
+export function loadSearchCorpus(
   content: ContentService,
   sourceId: SearchSourceId,
-): Promise<string[]> {
-  const corpus = await loadContentJson<EncodedCorpus>(
+): Promise<SearchCorpus> {
+  return loadContentJson<SearchCorpus>(
     content,
     getSearchCorpusPath(sourceId),
-    ({ words, keys }) => Array.isArray(words) && isStringArray(keys) && keys.length === VERSE_COUNT,
+    ({ words, verses }) =>
+      isStringArray(words) && isStringArray(verses) && verses.length === VERSE_COUNT,
   );
-  return decodeCorpus(corpus);
 }
 
 /** Returns the text to show for a search result. An Arabic `sourceId` is also its `QuranFontId`. */

@@ -1,5 +1,6 @@
 import type { SearchSourceId } from '../features/quran/contentPaths';
 import type { TranslationId } from '../features/quran/editions';
+import type { SearchCorpus } from '../features/quranSearch/searchCorpus';
 import {
   checkWordQuery,
   findMatchingVerses,
@@ -15,7 +16,7 @@ export type WordSearch = (query: string, translationId: TranslationId) => Promis
 
 /** Creates a search that keeps each corpus it loads. Create one per mounted search screen. */
 export function createWordSearch(content: ContentService): WordSearch {
-  const corpora = new Map<SearchSourceId, string[]>();
+  const corpora = new Map<SearchSourceId, SearchCorpus>();
   return async function searchWords(query, translationId) {
     const sourceIds =
       checkWordQuery(query) === 'valid' ? selectSearchSources(query, translationId) : [];

@@ -1,7 +1,8 @@
-import { decodeCorpus, encodeCorpus } from './searchCorpus';
+import { encodeCorpus } from './searchCorpus';
 import { checkWordQuery, createSearchKey, findMatchingVerses, findMatchRanges } from './wordSearch';
 
-const search = (texts, query) => findMatchingVerses(texts.map(createSearchKey), query);
+const search = (texts, query) =>
+  findMatchingVerses(encodeCorpus(texts.map(createSearchKey)), query);
 const listMarked = (text, query) =>
   findMatchRanges(text, query).map(({ start, end }) => text.slice(start, end));
 
@@ -39,7 +40,13 @@ test.each([
   expect(listMarked(text, query)).toEqual(expected);
 });
 
-test('an encoded corpus decodes to its search keys', () => {
-  const keys = ['a b a', '', 'نور b'].map(createSearchKey);
-  expect(decodeCorpus(encodeCorpus(keys))).toEqual(keys);
+test('finds each word, whichever code unit encodes it', () => {
+  const words = Array.from({ length: 200 }, (_, index) => `w${index}xy`);
+  expect(words.map(word => search(words, word.slice(0, -1)))).toEqual(
+    words.map((_, index) => [index]),
+  );
+});
+
+test('finds nothing if one word is absent', () => {
+  expect(search(['mercy and light'], 'mercy xyzzy')).toEqual([]);
 });

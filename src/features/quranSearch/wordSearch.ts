@@ -1,9 +1,12 @@
 import type { SearchSourceId } from '../quran/contentPaths';
 import type { TranslationId } from '../quran/editions';
 import { foldCharacters } from '../text/foldForSearch';
+import { createWordClass, encodePhrase, type SearchCorpus } from './searchCorpus';
 
 /** Longer than the longest verse in any searched text, so that a pasted verse is accepted. */
 export const MAX_WORD_QUERY_LENGTH = 2500;
+/** Each word costs one scan of the vocabulary, so later words count only toward the exact phrase. */
+const MAX_PARTIAL_WORD_COUNT = 12;
 
 /** Offsets into the displayed text, in UTF-16 code units; `end` is exclusive. */
 export type MatchRange = { start: number; end: number };
@@ -32,12 +35,8 @@ function createPattern(foldedText: string): string {
   return LATIN_START.test(foldedText) ? ` ${foldedText}` : foldedText;
 }
 
-function createPatterns(query: string): { phrase: string; terms: string[] } {
-  const foldedQuery = foldText(query).trim();
-  return {
-    phrase: createPattern(foldedQuery),
-    terms: [...new Set(foldedQuery.split(' '))].map(createPattern),
-  };
+function splitQueryWords(query: string): string[] {
+  return foldText(query).trim().split(' ');
 }
 
 /** A word query needs two letters, or one kanji. */
@@ -55,32 +54,34 @@ export function selectSearchSources(query: string, translationId: TranslationId)
 }
 
 /**
- * Returns the indexes of the search keys in `corpus` that hold every word of `query`: first those
- * with the exact phrase, then those with the phrase inside longer words, then the rest.
+ * Returns the indexes of the verses that hold every word of `query`: first those with the exact
+ * phrase, then those with the phrase inside longer words, then the rest.
  */
-export function findMatchingVerses(corpus: readonly string[], query: string): number[] {
+export function findMatchingVerses(corpus: SearchCorpus, query: string): number[] {
   if (checkWordQuery(query) !== 'valid') {
     return [];
   }
-  const { phrase, terms } = createPatterns(query);
-  const exactPhrase = createSearchKey(query);
-  const longestTerm = terms.reduce((left, right) => (right.length > left.length ? right : left));
+  const queryWords = splitQueryWords(query);
+  const exactPhrase = encodePhrase(corpus, queryWords);
+  const wordClasses = queryWords
+    .slice(0, MAX_PARTIAL_WORD_COUNT)
+    .map(word => createWordClass(corpus, createPattern(word)));
+  const phraseExpression = new RegExp(wordClasses.join(''));
+  // The smallest class is the most selective, so it is tested first.
+  const wordExpressions = [...wordClasses]
+    .sort((left, right) => left.length - right.length)
+    .map(wordClass => new RegExp(wordClass));
   const exactMatches: number[] = [];
   const phraseMatches: number[] = [];
-  const termMatches: number[] = [];
-  corpus.forEach((key, index) => {
-    if (!key.includes(longestTerm)) {
-      return;
-    }
-    if (key.includes(exactPhrase)) {
+  const wordMatches: number[] = [];
+  corpus.verses.forEach((verse, index) => {
+    if (exactPhrase !== null && verse.includes(exactPhrase)) {
       exactMatches.push(index);
-    } else if (key.includes(phrase)) {
-      phraseMatches.push(index);
-    } else if (terms.every(term => key.includes(term))) {
-      termMatches.push(index);
+    } else if (wordExpressions.every(expression => expression.test(verse))) {
+      (phraseExpression.test(verse) ? phraseMatches : wordMatches).push(index);
     }
   });
-  return [...exactMatches, ...phraseMatches, ...termMatches];
+  return [...exactMatches, ...phraseMatches, ...wordMatches];
 }
 
 const foldedCharacterCache = new Map<string, string>();
@@ -116,7 +117,9 @@ export function findMatchRanges(text: string, query: string): MatchRange[] {
   if (checkWordQuery(query) !== 'valid') {
     return [];
   }
-  const { phrase, terms } = createPatterns(query);
+  const queryWords = splitQueryWords(query);
+  const phrase = createPattern(queryWords.join(' '));
+  const terms = [...new Set(queryWords)].map(createPattern);
   const { key, offsets } = mapSearchKey(text);
   const ranges: MatchRange[] = [];
   for (const pattern of key.includes(phrase) ? [phrase] : terms) {
