@@ -4,8 +4,8 @@ import { content } from './content';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   MainBundlePath: '/Halqa.app',
-  readFile: jest.fn(async path => `file ${path}`),
-  readFileAssets: jest.fn(async path => `asset ${path}`),
+  readFile: jest.fn(async path => btoa(`file ${path}`)),
+  readFileAssets: jest.fn(async path => btoa(`asset ${path}`)),
 }));
 
 test('reads from the app bundle on iOS', async () => {
@@ -16,6 +16,14 @@ test('reads from the app bundle on iOS', async () => {
 test('reads from the assets on Android', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   expect(await content.readText('quran/1.json')).toBe('asset content/quran/1.json');
+});
+
+test('decodes UTF-8 text exactly', async () => {
+  const text = 'بِسۡمِ ٱللَّهِ Ayşe ヤースィーン 𠮷 100%41 +\n';
+  jest.replaceProperty(Platform, 'OS', 'android');
+  readFileAssets.mockResolvedValueOnce(Buffer.from(text).toString('base64'));
+  expect(await content.readText('quran/1.json')).toBe(text);
+  expect(readFileAssets).toHaveBeenLastCalledWith(expect.any(String), 'base64');
 });
 
 test.each([

@@ -6,13 +6,25 @@ import type { ContentService } from '../content';
 /** Both native builds package build/assets/content/ under this name. */
 const CONTENT_DIRECTORY = 'content';
 
+function readBase64(assetPath: string): Promise<string> {
+  return Platform.OS === 'android'
+    ? readFileAssets(assetPath, 'base64')
+    : readFile(`${MainBundlePath}/${assetPath}`, 'base64');
+}
+
+/**
+ * react-native-fs decodes UTF-8 in JavaScript, which blocks an interpreter for long on large files,
+ * and Hermes has no TextDecoder. These three functions are native: `escape` percent-encodes the
+ * bytes, and `decodeURIComponent` reads them as UTF-8.
+ */
+function decodeUtf8(base64: string): string {
+  return decodeURIComponent(escape(atob(base64)));
+}
+
 export const content: ContentService = {
   readText: async path => {
-    const assetPath = `${CONTENT_DIRECTORY}/${path}`;
     try {
-      return Platform.OS === 'android'
-        ? await readFileAssets(assetPath, 'utf8')
-        : await readFile(`${MainBundlePath}/${assetPath}`, 'utf8');
+      return decodeUtf8(await readBase64(`${CONTENT_DIRECTORY}/${path}`));
     } catch (error) {
       throw new AppError('contentUnavailable', { cause: error });
     }
