@@ -1,4 +1,5 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren, RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 import type { Language } from '../features/accounts/profile';
 import type { Unsubscribe } from './subscription';
 
@@ -58,6 +59,8 @@ export type BottomSheetProps = PropsWithChildren<{
   isOpen: boolean;
   backgroundColor: string;
   cornerRadius: number;
+  /** The content's ScrollView. The sheet needs it to tell a scroll from a drag and to avoid the keyboard. */
+  scrollRef?: RefObject<ScrollView | null>;
   /** Called when the user dismisses the sheet. */
   onClose: () => void;
 }>;

@@ -1,4 +1,4 @@
-import type { Unit } from '../groups/group';
+import type { Group, Unit } from '../groups/group';
 import { applyPageChange, type PageChange } from '../groups/unitProgress';
 import { getPageChange, type PageLog, type PageLogEntry } from './pageLogEntries';
 
@@ -36,10 +36,21 @@ export function createUnitLog(unit: Unit, change: PageChange): PageLog | null {
   };
 }
 
-/** Whether `change` finishes the last of the group's displayed `units`. */
-export function isGroupFinishingChange(units: Unit[], unit: Unit, change: PageChange): boolean {
-  return (
-    applyPageChange(unit, change).status === 'done' &&
-    units.every(other => other.id === unit.id || other.status === 'done')
+/** Whether every other unit of `group` is done, counting those that the user's queue finishes. */
+export function isLastOpenUnit(
+  group: Pick<Group, 'unitCount' | 'doneUnitCount'>,
+  unit: DisplayedUnit,
+  myUnits: DisplayedUnit[],
+): boolean {
+  const isOpenOnServer = (other: DisplayedUnit): boolean =>
+    (other.confirmed ?? other).status !== 'done';
+  const finishedInQueue = myUnits.filter(
+    other =>
+      other.groupId === unit.groupId &&
+      other.id !== unit.id &&
+      other.status === 'done' &&
+      isOpenOnServer(other),
   );
+  const openCount = group.unitCount - group.doneUnitCount - finishedInQueue.length;
+  return openCount <= (isOpenOnServer(unit) ? 1 : 0);
 }

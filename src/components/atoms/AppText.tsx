@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { getTextStyle, type TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+export type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives every digit the same width, for counters and clocks. */
+  isTabular?: boolean;
+  /** Limits the system text size for text inside a shape of fixed size. */
+  maxScale?: number;
+};
+
+/** All interface text. The `label` variant upper-cases by the rules of the current language. */
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isTabular,
+  maxScale = Infinity,
+  style,
+  children,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors, language, direction, fontScale } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      allowFontScaling={false}
+      style={[
+        getTextStyle(variant, language, Math.min(fontScale, maxScale)),
+        { color: colors[color], writingDirection: direction },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    >
+      {variant === 'label' && typeof children === 'string'
+        ? children.toLocaleUpperCase(language)
+        : children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,40 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../atoms/Icon';
+import { IconButton } from '../atoms/IconButton';
+import { TextField } from './TextField';
+
+type Props = {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  autoFocus?: boolean;
+};
+
+const MAX_QUERY_LENGTH = 100;
+
+export function SearchField({ label, value, onChange, autoFocus }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon icon={Search} color="textMuted" size={20} />}
+      trailing={
+        value !== '' && (
+          <IconButton icon={X} fill="transparent" label={t('clear')} onPress={() => onChange('')} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { duration } from '../../theme/motion';
+import { radius } from '../../theme/radius';
+import { getShadow } from '../../theme/shadows';
+import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
+import { Tappable } from '../atoms/Tappable';
+
+export type DockItem = { label: string; icon: LucideIcon; isActive: boolean; onPress: () => void };
+
+const CIRCLE_SIZE = 66;
+const ACTIVE_OFFSET = -12;
+
+function DockButton({ label, icon, isActive, onPress }: DockItem): ReactElement {
+  const { colors } = useTheme();
+  const color = isActive ? 'onBrand' : 'textMuted';
+  const offset = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: withTiming(isActive ? ACTIVE_OFFSET : 0, { duration: duration.short }) },
+    ],
+  }));
+  return (
+    <Tappable
+      role="tab"
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <Animated.View
+        style={[
+          styles.circle,
+          isActive && [getShadow(colors), { backgroundColor: colors.brand }],
+          offset,
+        ]}
+      >
+        <Icon icon={icon} color={color} />
+        <AppText variant="tiny" color={color} maxScale={1} numberOfLines={1}>
+          {label}
+        </AppText>
+      </Animated.View>
+    </Tappable>
+  );
+}
+
+export function TabDock({ items }: { items: DockItem[] }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.dock,
+        getShadow(colors),
+        { backgroundColor: colors.card, paddingBottom: insets.bottom },
+      ]}
+    >
+      {items.map((item, index) => (
+        <DockButton key={index} {...item} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+  },
+  item: { flex: 1, alignItems: 'center' },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingBottom: 2,
+    borderRadius: radius.pill,
+  },
+});

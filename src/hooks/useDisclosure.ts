@@ -1,0 +1,11 @@
+import { useCallback, useState } from 'react';
+
+export type Disclosure = { isOpen: boolean; open: () => void; close: () => void };
+
+/** The open state of a sheet or picker. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  const open = useCallback(() => setIsOpen(true), []);
+  const close = useCallback(() => setIsOpen(false), []);
+  return { isOpen, open, close };
+}
