@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { Profile } from '../features/accounts/profile';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { ProfileContext } from '../hooks/useProfile';
+import { useServices } from '../hooks/useServices';
+import { useSession } from '../hooks/useSession';
+import { MainNavigator } from '../navigation/MainNavigator';
+import { CreateProfileScreen } from '../screens/auth/CreateProfileScreen';
+import { ProfileErrorScreen } from '../screens/auth/ProfileErrorScreen';
+import { LoadingScreen } from '../screens/status/LoadingScreen';
+import { SessionEffects } from './SessionEffects';
+import { useReconnect } from './useReconnect';
+
+/** Shows the app once the account has a profile, and creates one if it has none. */
+export function ProfileGate(): ReactElement {
+  const { profiles } = useServices();
+  const { userId } = useSession();
+  const profile = useLiveQuery<Profile | null>('profile', observer =>
+    profiles.watchProfile(userId, observer),
+  );
+  useReconnect();
+
+  if (profile.error) return <ProfileErrorScreen error={profile.error} onRetry={profile.refetch} />;
+  if (profile.data === undefined) return <LoadingScreen />;
+  if (profile.data === null) return <CreateProfileScreen />;
+  return (
+    <ProfileContext value={profile.data}>
+      <SessionEffects />
+      <MainNavigator />
+    </ProfileContext>
+  );
+}

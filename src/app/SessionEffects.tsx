@@ -1,0 +1,9 @@
+import { useProfileSync } from './useProfileSync';
+import { usePushMessages } from './usePushMessages';
+
+/** The background work of a signed-in user. A component of its own, so it re-renders no screen. */
+export function SessionEffects(): null {
+  useProfileSync();
+  usePushMessages();
+  return null;
+}

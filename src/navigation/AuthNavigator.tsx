@@ -1,0 +1,24 @@
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { STACK_OPTIONS, useContainerProps } from './navigationOptions';
+
+export const AuthStack = createNativeStackNavigator({
+  screenOptions: STACK_OPTIONS,
+  screens: {
+    Welcome: WelcomeScreen,
+    SignIn: SignInScreen,
+    SignUp: SignUpScreen,
+    ResetPassword: ResetPasswordScreen,
+  },
+});
+
+const Navigation = createStaticNavigation(AuthStack);
+
+export function AuthNavigator(): ReactElement {
+  return <Navigation {...useContainerProps()} />;
+}

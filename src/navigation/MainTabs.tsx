@@ -1,0 +1,44 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabDock } from '../components/organisms/TabDock';
+import { GroupsStack } from './groupRoutes';
+import { HomeStack } from './homeRoutes';
+import { MoreStack } from './moreRoutes';
+
+const TAB_BUTTONS = {
+  HomeTab: { icon: House, labelKey: 'tabHome' },
+  GroupsTab: { icon: Users, labelKey: 'tabGroups' },
+  MoreTab: { icon: LayoutGrid, labelKey: 'tabMore' },
+} as const;
+
+function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const items = state.routes.map((route, index) => {
+    const { icon, labelKey } = TAB_BUTTONS[route.name as keyof typeof TAB_BUTTONS];
+    return {
+      icon,
+      label: t(labelKey),
+      isActive: index === state.index,
+      onPress: () => {
+        // The active tab's stack listens for this event and returns to its first screen.
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        navigation.navigate(route.name);
+      },
+    };
+  });
+  return <TabDock items={items} />;
+}
+
+export const MainTabs = createBottomTabNavigator({
+  tabBar: props => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screens: {
+    HomeTab: HomeStack,
+    GroupsTab: GroupsStack,
+    MoreTab: MoreStack,
+  },
+});

@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/atoms/Button';
+import { ErrorBanner } from '../../components/molecules/ErrorBanner';
+import { FormField } from '../../components/molecules/FormField';
+import { DiscardGuard } from '../../components/organisms/DiscardGuard';
+import { Screen } from '../../components/organisms/Screen';
+import { createGroupSchema, type CreateGroupInput } from '../../features/groups/groupRequests';
+import { DEFAULT_PAGES_PER_UNIT } from '../../features/groups/planUnits';
+import { useServerAction } from '../../hooks/useServerAction';
+import { useServices } from '../../hooks/useServices';
+import { createId } from '../../services/createId';
+import { DueDateField } from './DueDateField';
+import { ReadingFields } from './ReadingFields';
+import { VisibilityField } from './VisibilityField';
+
+const DEFAULT_VALUES: CreateGroupInput = {
+  title: '',
+  description: '',
+  type: 'quran',
+  visibility: 'private',
+  splitMode: 'juz',
+  pagesPerUnit: DEFAULT_PAGES_PER_UNIT,
+  dueDate: null,
+};
+
+export function CreateGroupScreen(): ReactElement {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+  const { groups, notifications } = useServices();
+  // One id for the form, so a retry after a lost response creates no second group.
+  const [operationId] = useState(createId);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createGroupSchema),
+    defaultValues: DEFAULT_VALUES,
+  });
+  const creation = useServerAction(groups.createGroup);
+  const submit = handleSubmit(values => creation.mutate({ ...values, operationId }));
+  const groupId = creation.data?.groupId;
+
+  // An effect, so that the discard guard is off before the screen is replaced.
+  useEffect(() => {
+    if (!groupId) return;
+    navigation.dispatch(StackActions.replace('Group', { groupId }));
+    navigation.navigate('Invite', { groupId });
+    void notifications.requestPermission();
+  }, [groupId, navigation, notifications]);
+
+  return (
+    <Screen
+      header={{ title: t('newGroup') }}
+      footer={
+        <>
+          <ErrorBanner error={creation.error} />
+          <Button label={t('create')} isBusy={creation.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name="title"
+        label={t('title')}
+        placeholder={t('titlePlaceholder')}
+      />
+      <ReadingFields control={control} />
+      <Controller
+        control={control}
+        name="visibility"
+        render={({ field }) => <VisibilityField value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="dueDate"
+        render={({ field }) => (
+          <DueDateField value={field.value ?? null} onChange={field.onChange} />
+        )}
+      />
+      <FormField control={control} name="description" label={t('description')} multiline />
+      <DiscardGuard hasChanges={formState.isDirty && !groupId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Column } from '../../components/atoms/Column';
+import { SectionHeader } from '../../components/molecules/SectionHeader';
+import { GroupCard } from '../../components/organisms/GroupCard';
+import type { Group } from '../../features/groups/group';
+import { useToday } from '../../hooks/useToday';
+
+const MAX_GROUP_COUNT = 5;
+
+export function ActiveGroups({ groups }: { groups: Group[] }): ReactElement {
+  const { t } = useTranslation(['home', 'groups', 'common']);
+  const navigation = useNavigation();
+  const today = useToday();
+  const activeGroups = groups.filter(group => group.status === 'active');
+  const openGroup = useCallback(
+    (groupId: string) => navigation.navigate('Group', { groupId }),
+    [navigation],
+  );
+  const seeAll = {
+    label: t('common:seeAll'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'GroupsTab' }),
+  };
+
+  return (
+    <Column gap="sm">
+      <SectionHeader title={t('activeGroups')} action={groups.length > 0 ? seeAll : undefined} />
+      {activeGroups.slice(0, MAX_GROUP_COUNT).map(group => (
+        <GroupCard key={group.id} group={group} today={today} onOpen={openGroup} />
+      ))}
+      {activeGroups.length === 0 && (
+        <Card>
+          {groups.length === 0 && <AppText variant="subtitle">{t('groups:emptyTitle')}</AppText>}
+          <AppText color="textMuted">{t('groups:emptyActive')}</AppText>
+          <Button label={t('groups:newGroup')} onPress={() => navigation.navigate('CreateGroup')} />
+          <Button
+            variant="tonal"
+            label={t('groups:enterCode')}
+            onPress={() => navigation.navigate('EnterCode')}
+          />
+        </Card>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PageTitle } from '../../components/molecules/PageTitle';
+import { useProfile } from '../../hooks/useProfile';
+import { useToday } from '../../hooks/useToday';
+import { formatDate } from '../../i18n/formatDate';
+import { useTheme } from '../../theme/useTheme';
+import { InboxButton } from './InboxButton';
+
+export function Greeting(): ReactElement {
+  const { t } = useTranslation('home');
+  const { displayName } = useProfile();
+  const { language } = useTheme();
+  return (
+    <PageTitle
+      title={t('greeting', { name: displayName })}
+      subtitle={formatDate(useToday(), 'weekdayDayMonth', language)}
+      actions={<InboxButton />}
+    />
+  );
+}

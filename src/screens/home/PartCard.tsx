@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { IconBadge } from '../../components/atoms/IconBadge';
+import { ProgressBar } from '../../components/atoms/ProgressBar';
+import { Row } from '../../components/atoms/Row';
+import { Tappable } from '../../components/atoms/Tappable';
+import { PendingChip } from '../../components/molecules/PendingChip';
+import type { MyPart } from '../../features/groups/myParts';
+import { countPages } from '../../features/groups/unitProgress';
+import { useGroupText } from '../../hooks/useGroupText';
+import { spacing } from '../../theme/spacing';
+
+const BUTTON_SIZE = 64;
+/** The left-to-right mark keeps the plus sign before the digit in Arabic. */
+const ADD_PAGE_LABEL = '\u200e+1';
+
+export function PartCard({
+  group,
+  unit,
+  onAddPage,
+}: MyPart & { onAddPage: () => void }): ReactElement {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+  const part = useGroupText().getPartName(group.type, unit);
+  const count = countPages(unit);
+
+  return (
+    <Card>
+      <Row style={styles.row}>
+        <Tappable
+          style={styles.summary}
+          onPress={() => navigation.navigate('Juz', { groupId: group.id, index: unit.index })}
+        >
+          <AppText variant="label" color="accent" numberOfLines={2}>
+            {`${unit.guestName ?? t('yourPart')} · ${group.title}`}
+          </AppText>
+          <Row isWrapping gap="xs" style={styles.titleRow}>
+            <AppText variant="title">{part}</AppText>
+            {group.type === 'quran' && (
+              <AppText variant="caption" color="textMuted">
+                {t('pageProgress', { pagesRead: unit.pagesRead, count })}
+              </AppText>
+            )}
+          </Row>
+          <ProgressBar fraction={unit.pagesRead / count} />
+        </Tappable>
+        {unit.status === 'done' ? (
+          <IconBadge icon={Check} fill="accentFill" color="onAccentFill" size={BUTTON_SIZE} />
+        ) : (
+          <Button
+            size="large"
+            label={ADD_PAGE_LABEL}
+            accessibleName={t('addPageTo', { part })}
+            onPress={onAddPage}
+            style={styles.button}
+          />
+        )}
+      </Row>
+      <Row style={styles.pending}>
+        <PendingChip unit={unit} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md },
+  summary: { flex: 1, gap: spacing.xxs },
+  titleRow: { alignItems: 'baseline', rowGap: 0, marginBottom: spacing.xxs },
+  button: { width: BUTTON_SIZE, paddingHorizontal: 0 },
+  // On the card's edge, so that its appearance moves nothing under the user's finger.
+  pending: { position: 'absolute', top: -spacing.md, end: spacing.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,63 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Column } from '../../components/atoms/Column';
+import { HeroCard } from '../../components/molecules/HeroCard';
+import { ListRow } from '../../components/molecules/ListRow';
+import { ListSection } from '../../components/molecules/ListSection';
+import { PercentRing } from '../../components/molecules/PercentRing';
+import type { GroupPreview } from '../../features/groups/group';
+import { listIndexFractions } from '../../features/groups/indexProgress';
+import { calculatePercent } from '../../features/groups/unitProgress';
+import { useGroupText } from '../../hooks/useGroupText';
+import { useToday } from '../../hooks/useToday';
+
+export function GroupPreviewCard({ preview }: { preview: GroupPreview }): ReactElement {
+  const { t } = useTranslation('groups');
+  const { getFreeText, getDueText } = useGroupText();
+  const today = useToday();
+  const isActive = preview.status === 'active';
+  return (
+    <>
+      <HeroCard>
+        <Column gap="xs" style={styles.hero}>
+          <PercentRing percent={calculatePercent(preview)} segments={listIndexFractions(preview)} />
+          <AppText variant="label" color="heroAccent" isCentered>
+            {t('invited')}
+          </AppText>
+          <AppText role="heading" variant="headline" color="onHero" isCentered>
+            {preview.title}
+          </AppText>
+          {!!preview.description && (
+            <AppText color="onHeroMuted" isCentered>
+              {preview.description}
+            </AppText>
+          )}
+        </Column>
+      </HeroCard>
+      <ListSection>
+        <ListRow
+          icon={BookOpen}
+          title={t(`${preview.type}Type`)}
+          subtitle={isActive ? getFreeText(preview) : t(`${preview.type}Complete`)}
+        />
+        <ListRow
+          icon={Users}
+          title={t('memberCount', { count: preview.memberCount })}
+          subtitle={t('createdBy', { name: preview.creatorName })}
+        />
+        {isActive && preview.dueDate && (
+          <ListRow icon={CalendarDays} title={getDueText(preview.dueDate, today)} />
+        )}
+      </ListSection>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center' },
+});

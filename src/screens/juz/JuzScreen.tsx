@@ -1,0 +1,27 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { QueryView } from '../../components/molecules/QueryView';
+import { Screen } from '../../components/organisms/Screen';
+import { useGroupWithUnits } from '../../hooks/useGroups';
+import { JuzParts } from './JuzParts';
+
+/** One juz of a Quran group, or one section of a Jawshan group. */
+export function JuzScreen({
+  route,
+}: StaticScreenProps<{ groupId: string; index: number }>): ReactElement {
+  const { groupId, index } = route.params;
+  const query = useGroupWithUnits(groupId);
+  return (
+    <Screen header={{ title: query.data?.group.title }}>
+      <QueryView query={query} skeletonHeights={[64, 320, 84]}>
+        {({ group, units }) => (
+          <JuzParts
+            group={group}
+            index={index}
+            units={units.filter(unit => unit.index === index)}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Column } from '../../components/atoms/Column';
+import { Icon } from '../../components/atoms/Icon';
+import { Row } from '../../components/atoms/Row';
+import { PendingChip } from '../../components/molecules/PendingChip';
+import type { MyPart } from '../../features/groups/myParts';
+import type { PageChange } from '../../features/groups/unitProgress';
+import { useGroupText } from '../../hooks/useGroupText';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
+import { PageCounter } from './PageCounter';
+import { ReleaseButton } from './ReleaseButton';
+
+type Props = MyPart & { onChange: (change: PageChange) => void };
+
+export function MyPartCard({ group, unit, onChange }: Props): ReactElement {
+  const { t } = useTranslation('groups');
+  const { colors } = useTheme();
+  const { getIndexName, getPagesName, getVersesName } = useGroupText();
+  const isQuran = group.type === 'quran';
+
+  return (
+    <Card style={styles.card}>
+      <Column>
+        <AppText variant="label" color="accent">
+          {unit.guestName ?? t('you')}
+        </AppText>
+        <AppText variant="title">
+          {isQuran ? getPagesName(unit) : getIndexName(group.type, unit.index)}
+        </AppText>
+        {isQuran && (
+          <AppText variant="caption" color="textMuted">
+            {getVersesName(unit)}
+          </AppText>
+        )}
+      </Column>
+      {isQuran && <PageCounter unit={unit} onChange={onChange} />}
+      {unit.status === 'done' ? (
+        // As tall as the button that it replaces, so a repeated tap lands on no other control.
+        <Row gap="xs" style={[styles.finished, { backgroundColor: colors.brandSoft }]}>
+          <Icon icon={Check} color="onBrandSoft" />
+          <AppText variant="bodyStrong" color="onBrandSoft" style={styles.finishedText}>
+            {t('partFinished')}
+          </AppText>
+        </Row>
+      ) : (
+        <Button
+          size="large"
+          label={t(isQuran ? 'addPage' : 'markRead')}
+          onPress={() => onChange({ pageDelta: 1 })}
+        />
+      )}
+      {unit.status === 'done' && !isQuran && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('undo')}
+          onPress={() => onChange({ pageDelta: -1 })}
+        />
+      )}
+      {unit.status !== 'done' && <ReleaseButton unit={unit} />}
+      <Row style={styles.pending}>
+        <PendingChip unit={unit} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, paddingBottom: spacing.md },
+  finished: {
+    minHeight: 64,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.hero,
+  },
+  finishedText: { flexShrink: 1 },
+  // On the card's edge, so that its appearance moves nothing under the user's finger.
+  pending: { position: 'absolute', top: -spacing.sm, end: spacing.md, pointerEvents: 'none' },
+});
