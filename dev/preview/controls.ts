@@ -1,0 +1,27 @@
+import type { Services } from '../../src/services/services';
+import { useSettingsStore } from '../../src/store/settingsStore';
+import { deliverLink } from './links';
+import { usePhoneState } from './phoneState';
+
+/** What browser tests and the developer console can reach. */
+export type PreviewControls = {
+  services: Services;
+  phone: typeof usePhoneState;
+  settings: typeof useSettingsStore;
+  openLink: (url: string) => void;
+};
+
+declare global {
+  interface Window {
+    halqa: PreviewControls;
+  }
+}
+
+export function exposeControls(services: Services): void {
+  window.halqa = {
+    services,
+    phone: usePhoneState,
+    settings: useSettingsStore,
+    openLink: deliverLink,
+  };
+}

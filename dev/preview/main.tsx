@@ -1,0 +1,32 @@
+import { browserSessionPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/app/App';
+import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
+import type { Services } from '../../src/services/services';
+import { LOOPBACK_HOST, type Ports } from '../ports';
+import { createDevSettings } from '../settings';
+import { createBrowserServices } from './browserServices';
+import { exposeControls } from './controls';
+import { loadFonts } from './fonts';
+
+/** Defined in viteConfig.ts. */
+declare const PREVIEW_PORTS: Ports;
+
+// The session and all stored data are per tab, so two tabs are two phones.
+const settings = createDevSettings(PREVIEW_PORTS);
+const deviceServices = createBrowserServices();
+const services: Services = {
+  settings,
+  ...deviceServices,
+  ...createFirebaseServices({
+    settings,
+    storage: deviceServices.storage,
+    persistence: browserSessionPersistence,
+    emulators: { host: LOOPBACK_HOST, ports: PREVIEW_PORTS },
+  }),
+};
+
+exposeControls(services);
+void loadFonts().then(() =>
+  createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />),
+);
