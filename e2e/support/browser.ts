@@ -21,7 +21,12 @@ export function findChromium(): string {
 export function getBrowser(): Promise<Browser> {
   launchedBrowser ??= chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', '--autoplay-policy=no-user-gesture-required'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--font-render-hinting=none',
+      '--autoplay-policy=no-user-gesture-required',
+    ],
   });
   return launchedBrowser;
 }

@@ -1,5 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ACCOUNT_SCREENS } from './accountRoutes';
+import { ALERT_SCREENS } from './alertRoutes';
 import { GROUP_SCREENS } from './groupRoutes';
+import { HABIT_SCREENS } from './habitRoutes';
+import { JAWSHAN_SCREENS } from './jawshanRoutes';
+import { PRAYER_SCREENS } from './prayerRoutes';
+import { QURAN_SCREENS } from './quranRoutes';
+import { RECITATION_SCREENS } from './recitationRoutes';
 import { MainTabs } from './MainTabs';
 import { STACK_OPTIONS } from './navigationOptions';
 
@@ -8,6 +15,13 @@ export const MainStack = createNativeStackNavigator({
   screenOptions: STACK_OPTIONS,
   screens: {
     Tabs: MainTabs,
+    ...ACCOUNT_SCREENS,
+    ...ALERT_SCREENS,
     ...GROUP_SCREENS,
+    ...HABIT_SCREENS,
+    ...JAWSHAN_SCREENS,
+    ...PRAYER_SCREENS,
+    ...QURAN_SCREENS,
+    ...RECITATION_SCREENS,
   },
 });

@@ -14,6 +14,7 @@ import type {
 } from './device';
 import type { GroupService } from './groups';
 import type { LocalNotificationService } from './localNotifications';
+import type { PreferenceService } from './preferences';
 import type { InboxService, PushService } from './push';
 import type { ReleaseSettings } from './releaseSettings';
 
@@ -38,6 +39,7 @@ export type BackendServices = {
   auth: AuthService;
   profiles: ProfileService;
   groups: GroupService;
+  preferences: PreferenceService;
   push: PushService;
   inbox: InboxService;
   /** Restarts the live connection now instead of after its backoff delay. */

@@ -1,10 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/features/errors/AppError';
+import { MAX_MEMBER_COUNT } from '../../../src/features/groups/group';
 import { joinGroupSchema } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
 import { createMember, stageMember } from './groupDocuments';
-import { assertBelowActiveGroupLimit, MAX_MEMBER_COUNT } from './groupLimits';
+import { assertBelowActiveGroupLimit } from './groupLimits';
 import { resolveInviteCode } from './inviteCodes';
 import { assertNotBanned, readMembership } from './readMembership';
 

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Member } from '../../features/groups/group';
+import { MAX_MEMBER_COUNT, type Member } from '../../features/groups/group';
 import { foldForSearch } from '../../features/text/foldForSearch';
 import { useMembers } from '../../hooks/useGroups';
 import { useSession } from '../../hooks/useSession';
@@ -26,7 +26,6 @@ type Props = {
 
 /** Most groups fit the first page; a search or "See all" loads the rest. */
 const FIRST_PAGE_SIZE = 50;
-const MAX_MEMBER_COUNT = 2_000;
 
 export function MemberList({ groupId, header, getRowProps }: Props): ReactElement {
   const { t } = useTranslation(['groups', 'common']);

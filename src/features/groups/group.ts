@@ -4,6 +4,8 @@ export const GROUP_TYPES = ['quran', 'jawshan'] as const;
 export const VISIBILITIES = ['private', 'public'] as const;
 export const SPLIT_MODES = ['juz', 'pageRange'] as const;
 
+export const MAX_MEMBER_COUNT = 2000;
+
 export type GroupType = (typeof GROUP_TYPES)[number];
 export type Visibility = (typeof VISIBILITIES)[number];
 export type SplitMode = (typeof SPLIT_MODES)[number];

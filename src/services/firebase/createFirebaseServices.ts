@@ -5,6 +5,7 @@ import { createAuthService } from './authService';
 import { createFirebaseClient, type FirebaseOptions } from './client';
 import { createGroupService } from './groupService';
 import { createInboxService } from './inboxService';
+import { createPreferenceService } from './preferenceService';
 import { createProfileService } from './profileService';
 import { createPushService } from './pushService';
 
@@ -17,6 +18,7 @@ export function createFirebaseServices(
     auth: createAuthService(client),
     profiles: createProfileService(client),
     groups: createGroupService(client),
+    preferences: createPreferenceService(client),
     inbox,
     push: createPushService(client, inbox, options.storage),
     reconnect: async () => {

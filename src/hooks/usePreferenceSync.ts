@@ -1,0 +1,69 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { z } from 'zod';
+import type { StoreApi } from 'zustand';
+import type { PreferenceName } from '../services/preferences';
+import { useIsOnline } from './useIsOnline';
+import { useServices } from './useServices';
+import { useSession } from './useSession';
+
+/** Declare it once, at module level. The store's state is the document; `updatedAt` 0 means unset. */
+export type SyncedPreference<State extends { updatedAt: number }> = {
+  name: PreferenceName;
+  store: StoreApi<State>;
+  schema: z.ZodType<State>;
+  /** Must give the same result for either order of its arguments. The default keeps the newer. */
+  merge?: (local: State, remote: State) => State;
+};
+
+const SAVE_DELAY_MS = 1_000;
+
+function pickNewer<State extends { updatedAt: number }>(local: State, remote: State): State {
+  return local.updatedAt > remote.updatedAt ? local : remote;
+}
+
+/** Keeps an account store and its preferences document equal. It saves only after reading the server's. */
+export function usePreferenceSync<State extends { updatedAt: number }>(
+  preference: SyncedPreference<State>,
+): void {
+  const { preferences } = useServices();
+  const { userId } = useSession();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    const { name, store, schema, merge = pickNewer } = preference;
+    const logFailure = (error: unknown): void => console.warn(`Syncing "${name}" failed.`, error);
+    let remote: State | null | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function saveIfChanged(): void {
+      const local = store.getState();
+      if (remote === undefined || local.updatedAt === 0) return;
+      if (replaceEqualDeep(remote, local) === remote) return;
+      preferences.savePreference(userId, name, local).catch(logFailure);
+    }
+
+    function scheduleSave(): void {
+      clearTimeout(timer);
+      timer = setTimeout(saveIfChanged, SAVE_DELAY_MS);
+    }
+
+    const unsubscribeFromStore = store.subscribe(scheduleSave);
+    const unsubscribeFromServer = preferences.watchPreference(userId, name, {
+      next: value => {
+        remote = schema.safeParse(value).data ?? null;
+        const local = store.getState();
+        if (remote) store.setState(replaceEqualDeep(local, merge(local, remote)), true);
+        scheduleSave();
+      },
+      error: logFailure,
+    });
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribeFromStore();
+      unsubscribeFromServer();
+    };
+  }, [preference, preferences, userId, isOnline]);
+}
