@@ -1,0 +1,25 @@
+import { HALQA_PORT_OFFSET } from '@env';
+import { getReactNativePersistence } from 'firebase/auth';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { App } from '../../src/app/App';
+import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
+import { createNativeServices } from '../../src/services/native/createNativeServices';
+import type { Services } from '../../src/services/services';
+import { getPorts, LOOPBACK_HOST } from '../ports';
+import { createDevSettings } from '../settings';
+
+const ports = getPorts(HALQA_PORT_OFFSET);
+const settings = createDevSettings(ports);
+const device = createNativeServices();
+const backend = createFirebaseServices({
+  settings,
+  storage: device.storage,
+  persistence: getReactNativePersistence(device.storage),
+  // The iOS simulator shares the computer's loopback interface; `npm run android` forwards it.
+  emulators: { host: LOOPBACK_HOST, ports },
+});
+const services: Services = { ...device, ...backend, settings };
+
+AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -1,0 +1,19 @@
+import { getReactNativePersistence } from 'firebase/auth';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { createFirebaseServices } from './src/services/firebase/createFirebaseServices';
+import { createNativeServices } from './src/services/native/createNativeServices';
+import { readReleaseSettings } from './src/services/native/readReleaseSettings';
+
+const settings = readReleaseSettings();
+const device = createNativeServices();
+const backend = createFirebaseServices({
+  settings,
+  storage: device.storage,
+  persistence: getReactNativePersistence(device.storage),
+});
+const services = { ...device, ...backend, settings };
+
+AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -1,0 +1,33 @@
+import type { DeviceServices } from '../services';
+import { BottomSheet } from './BottomSheet';
+import { clipboard } from './clipboard';
+import { clock } from './clock';
+import { content } from './content';
+import { DatePicker } from './DatePicker';
+import { DirectionRoot } from './DirectionRoot';
+import { display } from './display';
+import { haptics } from './haptics';
+import { links } from './links';
+import { locale } from './locale';
+import { createNetworkService } from './network';
+import { createNotificationService } from './notifications';
+import { share } from './share';
+import { storage } from './storage';
+
+/** Call once: the network and notification services listen for the life of the process. */
+export function createNativeServices(): DeviceServices {
+  return {
+    storage,
+    clock,
+    network: createNetworkService(),
+    locale,
+    links,
+    share,
+    clipboard,
+    haptics,
+    display,
+    notifications: createNotificationService(),
+    content,
+    components: { BottomSheet, DatePicker, DirectionRoot },
+  };
+}
