@@ -34,7 +34,7 @@ export function Sheet({
       backgroundColor={colors.background}
       cornerRadius={radius.hero}
     >
-      <View style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
+      <View style={[styles.sheet, { maxHeight: height * MAX_HEIGHT_FRACTION }]}>
         <Row style={styles.header}>
           <AppText role="heading" variant="title" color="brand" style={styles.title}>
             {title}
@@ -55,6 +55,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  sheet: { flexShrink: 1 },
   header: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.xl, paddingBottom: spacing.sm },
   title: { flex: 1 },
   content: { gap: spacing.sm, paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.lg },
