@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/molecules/QueryView';
+import { ItemList } from '../../components/organisms/ItemList';
+import { Screen } from '../../components/organisms/Screen';
+import { findHeldSection, listHeldSections } from '../../features/jawshan/jawshanProgress';
+import { useMyGroups, useMyUnits } from '../../hooks/useGroups';
+import { useJawshanPreviews } from '../../hooks/useJawshan';
+import { ProgressHero } from './ProgressHero';
+import { SectionRow } from './SectionRow';
+
+export function JawshanScreen(): ReactElement {
+  const { t } = useTranslation('jawshan');
+  const navigation = useNavigation();
+  const query = useJawshanPreviews();
+  const heldSections = listHeldSections(useMyGroups().data ?? [], useMyUnits().data ?? []);
+  const openSection = (section: number): void => navigation.navigate('JawshanSection', { section });
+
+  return (
+    <Screen header={{ title: t('title') }} hasOwnScroll={query.data !== undefined}>
+      <QueryView query={query} skeletonHeights={[236, 68, 68, 68]}>
+        {previews => (
+          <ItemList
+            data={previews}
+            ListHeaderComponent={<ProgressHero onOpen={openSection} />}
+            renderItem={({ item, index }) => (
+              <SectionRow
+                section={index + 1}
+                preview={item}
+                groupTitle={findHeldSection(heldSections, index + 1)?.group.title}
+                onOpen={openSection}
+              />
+            )}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
