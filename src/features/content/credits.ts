@@ -1,6 +1,7 @@
 import { COMMENTARIES, TRANSLATIONS } from '../quran/editions';
 
-export type CreditSection = 'quran' | 'recitation' | 'prayer' | 'jawshan' | 'fonts';
+export const CREDIT_SECTIONS = ['quran', 'recitation', 'prayer', 'jawshan', 'fonts'] as const;
+export type CreditSection = (typeof CREDIT_SECTIONS)[number];
 
 /** What a source supplies. The Credits screen translates each value. */
 export type CreditSubject =
