@@ -1,0 +1,27 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import type { PageLogEntry } from '../pageLog/pageLogEntries';
+import type { BadgeAwards } from './badges';
+
+/** The documents of `users/{uid}/habits`, which only the server writes. */
+export type HabitRecords = { readingDates: CalendarDate[]; badgeAwards: BadgeAwards };
+
+/** Returns `readingDates` itself if it has all of `otherDates`. */
+export function mergeDates(
+  readingDates: CalendarDate[],
+  otherDates: readonly CalendarDate[],
+): CalendarDate[] {
+  const merged = new Set([...readingDates, ...otherDates]);
+  return merged.size === readingDates.length ? readingDates : [...merged];
+}
+
+/** An undo, which has a negative `pageCount`, does not make its date a reading date. */
+export function listEntryDates(entries: PageLogEntry[]): CalendarDate[] {
+  return entries.filter(entry => entry.pageCount > 0).map(entry => entry.localDate);
+}
+
+export function addReadingDates(
+  records: HabitRecords,
+  dates: readonly CalendarDate[],
+): HabitRecords {
+  return { ...records, readingDates: mergeDates(records.readingDates, dates) };
+}
