@@ -1,0 +1,103 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import type { Coordinates } from '../location/location';
+import { DAY_MS, getUtcOffset, HOUR_MS, MINUTE_MS, toZonedDate } from '../location/timeZones';
+import { isRamadanDate } from '../ramadan/ramadan';
+import { calculateAdhanTimes } from './adhanMethod';
+import { getImsakMinutesBeforeFajr } from './countryDefaults';
+import { calculateDiyanetTimes } from './diyanetMethod';
+import { isDiyanetMethod } from './methods';
+import { areInOrder, mapDailyTimes, type DailyTimes, type PrayerDay } from './prayerDay';
+import { resolveSettings, type PrayerSettings, type ResolvedSettings } from './prayerSettings';
+import { getHourAngle, getMeanNoon, getSunPosition, HORIZON_ALTITUDE } from './sun';
+
+const LATITUDE_STEP = 0.5;
+
+export type PrayerDayRequest = Coordinates & {
+  /** In `timeZone`, whatever the phone's zone. */
+  date: CalendarDate;
+  timeZone: string;
+  countryCode: string;
+  /** An omitted field defaults by country. */
+  settings?: Partial<PrayerSettings>;
+};
+
+type UnadjustedDay = DailyTimes & { isEstimated: boolean };
+
+function validateRequest({ date, latitude, longitude }: PrayerDayRequest): void {
+  if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
+    throw new RangeError(
+      `latitude must be within ±90 and longitude within ±180; received ${latitude}, ${longitude}.`,
+    );
+  }
+  if (new Date(date).toJSON()?.slice(0, 10) !== date) {
+    throw new RangeError(`date must be an existing date as YYYY-MM-DD; received "${date}".`);
+  }
+}
+
+/** Returns the UT day whose transit falls on the local date. They differ near the date line. */
+function findTransitDay({ date, longitude, timeZone }: PrayerDayRequest): number {
+  const utcMidnight = Date.parse(date);
+  const meanNoon = getMeanNoon(longitude) * MINUTE_MS;
+  const localNoon = meanNoon + getUtcOffset(utcMidnight + meanNoon, timeZone);
+  return utcMidnight / DAY_MS - Math.floor(localNoon / DAY_MS);
+}
+
+/** Uses the nearest latitude at which the sun rises and sets and the times are in order. */
+function calculateOrderedTimes(
+  request: PrayerDayRequest,
+  { method, asrSchool, highLatitudeRule, hijriOffset }: ResolvedSettings,
+): UnadjustedDay {
+  const epochDay = findTransitDay(request);
+  const sun = getSunPosition(epochDay);
+  const isRamadan = isRamadanDate(request.date, hijriOffset);
+  for (let distance = 0; distance <= Math.abs(request.latitude); distance += LATITUDE_STEP) {
+    const latitude = request.latitude - Math.sign(request.latitude) * distance;
+    if (Number.isNaN(getHourAngle(sun, latitude, HORIZON_ALTITUDE))) continue;
+    const input = { latitude, longitude: request.longitude, asrSchool };
+    const times = isDiyanetMethod(method)
+      ? calculateDiyanetTimes(epochDay, { ...input, method })
+      : calculateAdhanTimes(epochDay, { ...input, method, highLatitudeRule, isRamadan });
+    if (areInOrder(times)) return { ...times, isEstimated: times.isEstimated || distance > 0 };
+  }
+  throw new Error(`Method "${method}" gives no ordered times on ${request.date}.`);
+}
+
+/** Adds the user's minutes, keeping each time at least a minute after the previous one. */
+export function adjustPrayerDay(
+  day: UnadjustedDay,
+  adjustments: DailyTimes,
+  countryCode: string,
+): PrayerDay {
+  let previousTime = -Infinity;
+  const times = mapDailyTimes(name => {
+    previousTime = Math.max(day[name] + adjustments[name] * MINUTE_MS, previousTime + MINUTE_MS);
+    return previousTime;
+  });
+  const imsak = times.fajr - getImsakMinutesBeforeFajr(countryCode) * MINUTE_MS;
+  return { ...times, imsak, isEstimated: day.isEstimated };
+}
+
+/** Changes a day only if `timeZone` is about 12 hours off its longitude, so that noon is at midnight. */
+function moveDhuhrOntoDate(day: PrayerDay, { date, timeZone }: PrayerDayRequest): PrayerDay {
+  let shift = 0;
+  while (toZonedDate(day.dhuhr + shift, timeZone) < date) shift += HOUR_MS;
+  while (toZonedDate(day.dhuhr + shift, timeZone) > date) shift -= HOUR_MS;
+  if (shift === 0) return day;
+  return {
+    ...mapDailyTimes(name => day[name] + shift),
+    imsak: day.imsak + shift,
+    isEstimated: true,
+  };
+}
+
+/**
+ * Returns six ordered times with Dhuhr on `request.date`; the others may cross midnight.
+ * Throws a RangeError for invalid coordinates, an invalid date or an unknown time zone.
+ */
+export function calculatePrayerDay(request: PrayerDayRequest): PrayerDay {
+  validateRequest(request);
+  const countryCode = request.countryCode.toUpperCase();
+  const settings = resolveSettings(request.settings ?? {}, countryCode);
+  const times = calculateOrderedTimes(request, settings);
+  return moveDhuhrOntoDate(adjustPrayerDay(times, settings.adjustments, countryCode), request);
+}
