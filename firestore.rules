@@ -65,7 +65,7 @@ service cloud.firestore {
         && data.entries.size() <= 6236;
     }
 
-    // nextPage is 605 once the plan is finished.
+    // nextPage is 605 once the plan is finished. A stopped plan has only updatedAt.
     function isValidPlan(data) {
       return hasExactly(data, ['startDate', 'endDate', 'startPage', 'nextPage', 'updatedAt'])
         && isCalendarDate(data.startDate)
@@ -92,7 +92,7 @@ service cloud.firestore {
       return data.updatedAt is int && (
         (name == 'position' && isValidPosition(data))
         || (name == 'bookmarks' && isValidBookmarks(data))
-        || (name == 'plan' && isValidPlan(data))
+        || (name == 'plan' && (isValidPlan(data) || hasExactly(data, ['updatedAt'])))
         || (name == 'jawshan' && isValidJawshan(data))
         || (name == 'blockedUsers' && isValidBlockedUsers(data))
       );
@@ -108,7 +108,6 @@ service cloud.firestore {
       match /preferences/{name} {
         allow read: if isOwner(userId);
         allow create, update: if isOwner(userId) && isValidPreference(name, request.resource.data);
-        allow delete: if isOwner(userId) && name == 'plan';
       }
 
       match /habits/{name} {

@@ -32,7 +32,8 @@ export async function openPhone(options: PhoneOptions = {}): Promise<Phone> {
     locale: 'en-GB',
     timezoneId: options.timeZone,
     reducedMotion: 'reduce',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page that was reloaded offline needs the last one to reach the emulators again.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const phone = new Phone(await context.newPage());

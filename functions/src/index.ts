@@ -5,6 +5,7 @@ export * from './groups/getGroupPreview';
 export * from './groups/joinGroup';
 export * from './groups/onGroupUpdated';
 export * from './groups/transferClosingPrayer';
+export * from './habits/onReadingDatesWritten';
 export * from './units/logPages';
 export * from './units/releaseUnit';
 export * from './units/takeUnit';

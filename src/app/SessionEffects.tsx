@@ -1,3 +1,6 @@
+import { useJawshanSync } from '../hooks/useJawshan';
+import { usePlanSync } from '../hooks/usePlanSync';
+import { useReaderSync } from '../hooks/useReaderSync';
 import { useProfileSync } from './useProfileSync';
 import { usePushMessages } from './usePushMessages';
 
@@ -5,5 +8,8 @@ import { usePushMessages } from './usePushMessages';
 export function SessionEffects(): null {
   useProfileSync();
   usePushMessages();
+  usePlanSync();
+  useReaderSync();
+  useJawshanSync();
   return null;
 }

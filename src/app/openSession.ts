@@ -4,6 +4,7 @@ import type { PageLogEntry } from '../features/pageLog/pageLogEntries';
 import type { Session } from '../hooks/useSession';
 import type { Account } from '../services/accounts';
 import { createAccountStorage } from '../services/accountStorage';
+import { cacheReadingDate } from '../services/habits';
 import { createLiveCache } from '../services/liveCache';
 import { openPageLogQueue } from '../services/pageLogQueue';
 import type { Services } from '../services/services';
@@ -42,7 +43,9 @@ export async function openSession(
     network: services.network,
     clock: services.clock,
     logPages: services.groups.logPages,
-    onLogged: (_entry, units) => cacheChangedUnits(liveCache, units),
+    onLogged: async (entry, units) => {
+      await Promise.all([cacheChangedUnits(liveCache, units), cacheReadingDate(liveCache, entry)]);
+    },
     onRefused: reportRefusal,
     onStorageError: reportStorageError,
   });

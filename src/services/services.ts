@@ -13,6 +13,7 @@ import type {
   ShareService,
 } from './device';
 import type { GroupService } from './groups';
+import type { HabitService } from './habits';
 import type { LocalNotificationService } from './localNotifications';
 import type { PreferenceService } from './preferences';
 import type { InboxService, PushService } from './push';
@@ -39,6 +40,7 @@ export type BackendServices = {
   auth: AuthService;
   profiles: ProfileService;
   groups: GroupService;
+  habits: HabitService;
   preferences: PreferenceService;
   push: PushService;
   inbox: InboxService;

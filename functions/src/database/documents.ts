@@ -1,6 +1,7 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Profile } from '../../../src/features/accounts/profile';
 import type { CalendarDate } from '../../../src/features/dates/calendarDate';
+import type { DiscoverFields } from '../../../src/features/discover/searchTerms';
 import type { Group, Member, Unit } from '../../../src/features/groups/group';
 import type { NotificationPayload } from '../../../src/features/notifications/notification';
 
@@ -13,10 +14,11 @@ export type ProfileDocument = Stored<Profile, 'createdAt'>;
 export type MemberDocument = Stored<Member, 'joinedAt'>;
 export type UnitDocument = Stored<Unit, 'updatedAt'>;
 
-export type GroupDocument = Stored<Group, 'createdAt' | 'completedAt'> & {
-  /** The holder of the unit that was finished last. */
-  lastFinisherId: string | null;
-};
+export type GroupDocument = Stored<Group, 'createdAt' | 'completedAt'> &
+  DiscoverFields & {
+    /** The holder of the unit that was finished last. */
+    lastFinisherId: string | null;
+  };
 
 export type SeriesDocument = {
   inviteCode: string;

@@ -1,5 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, type CollectionReference, type Query } from 'firebase-admin/firestore';
+import type { EmailCodeDocument } from '../emailCode/emailCodeDocument';
+import type { ReportDocument } from '../moderation/reportDocument';
 import type {
   BanDocument,
   GroupDocument,
@@ -41,6 +43,8 @@ export const collections = {
   inviteCodes: () => getCollection<InviteCodeDocument>('inviteCodes'),
   readingLogs: () => getCollection<ReadingLogDocument>('readingLogs'),
   rateLimits: () => getCollection<RateLimitDocument>('rateLimits'),
+  emailCodes: () => getCollection<EmailCodeDocument>('emailCodes'),
+  reports: () => getCollection<ReportDocument>('reports'),
 };
 
 /** The member documents of `userId` in all groups. */

@@ -1,4 +1,5 @@
 import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import { getSearchFields } from '../../../src/features/discover/searchTerms';
 import { countPages } from '../../../src/features/groups/unitProgress';
 import type { Caller } from '../callables/createCallable';
 import type { GroupDocument, MemberDocument, UnitDocument } from '../database/documents';
@@ -42,7 +43,10 @@ export function createRound(
   units: UnitDocument[],
 ): Round {
   const group: GroupDocument = {
+    isUnderReview: false,
     ...settings,
+    ...getSearchFields(settings),
+    isLatestRound: true,
     ...sumUnitCounters(units),
     totalPages: units.reduce((sum, unit) => sum + countPages(unit), 0),
     memberCount: members.length,

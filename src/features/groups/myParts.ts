@@ -18,10 +18,12 @@ export function listMyParts(
   const unitsByKey = new Map(
     [...settledUnits, ...currentUnits].map(unit => [getUnitKey(unit), unit]),
   );
-  const units = [...unitsByKey.values()].sort((a, b) => a.startPage - b.startPage);
-  return groups
-    .filter(group => group.status === 'active')
-    .flatMap(group =>
-      units.filter(unit => unit.groupId === group.id).map(unit => ({ group, unit })),
-    );
+  const activeGroups = groups.filter(group => group.status === 'active');
+  const unitsByGroup = new Map(activeGroups.map(group => [group.id, [] as DisplayedUnit[]]));
+  for (const unit of [...unitsByKey.values()].sort((a, b) => a.startPage - b.startPage)) {
+    unitsByGroup.get(unit.groupId)?.push(unit);
+  }
+  return activeGroups.flatMap(
+    group => unitsByGroup.get(group.id)?.map(unit => ({ group, unit })) ?? [],
+  );
 }

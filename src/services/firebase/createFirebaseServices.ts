@@ -4,6 +4,7 @@ import type { BackendServices } from '../services';
 import { createAuthService } from './authService';
 import { createFirebaseClient, type FirebaseOptions } from './client';
 import { createGroupService } from './groupService';
+import { createHabitService } from './habitService';
 import { createInboxService } from './inboxService';
 import { createPreferenceService } from './preferenceService';
 import { createProfileService } from './profileService';
@@ -18,6 +19,7 @@ export function createFirebaseServices(
     auth: createAuthService(client),
     profiles: createProfileService(client),
     groups: createGroupService(client),
+    habits: createHabitService(client),
     preferences: createPreferenceService(client),
     inbox,
     push: createPushService(client, inbox, options.storage),
