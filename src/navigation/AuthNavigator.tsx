@@ -1,9 +1,11 @@
 import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { RequestCodeScreen } from '../screens/auth/RequestCodeScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { STACK_OPTIONS, useContainerProps } from './navigationOptions';
 
@@ -13,6 +15,8 @@ export const AuthStack = createNativeStackNavigator({
     Welcome: WelcomeScreen,
     SignIn: SignInScreen,
     SignUp: SignUpScreen,
+    RequestCode: RequestCodeScreen,
+    VerifyCode: VerifyCodeScreen,
     ResetPassword: ResetPasswordScreen,
   },
 });

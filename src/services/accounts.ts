@@ -1,4 +1,9 @@
 import type { Credentials } from '../features/accounts/credentials';
+import type {
+  RequestEmailCodeInput,
+  VerifiedEmailCode,
+  VerifyEmailCodeInput,
+} from '../features/accounts/emailCode';
 import type { CreateProfileInput, Language, Profile } from '../features/accounts/profile';
 import type { Observer, Unsubscribe } from './subscription';
 
@@ -10,6 +15,12 @@ export type AuthService = {
   watchAccount: (listener: (account: Account | null) => void) => Unsubscribe;
   signUp: (credentials: Credentials, language: Language) => Promise<void>;
   signIn: (credentials: Credentials) => Promise<void>;
+  requestEmailCode: (input: RequestEmailCodeInput) => Promise<void>;
+  signInWithEmailCode: (
+    input: VerifyEmailCodeInput,
+  ) => Promise<Pick<VerifiedEmailCode, 'isPasswordRevoked'>>;
+  /** Needs a sign-in within the last few minutes. */
+  setPassword: (password: string) => Promise<void>;
   sendPasswordReset: (email: string, language: Language) => Promise<void>;
   signOut: () => Promise<void>;
 };
@@ -23,4 +34,7 @@ export type ProfileService = {
   watchProfile: (userId: string, observer: Observer<Profile | null>) => Unsubscribe;
   createProfile: (input: CreateProfileInput) => Promise<void>;
   updateProfile: (userId: string, changes: ProfileChanges) => Promise<void>;
+  sendFeedback: (userId: string, text: string) => Promise<void>;
+  /** Deletes the account on the server. A repeated call finishes an interrupted one. */
+  deleteAccount: () => Promise<void>;
 };

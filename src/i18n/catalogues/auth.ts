@@ -30,6 +30,7 @@ export const auth = defineCatalogue({
     backToSignIn: 'Back to sign-in',
     nameTitle: 'What should we call you?',
     useAnotherAccount: 'Use another account',
+    termsNotice: 'By continuing you accept the terms of use.',
   },
   tr: {
     appName: 'Halqa',
@@ -60,6 +61,7 @@ export const auth = defineCatalogue({
     backToSignIn: 'Girişe dön',
     nameTitle: 'Size nasıl hitap edelim?',
     useAnotherAccount: 'Başka hesap kullan',
+    termsNotice: 'Devam ederek kullanım koşullarını kabul edersiniz.',
   },
   ar: {
     appName: 'حلقة',
@@ -91,6 +93,7 @@ export const auth = defineCatalogue({
     backToSignIn: 'العودة إلى تسجيل الدخول',
     nameTitle: 'بماذا نناديك؟',
     useAnotherAccount: 'استخدام حساب آخر',
+    termsNotice: 'بالمتابعة فإنك توافق على شروط الاستخدام.',
   },
   de: {
     appName: 'Halqa',
@@ -123,6 +126,7 @@ export const auth = defineCatalogue({
     backToSignIn: 'Zurück zur Anmeldung',
     nameTitle: 'Wie dürfen wir dich nennen?',
     useAnotherAccount: 'Anderes Konto verwenden',
+    termsNotice: 'Wenn du fortfährst, akzeptierst du die Nutzungsbedingungen.',
   },
   es: {
     appName: 'Halqa',
@@ -154,6 +158,7 @@ export const auth = defineCatalogue({
     backToSignIn: 'Volver al inicio de sesión',
     nameTitle: '¿Cómo te llamas?',
     useAnotherAccount: 'Usar otra cuenta',
+    termsNotice: 'Al continuar aceptas las condiciones de uso.',
   },
   ja: {
     appName: 'Halqa',
@@ -184,5 +189,6 @@ export const auth = defineCatalogue({
     backToSignIn: 'ログインに戻る',
     nameTitle: 'お名前を教えてください',
     useAnotherAccount: '別のアカウントを使う',
+    termsNotice: '続行すると、利用規約に同意したものとみなされます。',
   },
 });

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { useServices } from '../../hooks/useServices';
 import { EmailField, PasswordField } from './AccountFields';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'emailCode']);
   const navigation = useNavigation();
   const { auth } = useServices();
   const { control, handleSubmit, setFocus, getValues } = useForm({
@@ -41,6 +42,12 @@ export function SignInScreen(): ReactElement {
       />
       <ErrorBanner error={signIn.error} onRetry={submit} />
       <Button label={t('signIn')} isBusy={signIn.isPending} onPress={submit} />
+      <Button
+        variant="tonal"
+        icon={Mail}
+        label={t('emailCode:signInWithCode')}
+        onPress={() => navigation.navigate('RequestCode', { email: getValues('email') })}
+      />
       <Column>
         <Button
           variant="plain"

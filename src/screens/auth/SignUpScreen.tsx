@@ -13,6 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSignUpStore } from '../../store/signUpStore';
 import { useTheme } from '../../theme/useTheme';
 import { EmailField, NameField, PasswordField } from './AccountFields';
+import { TermsNotice } from './TermsNotice';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -58,6 +59,7 @@ export function SignUpScreen(): ReactElement {
         label={t('haveAccount')}
         onPress={() => navigation.dispatch(StackActions.replace('SignIn'))}
       />
+      <TermsNotice />
     </Screen>
   );
 }

@@ -3,15 +3,18 @@ import {
   onAuthStateChanged,
   sendEmailVerification,
   sendPasswordResetEmail,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
 } from 'firebase/auth';
-import { getErrorReason } from '../../features/errors/AppError';
+import type { VerifiedEmailCode } from '../../features/accounts/emailCode';
+import { AppError, getErrorReason } from '../../features/errors/AppError';
 import type { AuthService } from '../accounts';
 import type { FirebaseClient } from './client';
 import { awaitRequest } from './errors';
 
-export function createAuthService({ auth }: FirebaseClient): AuthService {
+export function createAuthService({ auth, callFunction }: FirebaseClient): AuthService {
   return {
     watchAccount: listener =>
       onAuthStateChanged(auth, user =>
@@ -28,6 +31,22 @@ export function createAuthService({ auth }: FirebaseClient): AuthService {
 
     signIn: async ({ email, password }) => {
       await awaitRequest(signInWithEmailAndPassword(auth, email, password));
+    },
+
+    requestEmailCode: input => callFunction('requestEmailCode', input),
+
+    signInWithEmailCode: async input => {
+      const { token, isPasswordRevoked } = await callFunction<VerifiedEmailCode>(
+        'verifyEmailCode',
+        input,
+      );
+      await awaitRequest(signInWithCustomToken(auth, token));
+      return { isPasswordRevoked };
+    },
+
+    setPassword: async password => {
+      if (!auth.currentUser) throw new AppError('signedOut');
+      await awaitRequest(updatePassword(auth.currentUser, password));
     },
 
     sendPasswordReset: async (email, language) => {

@@ -1,4 +1,4 @@
-import { doc, updateDoc } from 'firebase/firestore';
+import { addDoc, collection, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import type { ProfileService } from '../accounts';
 import type { FirebaseClient } from './client';
 import { awaitRequest } from './errors';
@@ -10,5 +10,10 @@ export function createProfileService({ firestore, callFunction }: FirebaseClient
     createProfile: input => callFunction('createProfile', input),
     updateProfile: (userId, changes) =>
       awaitRequest(updateDoc(doc(firestore, 'users', userId), changes)),
+    sendFeedback: async (userId, text) => {
+      const feedback = { userId, text, createdAt: serverTimestamp() };
+      await awaitRequest(addDoc(collection(firestore, 'feedback'), feedback));
+    },
+    deleteAccount: () => callFunction('deleteAccount', {}),
   };
 }
