@@ -17,13 +17,11 @@ const storage: KeyValueStorage = {
 };
 
 const network: NetworkService = {
-  isOnline: () => navigator.onLine,
-  subscribe: listener => {
-    const controller = new AbortController();
-    window.addEventListener('online', () => listener(), controller);
-    window.addEventListener('offline', () => listener(), controller);
-    return () => controller.abort();
-  },
+  isOnline: () => !usePhoneState.getState().isInAirplaneMode,
+  subscribe: listener =>
+    usePhoneState.subscribe((state, previous) => {
+      if (state.isInAirplaneMode !== previous.isInAirplaneMode) listener();
+    }),
 };
 
 async function readContentText(path: string): Promise<string> {
@@ -39,6 +37,8 @@ function writeClipboard(text: string): void {
 
 /** The browser's stand-ins for a phone. */
 export function createBrowserServices(): DeviceServices {
+  window.addEventListener('online', () => usePhoneState.setState({ isInAirplaneMode: false }));
+  window.addEventListener('offline', () => usePhoneState.setState({ isInAirplaneMode: true }));
   return {
     storage,
     network,

@@ -4,6 +4,8 @@ import type { LocalNotification } from '../../src/services/localNotifications';
 
 /** What a phone's system holds outside the app. Tests read and set it through `window.halqa`. */
 export type PhoneState = {
+  /** Chromium's offline emulation does not keep `navigator.onLine` false across a reload. */
+  isInAirplaneMode: boolean;
   fontScale: number;
   clockOffsetMs: number;
   hasNotificationPermission: boolean;
@@ -16,6 +18,7 @@ export type PhoneState = {
 };
 
 const INITIAL_STATE: PhoneState = {
+  isInAirplaneMode: false,
   fontScale: 1,
   clockOffsetMs: 0,
   hasNotificationPermission: true,

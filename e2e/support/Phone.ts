@@ -67,6 +67,7 @@ export class Phone {
       );
     }
     await context.setOffline(isOffline);
+    await this.setState({ isInAirplaneMode: isOffline });
     if (!isOffline) await context.unrouteAll({ behavior: 'ignoreErrors' });
   }
 

@@ -25,11 +25,12 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors, language, direction, fontScale } = useTheme();
+  const { colors, language, direction, fontScale, isLargeText } = useTheme();
   return (
     <Text
       {...textProps}
       allowFontScaling={false}
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
       style={[
         getTextStyle(variant, language, Math.min(fontScale, maxScale)),
         { color: colors[color], writingDirection: direction },

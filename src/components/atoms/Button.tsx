@@ -36,7 +36,7 @@ export type ButtonProps = {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'primary', size = 'medium', icon, isBusy } = props;
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { fill, content } = VARIANTS[variant];
   return (
     <Tappable
@@ -49,7 +49,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, styles[size], { backgroundColor: colors[fill] }, props.style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon icon={icon} color={content} size={20} />}
+      {!isBusy && !isLargeText && icon && <Icon icon={icon} color={content} size={20} />}
       <AppText
         variant={size === 'large' ? 'title' : 'subtitle'}
         color={content}

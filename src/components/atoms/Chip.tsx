@@ -16,7 +16,7 @@ export function Chip({ label, icon, fill = 'section', color = 'text' }: Props): 
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: colors[fill] }]}>
       {icon && <Icon icon={icon} color={color} size={15} />}
-      <AppText variant="captionStrong" color={color} style={styles.label}>
+      <AppText variant="captionStrong" maxScale={1.3} color={color} style={styles.label}>
         {label}
       </AppText>
     </Row>

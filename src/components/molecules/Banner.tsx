@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
@@ -26,15 +27,17 @@ type Props = {
 };
 
 export function Banner({ message, tone = 'info', icon, action }: Props): ReactElement {
+  const { isLargeText } = useTheme();
   const { fill, color, icon: toneIcon } = TONES[tone];
   return (
     <Card fill={fill} style={styles.banner}>
       <Row>
-        <Icon icon={icon ?? toneIcon} color={color} size={20} />
+        {!isLargeText && <Icon icon={icon ?? toneIcon} color={color} size={20} />}
         <AppText
           role={tone === 'error' ? 'alert' : undefined}
           aria-live="polite"
           variant="caption"
+          maxScale={1.6}
           color={color}
           style={styles.message}
         >

@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
             {title}
           </AppText>
         )}
-        <AppText color="textMuted" isCentered>
+        <AppText color="textMuted" maxScale={1.6} isCentered>
           {message}
         </AppText>
       </Column>

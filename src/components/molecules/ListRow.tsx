@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { Column } from '../atoms/Column';
 import { Icon } from '../atoms/Icon';
@@ -22,18 +23,19 @@ export type ListRowProps = Pick<TappableProps, 'role' | 'aria-checked'> & {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, leading, trailing, isDestructive, onPress, ...roleProps } = props;
+  const { isLargeText } = useTheme();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <IconBadge icon={icon} fill="background" color={isDestructive ? 'danger' : 'brand'} />
       )}
       {leading}
       <Column isFlexible>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+        <AppText variant="bodyStrong" maxScale={1.7} color={isDestructive ? 'danger' : 'text'}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" maxScale={1.7} color="textMuted">
             {subtitle}
           </AppText>
         )}

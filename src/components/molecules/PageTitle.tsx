@@ -16,7 +16,11 @@ export function PageTitle({ title, subtitle, actions }: Props): ReactElement {
         </AppText>
         {actions}
       </Row>
-      {!!subtitle && <AppText color="textMuted">{subtitle}</AppText>}
+      {!!subtitle && (
+        <AppText color="textMuted" maxScale={1.5}>
+          {subtitle}
+        </AppText>
+      )}
     </Column>
   );
 }

@@ -161,7 +161,7 @@ export const errors = defineCatalogue({
     invalidRange: 'يجب أن تغطي الصفحات الجزء كاملًا دون فراغ أو تداخل.',
   },
   de: {
-    offline: 'Dafür brauchst du eine Internetverbindung. Verbinde dich und versuche es erneut.',
+    offline: 'Dafür brauchst du Internet. Verbinde dich und versuche es erneut.',
     timeout: 'Das dauert zu lange. Prüfe deine Verbindung und versuche es erneut.',
     unavailable:
       'Halqa ist gerade nicht erreichbar. Prüfe deine Verbindung und versuche es erneut.',
