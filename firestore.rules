@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// A path with no rule is closed to clients: inviteCodes, rateLimits and series/{id}/bans.
+// A path with no rule is closed to clients: inviteCodes, emailCodes, rateLimits, reports and series/{id}/bans.
 // Roles, counters and progress have no write rule: only Cloud Functions write them.
 service cloud.firestore {
   match /databases/{database}/documents {
@@ -83,9 +83,11 @@ service cloud.firestore {
     }
 
     function isValidBlockedUsers(data) {
-      return hasExactly(data, ['userIds', 'updatedAt'])
+      return hasExactly(data, ['userIds', 'displayNames', 'updatedAt'])
         && data.userIds is list
-        && data.userIds.size() <= 500;
+        && data.userIds.size() <= 500
+        && data.displayNames is map
+        && data.displayNames.keys().hasOnly(data.userIds);
     }
 
     function isValidPreference(name, data) {

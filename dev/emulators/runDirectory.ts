@@ -31,10 +31,16 @@ function createEmulatorConfig(ports: Ports): object {
 }
 
 /** The values of the functions' parameters, in dotenv format. */
-function formatFunctionsEnvironment(ports: Ports): string {
+function formatFunctionsEnvironment(): string {
   const variables = {
     FUNCTIONS_REGION: EMULATOR_REGION,
-    SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
+    SENDER_EMAIL: 'codes@example.com',
+    PUBLISHER_NAME: 'Example Publisher',
+    CONTACT_EMAIL: 'contact@example.com',
+    PLAY_STORE_URL: 'https://example.com/play-store',
+    APP_STORE_URL: 'https://example.com/app-store',
+    ANDROID_CERTIFICATE_FINGERPRINT: Array(32).fill('00').join(':'),
+    APPLE_TEAM_ID: 'EXAMPLE000',
   };
   return Object.entries(variables)
     .map(([name, value]) => `${name}=${value}\n`)
@@ -55,7 +61,12 @@ export async function prepareRunDirectory(ports: Ports): Promise<string> {
     ),
     writeFile(
       path.join(functionsDirectory, `.env.${EMULATOR_PROJECT_ID}`),
-      formatFunctionsEnvironment(ports),
+      formatFunctionsEnvironment(),
+    ),
+    // The emulator reads secrets from this file instead of Secret Manager.
+    writeFile(
+      path.join(functionsDirectory, '.secret.local'),
+      `SMTP_URL=smtp://${LOOPBACK_HOST}:${ports.smtp}\n`,
     ),
     ...[...Object.values(firebaseConfig.firestore), 'functions/package.json'].map(file =>
       copyFile(path.join(PROJECT_DIRECTORY, file), path.join(runDirectory, file)),

@@ -3,7 +3,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { InlineConfig, Plugin } from 'vite';
 import { BUILD_DIRECTORY, PROJECT_DIRECTORY } from '../../content/directories';
-import { LOOPBACK_HOST, type Ports } from '../ports';
+import { LEGAL_PAGES } from '../../src/features/accounts/legalPages';
+import { EMULATOR_REGION } from '../emulators/runDirectory';
+import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, type Ports } from '../ports';
 
 export type PreviewMode = 'development' | 'production';
 
@@ -50,7 +52,10 @@ function createWorkletsPlugin(): Plugin {
 export function createViteConfig(ports: Ports, mode: PreviewMode): InlineConfig {
   const cacheDirectory = path.join(PROJECT_DIRECTORY, '.cache', `preview-${ports.preview}`);
   const fontFiles = readdirSync(path.join(BUILD_DIRECTORY, 'assets/fonts'));
-  const server = { host: LOOPBACK_HOST, port: ports.preview, strictPort: true };
+  // The preview is also the invite host, so it forwards the legal pages to their function.
+  const pagesUrl = `http://${LOOPBACK_HOST}:${ports.functions}/${EMULATOR_PROJECT_ID}/${EMULATOR_REGION}/invitePages`;
+  const proxy = Object.fromEntries(LEGAL_PAGES.map(page => [`/${page}`, pagesUrl]));
+  const server = { host: LOOPBACK_HOST, port: ports.preview, strictPort: true, proxy };
   const define = {
     global: 'globalThis',
     __DEV__: String(mode === 'development'),

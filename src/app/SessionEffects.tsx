@@ -1,3 +1,4 @@
+import { useBlockedUsersSync } from '../hooks/useBlockedUsers';
 import { useJawshanSync } from '../hooks/useJawshan';
 import { usePlanSync } from '../hooks/usePlanSync';
 import { useReaderSync } from '../hooks/useReaderSync';
@@ -11,5 +12,6 @@ export function SessionEffects(): null {
   usePlanSync();
   useReaderSync();
   useJawshanSync();
+  useBlockedUsersSync();
   return null;
 }

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isFromBlockedUser } from '../features/discover/blockedUsers';
 import { buildAppUrl } from '../features/links/appLinks';
 import type { InboxNotification } from '../features/notifications/notification';
 import { getNotificationPath } from '../features/notifications/notificationPath';
 import { useNotificationText } from '../hooks/useNotificationText';
 import { useServices } from '../hooks/useServices';
+import { useBlockedUsersStore } from '../store/blockedUsersStore';
 
 /** Shows each push message as a system notification in the user's language. */
 export function usePushMessages(): void {
@@ -13,6 +15,7 @@ export function usePushMessages(): void {
   const getText = useNotificationText();
 
   const displayMessage = useEffectEvent((message: InboxNotification) => {
+    if (isFromBlockedUser(message, useBlockedUsersStore.getState().userIds)) return;
     notifications
       .display({
         id: message.id,

@@ -1,4 +1,7 @@
+import { useMemo } from 'react';
+import { isFromBlockedUser } from '../features/discover/blockedUsers';
 import type { InboxNotification } from '../features/notifications/notification';
+import { useBlockedUsersStore } from '../store/blockedUsersStore';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -6,7 +9,13 @@ import { useSession } from './useSession';
 export function useInbox(): LiveQuery<InboxNotification[]> {
   const { inbox } = useServices();
   const { userId } = useSession();
-  return useLiveQuery<InboxNotification[]>('inbox', observer =>
+  const blockedUserIds = useBlockedUsersStore(state => state.userIds);
+  const query = useLiveQuery<InboxNotification[]>('inbox', observer =>
     inbox.watchNotifications(userId, observer),
   );
+  const data = useMemo(
+    () => query.data?.filter(notification => !isFromBlockedUser(notification, blockedUserIds)),
+    [query.data, blockedUserIds],
+  );
+  return { ...query, data };
 }

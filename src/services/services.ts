@@ -12,6 +12,7 @@ import type {
   PlatformComponents,
   ShareService,
 } from './device';
+import type { DiscoverService } from './discover';
 import type { GroupService } from './groups';
 import type { HabitService } from './habits';
 import type { LocalNotificationService } from './localNotifications';
@@ -39,6 +40,7 @@ export type DeviceServices = {
 export type BackendServices = {
   auth: AuthService;
   profiles: ProfileService;
+  discover: DiscoverService;
   groups: GroupService;
   habits: HabitService;
   preferences: PreferenceService;

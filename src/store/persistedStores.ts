@@ -1,4 +1,5 @@
 import { useAccountStore } from './accountStore';
+import { useBlockedUsersStore } from './blockedUsersStore';
 import { useBookmarkStore } from './bookmarkStore';
 import { useCelebratedBadgesStore } from './celebratedBadgesStore';
 import { useCountedPagesStore } from './countedPagesStore';
@@ -29,4 +30,5 @@ export const ACCOUNT_STORES: Persistable[] = [
   usePlanStore,
   useCelebratedBadgesStore,
   useJawshanProgressStore,
+  useBlockedUsersStore,
 ];

@@ -1,4 +1,9 @@
-import { onCall, type CallableFunction, type CallableRequest } from 'firebase-functions/https';
+import {
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+} from 'firebase-functions/https';
 import type { z } from 'zod';
 import { AppError, isErrorReason } from '../../../src/features/errors/AppError';
 import { readDocuments } from '../database/readDocuments';
@@ -26,8 +31,9 @@ export function requireUserId(request: CallableRequest): string {
 export function createPublicCallable<Input, Output>(
   schema: z.ZodType<Input>,
   handle: (input: Input, request: CallableRequest) => Promise<Output>,
+  options?: Pick<CallableOptions, 'secrets'>,
 ): Callable<Output> {
-  return onCall({ region }, async (request: CallableRequest<unknown>) => {
+  return onCall({ region, ...options }, async (request: CallableRequest<unknown>) => {
     try {
       return await handle(parseInput(schema, request.data), request);
     } catch (error) {

@@ -95,7 +95,7 @@ describe('preferences', () => {
     bookmarks: { entries: { '2:255': 1 } },
     plan: { startDate: '2027-02-08', endDate: '2027-03-08', startPage: 1, nextPage: 605 },
     jawshan: { readSections: createList(101), lastSection: 101 },
-    blockedUsers: { userIds: ['someone'] },
+    blockedUsers: { userIds: ['someone'], displayNames: { someone: 'Name' } },
   };
   const getPath = name => `${ownerPath}/preferences/${name}`;
   const listWriters = (name, changes = {}) =>
@@ -142,6 +142,7 @@ describe('preferences', () => {
     const roles = await rules.listAllowedRoles((client, userId) =>
       setDoc(doc(client, `users/${userId}/preferences/blockedUsers`), {
         userIds: [],
+        displayNames: {},
         updatedAt: 1,
       }),
     );

@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../device';
 import type { BackendServices } from '../services';
 import { createAuthService } from './authService';
 import { createFirebaseClient, type FirebaseOptions } from './client';
+import { createDiscoverService } from './discoverService';
 import { createGroupService } from './groupService';
 import { createHabitService } from './habitService';
 import { createInboxService } from './inboxService';
@@ -18,6 +19,7 @@ export function createFirebaseServices(
   return {
     auth: createAuthService(client),
     profiles: createProfileService(client),
+    discover: createDiscoverService(client),
     groups: createGroupService(client),
     habits: createHabitService(client),
     preferences: createPreferenceService(client),

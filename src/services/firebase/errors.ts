@@ -12,6 +12,7 @@ const REASONS_BY_CODE: Record<string, ErrorReason> = {
   'auth/invalid-credential': 'wrongCredentials',
   'auth/invalid-email': 'emailInvalid',
   'auth/network-request-failed': 'unavailable',
+  'auth/requires-recent-login': 'signedOut',
   'auth/timeout': 'timeout',
   'auth/too-many-requests': 'rateLimited',
   'auth/user-disabled': 'accountDisabled',
