@@ -57,6 +57,7 @@ const REFUSAL_REASONS = [
   'notHolder',
   'noFreeUnit',
   'invalidRange',
+  'openUnitLimit',
 ] as const;
 
 export type ErrorReason = (typeof TRANSIENT_REASONS)[number] | (typeof REFUSAL_REASONS)[number];

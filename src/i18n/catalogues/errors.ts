@@ -53,6 +53,8 @@ export const errors = defineCatalogue({
     notHolder: 'This part is no longer yours.',
     noFreeUnit: 'Every part is already taken.',
     invalidRange: 'The page ranges must cover the juz without gaps or overlap.',
+    openUnitLimit:
+      'This group limits how many unfinished parts one member can hold. Finish or release one first, or take fewer.',
   },
   tr: {
     offline: 'Bunun için internet bağlantısı gerekiyor. Bağlanıp tekrar deneyin.',
@@ -106,6 +108,8 @@ export const errors = defineCatalogue({
     notHolder: 'Bu bölüm artık sizde değil.',
     noFreeUnit: 'Bütün bölümler alınmış.',
     invalidRange: 'Sayfa aralıkları cüzü boşluksuz ve çakışmadan kapsamalı.',
+    openUnitLimit:
+      'Bu grupta bir üyenin alabileceği bitmemiş bölüm sayısı sınırlı. Önce birini bitirin, bırakın veya daha az alın.',
   },
   ar: {
     offline: 'يلزم الاتصال بالإنترنت. اتصل ثم حاول مجددًا.',
@@ -159,6 +163,8 @@ export const errors = defineCatalogue({
     notHolder: 'هذا الورد لم يعد لك.',
     noFreeUnit: 'جميع الأوراد محجوزة.',
     invalidRange: 'يجب أن تغطي الصفحات الجزء كاملًا دون فراغ أو تداخل.',
+    openUnitLimit:
+      'تحدّ هذه المجموعة عدد الأوراد غير المكتملة لكل عضو. أتمّ وردًا أو اتركه أولًا، أو خذ عددًا أقل.',
   },
   de: {
     offline: 'Dafür brauchst du Internet. Verbinde dich und versuche es erneut.',
@@ -219,6 +225,8 @@ export const errors = defineCatalogue({
     noFreeUnit: 'Alle Teile sind schon vergeben.',
     invalidRange:
       'Die Seitenbereiche müssen den Dschuz lückenlos und ohne Überschneidung abdecken.',
+    openUnitLimit:
+      'Diese Gruppe begrenzt die offenen Teile pro Mitglied. Beende erst einen, gib einen frei oder nimm weniger.',
   },
   es: {
     offline: 'Hace falta conexión a internet. Conéctate y vuelve a intentarlo.',
@@ -273,6 +281,8 @@ export const errors = defineCatalogue({
     notHolder: 'Esta parte ya no es tuya.',
     noFreeUnit: 'Todas las partes están tomadas.',
     invalidRange: 'Los tramos deben cubrir el yuz sin huecos ni solapes.',
+    openUnitLimit:
+      'Este grupo limita las partes sin terminar por miembro. Termina o libera una primero, o toma menos.',
   },
   ja: {
     offline: 'インターネット接続が必要です。接続してからもう一度お試しください。',
@@ -329,5 +339,7 @@ export const errors = defineCatalogue({
     notHolder: 'この範囲はもうあなたの担当ではありません。',
     noFreeUnit: 'すべての範囲に担当者がいます。',
     invalidRange: 'ページ範囲は重複や抜けなくジュズ全体を含む必要があります。',
+    openUnitLimit:
+      'このグループでは、1人が持てる未完了の担当数に上限があります。先に読み終えるか手放すか、数を減らしてください。',
   },
 });
