@@ -85,3 +85,14 @@ export function advancePlan(
     nextPage: Math.min(plan.nextPage + pageCount, PAGE_COUNT + 1),
   };
 }
+
+/** Applies the plan form. Today's progress is kept unless `changes.nextPage` differs. */
+export function revisePlan(
+  plan: ReadingPlan | null,
+  changes: Pick<ReadingPlan, 'nextPage' | 'endDate'>,
+  today: CalendarDate,
+): ReadingPlan {
+  return plan?.nextPage === changes.nextPage
+    ? { ...startDay(plan, today), endDate: changes.endDate }
+    : createPlan(changes.nextPage, today, changes.endDate);
+}
