@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getSurahName } from '../../../features/quran/surahs';
+import { formatVerseKey, type VerseKey } from '../../../features/quran/verses';
+import { usePlaybackState, useRecitation } from '../../../hooks/useRecitation';
+import { useRecitationStore } from '../../../store/recitationStore';
+import { spacing } from '../../../theme/spacing';
+import { useTheme } from '../../../theme/useTheme';
+import { AppText } from '../../atoms/AppText';
+import { Button } from '../../atoms/Button';
+import { IconBadge } from '../../atoms/IconBadge';
+import { Row } from '../../atoms/Row';
+import { Banner } from '../../molecules/Banner';
+import { HeroCard } from '../../molecules/HeroCard';
+import { ListSection } from '../../molecules/ListSection';
+import { DownloadRow } from '../DownloadRow';
+import { Sheet } from '../Sheet';
+import { ReciterRow, SleepTimerRow, SpeedRow } from './PlayerChoices';
+import { PlayPauseButton } from './PlayPauseButton';
+import { RepeatOptions } from './RepeatOptions';
+import { SeekBar } from './SeekBar';
+import { SkipButton } from './SkipButton';
+
+type Props = { verse: VerseKey; isOpen: boolean; onClose: () => void };
+
+function TransportCard({ verse }: { verse: VerseKey }): ReactElement {
+  const { t } = useTranslation('recitation');
+  const selection = usePlaybackState(state => state.selection);
+  return (
+    <HeroCard>
+      {selection && (
+        <AppText variant="label" color="heroAccent" isCentered>
+          {t('playsUntil', { verse: formatVerseKey(selection.last) })}
+        </AppText>
+      )}
+      <SeekBar verse={verse} />
+      <Row gap="lg" style={styles.controls}>
+        <SkipButton step={-1} fill="heroOverlay" size={56} />
+        <PlayPauseButton size={72} />
+        <SkipButton step={1} fill="heroOverlay" size={56} />
+      </Row>
+    </HeroCard>
+  );
+}
+
+function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement {
+  const { t } = useTranslation('recitation');
+  const navigation = useNavigation();
+  const { playback } = useRecitation();
+  const reciterId = useRecitationStore(state => state.reciterId);
+  const failure = usePlaybackState(state => state.failure);
+  const remoteBytes = usePlaybackState(state => state.index?.bytes);
+
+  function openReader(): void {
+    onClose();
+    navigation.navigate('Reader', verse, { pop: true });
+  }
+
+  return (
+    <>
+      {failure && <Banner tone="error" message={t(failure)} />}
+      <TransportCard verse={verse} />
+      <RepeatOptions verse={verse} />
+      <ListSection>
+        <ReciterRow surah={verse.surah} />
+        <SpeedRow />
+        <SleepTimerRow />
+        <View style={styles.download}>
+          <DownloadRow
+            reciterId={reciterId}
+            surah={verse.surah}
+            remoteBytes={remoteBytes}
+            title={t('listenOffline')}
+            leading={<IconBadge icon={HardDriveDownload} fill="background" />}
+          />
+        </View>
+      </ListSection>
+      <Row isWrapping gap="xs">
+        <Button
+          variant="tonal"
+          size="small"
+          icon={BookOpen}
+          label={t('showVerse')}
+          onPress={openReader}
+          style={styles.action}
+        />
+        <Button
+          variant="tonal"
+          size="small"
+          icon={Square}
+          label={t('stop')}
+          onPress={playback.stop}
+          style={styles.action}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function PlayerSheet({ verse, isOpen, onClose }: Props): ReactElement {
+  const { language } = useTheme();
+  return (
+    <Sheet title={getSurahName(verse.surah, language)} isOpen={isOpen} onClose={onClose}>
+      <PlayerContent verse={verse} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { justifyContent: 'center' },
+  download: { paddingVertical: spacing.xs },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,64 @@
+import type { WordRange } from '../reader/highlight';
+import { findVerseAtPosition, getVerseStartMs, type SurahIndex } from './surahIndex';
+
+/** The resolution of the source timings. */
+export const TICK_MS = 10;
+
+/** A segment of the source: 0-based word indexes, and times within the verse's own audio file. */
+export type TimingSegment = [firstWord: number, endWord: number, startMs: number, endMs: number];
+
+/**
+ * For each word, the ticks from the previous word's start (or the verse's start) to its own. A word
+ * with 0 is highlighted together with the previous one. Empty for a verse without usable timings.
+ */
+export type VerseTimings = number[];
+
+/** `words` is null where the whole verse is highlighted, and empty during the opening basmala. */
+export type RecitedWords = { verse: number; words: WordRange | null };
+
+const NO_WORDS: WordRange = { first: 0, endExclusive: 0 };
+
+/** A word that the source skips, or gives no duration, joins the next segment. */
+export function encodeVerseTimings(segments: TimingSegment[], wordCount: number): VerseTimings {
+  if (Math.max(0, ...segments.map(([, endWord]) => endWord)) !== wordCount) return [];
+
+  const timings: VerseTimings = [];
+  let previousTick = 0;
+  for (const [, endWord, startMs, endMs] of segments) {
+    if (endMs <= startMs && endWord < wordCount) continue;
+    const tick = Math.max(Math.round(startMs / TICK_MS), previousTick);
+    while (timings.length < endWord) {
+      timings.push(tick - previousTick);
+      previousTick = tick;
+    }
+  }
+  return timings;
+}
+
+/** The first word counts from the verse's start, and each word lasts until the next one starts. */
+export function findWordsAtOffset(timings: VerseTimings, offsetMs: number): WordRange | null {
+  if (timings.length === 0) return null;
+  let first = 0;
+  let startMs = 0;
+  for (let wordIndex = 0; wordIndex < timings.length; wordIndex++) {
+    const tickCount = timings[wordIndex] ?? 0;
+    startMs += tickCount * TICK_MS;
+    if (wordIndex === 0 || tickCount === 0) continue;
+    if (startMs > offsetMs) return { first, endExclusive: wordIndex };
+    first = wordIndex;
+  }
+  return { first, endExclusive: timings.length };
+}
+
+/** `surahTimings` has one entry a verse, or none in a build without timings. */
+export function findRecitedWords(
+  index: SurahIndex,
+  surahTimings: VerseTimings[],
+  positionMs: number,
+): RecitedWords {
+  const verse = findVerseAtPosition(index, positionMs);
+  const offsetMs = positionMs - getVerseStartMs(index, verse);
+  const words =
+    offsetMs < 0 ? NO_WORDS : findWordsAtOffset(surahTimings[verse - 1] ?? [], offsetMs);
+  return { verse, words };
+}

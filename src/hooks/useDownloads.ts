@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import {
+  isSameDownload,
+  summarizeDownloads,
+  type Download,
+  type DownloadKey,
+  type DownloadSummary,
+} from '../features/recitation/downloads';
+import type { ReciterId } from '../features/recitation/reciters';
+import { useDownloadStore } from '../store/downloadStore';
+
+export function useDownload(key: DownloadKey): Download | undefined {
+  return useDownloadStore(({ downloads }) => downloads.find(entry => isSameDownload(entry, key)));
+}
+
+export function useDownloadSummary(reciterId: ReciterId): DownloadSummary {
+  const downloads = useDownloadStore(state => state.downloads);
+  return useMemo(() => summarizeDownloads(downloads, reciterId), [downloads, reciterId]);
+}

@@ -1,0 +1,122 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  enqueueDownloads,
+  isSameDownload,
+  removeDownloads,
+  type Download,
+  type DownloadKey,
+} from '../features/recitation/downloads';
+import { getRecitationFailure } from '../features/recitation/RecitationError';
+import type { ReciterId } from '../features/recitation/reciters';
+import type { NetworkService } from './device';
+import type { MediaStore } from './mediaStore';
+import type { Unsubscribe } from './subscription';
+
+export type DownloadQueue = {
+  /** The progress of the download whose status is 'downloading'. */
+  progressStore: StoreApi<{ fraction: number }>;
+  /** Resumes the stored queue and works through it until the result is called. */
+  start: () => Unsubscribe;
+  /** Also retries the `surahs` that have failed. */
+  enqueue: (reciterId: ReciterId, surahs: readonly number[]) => void;
+  /** Cancels the `surahs` that are pending and deletes those that are stored. */
+  remove: (reciterId: ReciterId, surahs: readonly number[]) => Promise<void>;
+};
+
+type QueueOptions = {
+  store: StoreApi<{ downloads: Download[] }>;
+  media: MediaStore;
+  network: NetworkService;
+};
+
+/** Downloads one surah at a time, and waits while the phone is offline. */
+export function createDownloadQueue({ store, media, network }: QueueOptions): DownloadQueue {
+  const progressStore = createStore(() => ({ fraction: 0 }));
+  let active: (DownloadKey & { abortController: AbortController }) | null = null;
+  let isStarted = false;
+
+  function findDownload(key: DownloadKey): Download | undefined {
+    return store.getState().downloads.find(entry => isSameDownload(entry, key));
+  }
+
+  function updateDownload(key: DownloadKey, changes: Partial<Download>): void {
+    store.setState(({ downloads }) => ({
+      downloads: downloads.map(entry =>
+        isSameDownload(entry, key) ? { ...entry, ...changes } : entry,
+      ),
+    }));
+  }
+
+  function removeEntries(reciterId: ReciterId, surahs: readonly number[]): void {
+    store.setState(state => ({ downloads: removeDownloads(state.downloads, reciterId, surahs) }));
+  }
+
+  async function runDownload(key: DownloadKey, signal: AbortSignal): Promise<void> {
+    const { reciterId, surah } = key;
+    const onProgress = (fraction: number): void => progressStore.setState({ fraction });
+    onProgress(0);
+    updateDownload(key, { status: 'downloading' });
+    try {
+      const bytes = await media.download(reciterId, surah, onProgress, signal);
+      // A cancellation during verification arrives too late to stop the transfer.
+      if (findDownload(key)) updateDownload(key, { status: 'done', bytes });
+      else await media.remove(reciterId, surah);
+    } catch (error) {
+      const isInterrupted = signal.aborted || !network.isOnline();
+      const failure = isInterrupted ? null : getRecitationFailure(error);
+      updateDownload(key, { status: failure ? 'failed' : 'queued', failure });
+    }
+  }
+
+  function startNextDownload(): void {
+    const next = store.getState().downloads.find(entry => entry.status === 'queued');
+    if (!next || active || !isStarted || !network.isOnline()) return;
+    active = { ...next, abortController: new AbortController() };
+    void runDownload(next, active.abortController.signal).then(() => {
+      active = null;
+      startNextDownload();
+    });
+  }
+
+  /** Queues again what a kill interrupted, and forgets files that the system has removed. */
+  async function reconcileDownload(download: Download): Promise<void> {
+    const { reciterId, surah, status } = download;
+    if (status === 'downloading') updateDownload(download, { status: 'queued' });
+    if (status === 'done' && !(await media.exists(reciterId, surah))) {
+      removeEntries(reciterId, [surah]);
+    }
+  }
+
+  return {
+    progressStore,
+    start: () => {
+      isStarted = true;
+      Promise.all(store.getState().downloads.map(reconcileDownload)).catch(console.warn);
+      startNextDownload();
+      const unsubscribe = network.subscribe(startNextDownload);
+      return () => {
+        isStarted = false;
+        unsubscribe();
+        active?.abortController.abort();
+      };
+    },
+    enqueue: (reciterId, surahs) => {
+      store.setState(state => ({
+        downloads: enqueueDownloads(state.downloads, reciterId, surahs),
+      }));
+      startNextDownload();
+    },
+    remove: async (reciterId, surahs) => {
+      const storedSurahs = surahs.filter(
+        surah => findDownload({ reciterId, surah })?.status === 'done',
+      );
+      removeEntries(
+        reciterId,
+        surahs.filter(surah => !storedSurahs.includes(surah)),
+      );
+      if (active && !findDownload(active)) active.abortController.abort();
+      await Promise.all(storedSurahs.map(surah => media.remove(reciterId, surah)));
+      removeEntries(reciterId, storedSurahs);
+    },
+  };
+}
