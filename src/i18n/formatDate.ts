@@ -14,6 +14,7 @@ export const LOCALES: Record<Language, string> = {
 const DATE_STYLES = {
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
   shortDayMonth: { day: 'numeric', month: 'short' },
   dayMonth: { day: 'numeric', month: 'long' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
