@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
@@ -29,7 +30,7 @@ const EMPTY_MESSAGE_KEYS = {
 } as const;
 
 export function GroupListScreen(): ReactElement {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation(['groups', 'common', 'discover']);
   const navigation = useNavigation();
   const { userId } = useSession();
   const today = useToday();
@@ -57,6 +58,14 @@ export function GroupListScreen(): ReactElement {
       />
       <OfflineBanner />
       <Row gap="xs" isWrapping>
+        <Button
+          variant="tonal"
+          size="small"
+          icon={Compass}
+          label={t('discover:title')}
+          onPress={() => navigation.navigate('Discover')}
+          style={styles.shortcut}
+        />
         <Button
           variant="tonal"
           size="small"

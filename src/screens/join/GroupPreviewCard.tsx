@@ -16,7 +16,9 @@ import { calculatePercent } from '../../features/groups/unitProgress';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useToday } from '../../hooks/useToday';
 
-export function GroupPreviewCard({ preview }: { preview: GroupPreview }): ReactElement {
+type Props = { preview: Omit<GroupPreview, 'isMember'>; label: string };
+
+export function GroupPreviewCard({ preview, label }: Props): ReactElement {
   const { t } = useTranslation('groups');
   const { getFreeText, getDueText } = useGroupText();
   const today = useToday();
@@ -27,7 +29,7 @@ export function GroupPreviewCard({ preview }: { preview: GroupPreview }): ReactE
         <Column gap="xs" style={styles.hero}>
           <PercentRing percent={calculatePercent(preview)} segments={listIndexFractions(preview)} />
           <AppText variant="label" color="heroAccent" isCentered>
-            {t('invited')}
+            {label}
           </AppText>
           <AppText role="heading" variant="headline" color="onHero" isCentered>
             {preview.title}

@@ -12,7 +12,7 @@ import { Screen } from '../../components/organisms/Screen';
 import { AppError, getErrorReason, isTransientError } from '../../features/errors/AppError';
 import type { GroupPreview } from '../../features/groups/group';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useServerAction } from '../../hooks/useServerAction';
+import { useJoinGroup } from '../../hooks/useJoinGroup';
 import { useServices } from '../../hooks/useServices';
 import { GroupPreviewCard } from './GroupPreviewCard';
 
@@ -23,7 +23,7 @@ export function JoinScreen({ route }: Props): ReactElement {
   const { inviteCode, preview: knownPreview } = route.params;
   const { t } = useTranslation(['groups', 'errors']);
   const navigation = useNavigation();
-  const { groups, notifications } = useServices();
+  const { groups } = useServices();
   const isOnline = useIsOnline();
   const query = useQuery({
     queryKey: ['groupPreview', inviteCode, isOnline],
@@ -35,12 +35,7 @@ export function JoinScreen({ route }: Props): ReactElement {
   });
   const openGroup = (groupId: string): void =>
     navigation.dispatch(StackActions.replace('Group', { groupId }));
-  const join = useServerAction(groups.joinGroup, {
-    onSuccess: ({ groupId }) => {
-      openGroup(groupId);
-      void notifications.requestPermission();
-    },
-  });
+  const join = useJoinGroup(openGroup);
   const preview = query.data;
 
   const footer = preview && (
@@ -71,7 +66,7 @@ export function JoinScreen({ route }: Props): ReactElement {
         />
       ) : (
         <QueryView query={query} skeletonHeights={[320, 180]}>
-          {group => <GroupPreviewCard preview={group} />}
+          {group => <GroupPreviewCard preview={group} label={t('invited')} />}
         </QueryView>
       )}
       {preview?.isMember && <Banner message={t('alreadyMember')} />}

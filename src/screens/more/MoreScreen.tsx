@@ -1,43 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import FileText from 'lucide-react-native/icons/file-text';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/atoms/AppText';
-import { Avatar } from '../../components/atoms/Avatar';
-import { Column } from '../../components/atoms/Column';
-import { Row } from '../../components/atoms/Row';
-import { HeroCard } from '../../components/molecules/HeroCard';
+import { ListRow } from '../../components/molecules/ListRow';
 import { ListSection } from '../../components/molecules/ListSection';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { Screen } from '../../components/organisms/Screen';
-import { useProfile } from '../../hooks/useProfile';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { LanguageRow } from './LanguageRow';
+import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
 import { ThemeRow } from './ThemeRow';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
-  const profile = useProfile();
+  const { t } = useTranslation(['settings', 'common', 'discover']);
+  const { navigate } = useNavigation();
+  const { openLegalPage, openStorePage } = useOpenUrl();
   return (
     <Screen>
       <PageTitle title={t('common:tabMore')} />
-      <HeroCard>
-        <Row gap="md">
-          <Avatar name={profile.displayName} size={56} />
-          <Column isFlexible>
-            <AppText variant="title" color="onHero">
-              {profile.displayName}
-            </AppText>
-            <AppText variant="caption" color="onHeroMuted" numberOfLines={1}>
-              {profile.email}
-            </AppText>
-          </Column>
-        </Row>
-      </HeroCard>
+      <ProfileCard />
       <ListSection title={t('preferences')}>
         <LanguageRow />
         <ThemeRow />
       </ListSection>
+      <ListSection title={t('help')}>
+        <ListRow icon={MessageSquare} title={t('feedback')} onPress={() => navigate('Feedback')} />
+        <ListRow icon={Star} title={t('rate')} onPress={openStorePage} />
+      </ListSection>
+      <ListSection title={t('about')}>
+        <ListRow icon={ShieldCheck} title={t('privacy')} onPress={() => openLegalPage('privacy')} />
+        <ListRow icon={FileText} title={t('terms')} onPress={() => openLegalPage('terms')} />
+      </ListSection>
       <ListSection title={t('account')}>
+        <ListRow
+          icon={Ban}
+          title={t('discover:blockedUsers')}
+          onPress={() => navigate('BlockedUsers')}
+        />
         <SignOutRow />
+        <ListRow
+          icon={Trash}
+          title={t('deleteAccount')}
+          isDestructive
+          onPress={() => navigate('DeleteAccount')}
+        />
       </ListSection>
     </Screen>
   );

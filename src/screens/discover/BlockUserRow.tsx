@@ -1,0 +1,25 @@
+import Ban from 'lucide-react-native/icons/ban';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListSection } from '../../components/molecules/ListSection';
+import { SwitchRow } from '../../components/molecules/SwitchRow';
+import type { NamedUser } from '../../features/discover/blockedUsers';
+import { useBlockedUsers } from '../../hooks/useBlockedUsers';
+import { useTheme } from '../../theme/useTheme';
+
+export function BlockUserRow({ user }: { user: NamedUser }): ReactElement {
+  const { t } = useTranslation('discover');
+  const { isLargeText } = useTheme();
+  const { userIds, blockUser, unblockUser } = useBlockedUsers();
+  return (
+    <ListSection>
+      <SwitchRow
+        icon={isLargeText ? undefined : Ban}
+        title={t('block', { name: user.displayName })}
+        subtitle={t('blockHint')}
+        isOn={userIds.includes(user.userId)}
+        onChange={isOn => (isOn ? blockUser(user) : unblockUser(user.userId))}
+      />
+    </ListSection>
+  );
+}
