@@ -7,12 +7,14 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { TourScreen } from '../screens/tour/TourScreen';
 import { STACK_OPTIONS, useContainerProps } from './navigationOptions';
 
 export const AuthStack = createNativeStackNavigator({
   screenOptions: STACK_OPTIONS,
   screens: {
     Welcome: WelcomeScreen,
+    Tour: TourScreen,
     SignIn: SignInScreen,
     SignUp: SignUpScreen,
     RequestCode: RequestCodeScreen,

@@ -31,6 +31,7 @@ export const auth = defineCatalogue({
     nameTitle: 'What should we call you?',
     useAnotherAccount: 'Use another account',
     termsNotice: 'By continuing you accept the terms of use.',
+    takeTour: 'See how it works',
   },
   tr: {
     appName: 'Halqa',
@@ -62,6 +63,7 @@ export const auth = defineCatalogue({
     nameTitle: 'Size nasıl hitap edelim?',
     useAnotherAccount: 'Başka hesap kullan',
     termsNotice: 'Devam ederek kullanım koşullarını kabul edersiniz.',
+    takeTour: 'Nasıl çalıştığını görün',
   },
   ar: {
     appName: 'حلقة',
@@ -94,6 +96,7 @@ export const auth = defineCatalogue({
     nameTitle: 'بماذا نناديك؟',
     useAnotherAccount: 'استخدام حساب آخر',
     termsNotice: 'بالمتابعة فإنك توافق على شروط الاستخدام.',
+    takeTour: 'تعرّف على التطبيق',
   },
   de: {
     appName: 'Halqa',
@@ -127,6 +130,7 @@ export const auth = defineCatalogue({
     nameTitle: 'Wie dürfen wir dich nennen?',
     useAnotherAccount: 'Anderes Konto verwenden',
     termsNotice: 'Wenn du fortfährst, akzeptierst du die Nutzungsbedingungen.',
+    takeTour: 'So funktioniert’s',
   },
   es: {
     appName: 'Halqa',
@@ -159,6 +163,7 @@ export const auth = defineCatalogue({
     nameTitle: '¿Cómo te llamas?',
     useAnotherAccount: 'Usar otra cuenta',
     termsNotice: 'Al continuar aceptas las condiciones de uso.',
+    takeTour: 'Ver cómo funciona',
   },
   ja: {
     appName: 'Halqa',
@@ -190,5 +195,6 @@ export const auth = defineCatalogue({
     nameTitle: 'お名前を教えてください',
     useAnotherAccount: '別のアカウントを使う',
     termsNotice: '続行すると、利用規約に同意したものとみなされます。',
+    takeTour: '使い方を見る',
   },
 });

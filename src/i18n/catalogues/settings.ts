@@ -50,6 +50,7 @@ export const settings = defineCatalogue({
     deleting: 'This can take a moment. Please keep Halqa open.',
     deletionStopped: 'The deletion has not finished',
     deleted: 'Your account has been deleted.',
+    replayTour: 'Replay the tour',
   },
   tr: {
     preferences: 'Tercihler',
@@ -100,6 +101,7 @@ export const settings = defineCatalogue({
     deleting: 'Bu biraz sürebilir. Lütfen Halqa’yı açık tutun.',
     deletionStopped: 'Silme işlemi tamamlanmadı',
     deleted: 'Hesabınız silindi.',
+    replayTour: 'Tanıtımı yeniden izle',
   },
   ar: {
     preferences: 'التفضيلات',
@@ -156,6 +158,7 @@ export const settings = defineCatalogue({
     deleting: 'قد يستغرق هذا قليلًا. أبقِ حلقة مفتوحًا من فضلك.',
     deletionStopped: 'لم يكتمل الحذف',
     deleted: 'حُذف حسابك.',
+    replayTour: 'إعادة الجولة',
   },
   de: {
     preferences: 'Einstellungen',
@@ -207,6 +210,7 @@ export const settings = defineCatalogue({
     deleting: 'Das kann einen Moment dauern. Bitte lass Halqa geöffnet.',
     deletionStopped: 'Das Löschen ist nicht abgeschlossen',
     deleted: 'Dein Konto wurde gelöscht.',
+    replayTour: 'Tour erneut ansehen',
   },
   es: {
     preferences: 'Preferencias',
@@ -257,6 +261,7 @@ export const settings = defineCatalogue({
     deleting: 'Puede tardar un momento. Deja Halqa abierta.',
     deletionStopped: 'La eliminación no ha terminado',
     deleted: 'Tu cuenta se ha eliminado.',
+    replayTour: 'Repetir el recorrido',
   },
   ja: {
     preferences: '設定',
@@ -304,5 +309,6 @@ export const settings = defineCatalogue({
     deleting: '少し時間がかかることがあります。Halqaを開いたままお待ちください。',
     deletionStopped: '削除が完了していません',
     deleted: 'アカウントを削除しました。',
+    replayTour: '使い方をもう一度見る',
   },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -37,6 +38,13 @@ export function WelcomeScreen(): ReactElement {
         </Column>
       </HeroCard>
       <LanguageGrid />
+      <Button
+        variant="plain"
+        size="small"
+        icon={CirclePlay}
+        label={t('takeTour')}
+        onPress={() => navigation.navigate('Tour')}
+      />
       <Column gap="xs" style={styles.actions}>
         <Button label={t('signUp')} onPress={() => navigation.navigate('SignUp')} />
         <Button variant="tonal" label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
