@@ -19,7 +19,7 @@ import { useServices } from './useServices';
 import { useTranslationChoice } from './useTranslationChoice';
 
 /** A quotation omits its translation only for readers of Arabic who have not turned it on. */
-function useQuotedTranslationId(): TranslationId | null {
+export function useQuotedTranslationId(): TranslationId | null {
   const { language } = useTheme();
   const { id, isShown } = useTranslationChoice();
   return isShown || getDefaultTranslationId(language) !== null ? id : null;

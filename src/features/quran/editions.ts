@@ -71,3 +71,9 @@ export function selectCommentaryLanguage(
   }
   return missingSources.includes('englishCommentary') ? 'ar' : 'en';
 }
+
+/** Returns every translation, those in `language` first. */
+export function listTranslationIds(language: Language): TranslationId[] {
+  const ownIds = TRANSLATION_IDS.filter(id => TRANSLATIONS[id].language === language);
+  return [...ownIds, ...TRANSLATION_IDS.filter(id => !ownIds.includes(id))];
+}

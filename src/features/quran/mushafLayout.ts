@@ -1,4 +1,11 @@
-import { MUSHAF_LINE_COUNT, type MushafWordLine } from './mushafPage';
+import {
+  MUSHAF_LINE_COUNT,
+  type MushafLine,
+  type MushafPage,
+  type MushafWord,
+  type MushafWordLine,
+} from './mushafPage';
+import { isSameVerse, type VerseKey } from './verses';
 
 /**
  * Marks reach up to this many em beyond a word's width. Android clips a Text to its box, so pad each
@@ -46,4 +53,74 @@ export function fitMushafLine(line: MushafWordLine, metrics: MushafMetrics): Mus
   }
   const wordGap = (metrics.lineWidth - line.width * fontSize) / gapCount;
   return { fontSize, wordGap, contentWidth: metrics.lineWidth };
+}
+
+/** In points, from the top right corner of the text block. */
+export type Box = { top: number; right: number; width: number; height: number };
+
+export type PositionedWord = MushafWord & { box: Box };
+
+/** The words of one verse on one line. */
+export type VerseSegment = VerseKey & { words: PositionedWord[]; box: Box };
+
+export type PositionedLine = { box: Box; fontSize: number } & (
+  Exclude<MushafLine, MushafWordLine> | { type: 'words'; segments: VerseSegment[] }
+);
+
+export type MushafLayout = { page: number; width: number; height: number; lines: PositionedLine[] };
+
+export function scaleMushafMetrics(metrics: MushafMetrics, zoom: number): MushafMetrics {
+  return {
+    fontSize: metrics.fontSize * zoom,
+    lineWidth: metrics.lineWidth * zoom,
+    lineHeight: metrics.lineHeight * zoom,
+  };
+}
+
+/** Returns the box from the first of `words` to the last, or null for none. They share a line. */
+export function getWordsBox(words: readonly PositionedWord[]): Box | null {
+  const first = words[0]?.box;
+  const last = words.at(-1)?.box;
+  return first && last ? { ...first, width: last.right + last.width - first.right } : null;
+}
+
+function positionWords(line: MushafWordLine, lineBox: Box, fit: MushafLineFit): VerseSegment[] {
+  const segments: VerseSegment[] = [];
+  let right = (lineBox.width - fit.contentWidth) / 2;
+  for (const word of line.words) {
+    const box = { ...lineBox, right, width: word.width * fit.fontSize };
+    const segment = segments.at(-1);
+    if (segment && isSameVerse(segment, word)) {
+      segment.words.push({ ...word, box });
+      segment.box = { ...segment.box, width: right + box.width - segment.box.right };
+    } else {
+      segments.push({ surah: word.surah, verse: word.verse, words: [{ ...word, box }], box });
+    }
+    right += box.width + fit.wordGap;
+  }
+  return segments;
+}
+
+/** Positions every word from its measured width, so that no text engine decides a line break. */
+export function layOutMushafPage(
+  { page, lines }: MushafPage,
+  metrics: MushafMetrics,
+): MushafLayout {
+  const { lineWidth, lineHeight } = metrics;
+  return {
+    page,
+    width: lineWidth,
+    height: lines.length * lineHeight,
+    lines: lines.map((line, index): PositionedLine => {
+      const box = { top: index * lineHeight, right: 0, width: lineWidth, height: lineHeight };
+      if (line.type !== 'words') return { ...line, box, fontSize: metrics.fontSize };
+      const fit = fitMushafLine(line, metrics);
+      return {
+        type: 'words',
+        box,
+        fontSize: fit.fontSize,
+        segments: positionWords(line, box, fit),
+      };
+    }),
+  };
 }

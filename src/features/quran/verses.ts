@@ -114,3 +114,7 @@ export function getJuzVerseRange(juz: number): VerseRange {
 export function isSajdaVerse(key: VerseKey): boolean {
   return SAJDA_VERSE_INDEXES.includes(getVerseIndex(key));
 }
+
+export function isSameVerse(left: VerseKey, right: VerseKey): boolean {
+  return left.surah === right.surah && left.verse === right.verse;
+}

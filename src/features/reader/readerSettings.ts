@@ -58,3 +58,8 @@ export function selectTranslation(
 export function snapZoom(zoom: number): number {
   return Math.min(Math.max(Math.round(zoom / ZOOM.step) * ZOOM.step, ZOOM.min), ZOOM.max);
 }
+
+/** Returns the size factor of translations, which grow with an enlarged Arabic text. */
+export function getEditionScale(fontSize: number): number {
+  return Math.max(fontSize / FONT_SIZE.initial, 1);
+}

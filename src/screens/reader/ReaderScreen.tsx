@@ -1,23 +1,27 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { QueryView } from '../../components/molecules/QueryView';
-import { QuotationText } from '../../components/molecules/QuotationText';
-import { Screen } from '../../components/organisms/Screen';
-import type { VerseKey } from '../../features/quran/verses';
-import { useQuotation } from '../../hooks/useQuotation';
-import { usePositionStore } from '../../store/positionStore';
+import { getPageVerseRange, type VerseKey } from '../../features/quran/verses';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { OwnReader } from './OwnReader';
+import { PartReader, type PartParams } from './PartReader';
+import { ReaderThemeProvider } from './ReaderThemeProvider';
 
-export type ReaderParams = VerseKey | { page: number } | { groupId: string; unitId: string };
+/** Without parameters, the reader opens at the saved position. */
+export type ReaderParams = VerseKey | { page: number } | PartParams;
+
+function renderReader(params: ReaderParams | undefined): ReactElement {
+  if (params && 'unitId' in params) return <PartReader {...params} />;
+  if (params && 'verse' in params) return <OwnReader requestedVerse={params} />;
+  if (params?.page) return <OwnReader requestedVerse={getPageVerseRange(params.page).first} />;
+  return <OwnReader requestedVerse={null} />;
+}
 
 export function ReaderScreen({ route }: StaticScreenProps<ReaderParams | undefined>): ReactElement {
-  const position = usePositionStore();
-  const { surah, verse } = route.params && 'verse' in route.params ? route.params : position;
-  const query = useQuotation({ surah, firstVerse: verse, lastVerse: verse });
+  useKeepAwake();
+  // Navigating to an open reader replaces its parameters; the key then restarts it.
   return (
-    <Screen header={{}}>
-      <QueryView query={query} skeletonHeights={[220]}>
-        {quotation => <QuotationText quotation={quotation} />}
-      </QueryView>
-    </Screen>
+    <ReaderThemeProvider key={JSON.stringify(route.params)}>
+      {renderReader(route.params)}
+    </ReaderThemeProvider>
   );
 }

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Quote from 'lucide-react-native/icons/quote';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { ArabicSurahName } from '../../components/atoms/ArabicSurahName';
+import { Card } from '../../components/atoms/Card';
+import { Column } from '../../components/atoms/Column';
+import { Icon } from '../../components/atoms/Icon';
+import { Row } from '../../components/atoms/Row';
+import { getSurahName } from '../../features/quran/surahs';
+import {
+  getJuzVerseRange,
+  getPageOfVerse,
+  getPageVerseRange,
+  type VerseKey,
+} from '../../features/quran/verses';
+import type { QuranReference } from '../../features/quranSearch/parseQuranReference';
+import { useQuranNames } from '../../hooks/useQuranNames';
+import { useSurahSummary } from '../../hooks/useSurahSummary';
+import { radius } from '../../theme/radius';
+import { MIN_TARGET_SIZE, spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
+
+type LinkProps = {
+  badge: number | LucideIcon;
+  title: string;
+  subtitle: string;
+  target: VerseKey;
+  trailing?: ReactNode;
+};
+
+function ReaderLink({ badge, title, subtitle, target, trailing }: LinkProps): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  return (
+    <Card
+      onPress={() => navigation.navigate('Reader', { surah: target.surah, verse: target.verse })}
+      style={styles.card}
+    >
+      <Row>
+        <View style={[styles.badge, { backgroundColor: colors.section }]}>
+          {typeof badge === 'number' ? (
+            <AppText variant="captionStrong" color="brand" maxScale={1.3}>
+              {badge}
+            </AppText>
+          ) : (
+            <Icon icon={badge} size={20} />
+          )}
+        </View>
+        <Column isFlexible>
+          <AppText variant="subtitle">{title}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        </Column>
+        {trailing}
+      </Row>
+    </Card>
+  );
+}
+
+function SurahLink({ surah }: { surah: number }): ReactElement {
+  const { language, isLargeText } = useTheme();
+  const hasArabicName = language !== 'ar' && !isLargeText;
+  return (
+    <ReaderLink
+      badge={surah}
+      title={getSurahName(surah, language)}
+      subtitle={useSurahSummary(surah)}
+      target={{ surah, verse: 1 }}
+      trailing={hasArabicName && <ArabicSurahName surah={surah} fontSize={20} color="accent" />}
+    />
+  );
+}
+
+/** A surah, juz, page or verse as a row that opens the reader there. */
+export function ReferenceRow({ reference }: { reference: QuranReference }): ReactElement {
+  const { getVerseName, getPageName, getJuzName, getPageLocation } = useQuranNames();
+  switch (reference.type) {
+    case 'surah':
+      return <SurahLink surah={reference.surah} />;
+    case 'juz': {
+      const { first } = getJuzVerseRange(reference.juz);
+      return (
+        <ReaderLink
+          badge={reference.juz}
+          title={getJuzName(reference.juz)}
+          subtitle={`${getVerseName(first)} · ${getPageName(getPageOfVerse(first))}`}
+          target={first}
+        />
+      );
+    }
+    case 'page': {
+      const { first } = getPageVerseRange(reference.page);
+      return (
+        <ReaderLink
+          badge={BookOpen}
+          title={getPageName(reference.page)}
+          subtitle={getVerseName(first)}
+          target={first}
+        />
+      );
+    }
+    case 'verse':
+      return (
+        <ReaderLink
+          badge={Quote}
+          title={getVerseName(reference)}
+          subtitle={getPageLocation(getPageOfVerse(reference))}
+          target={reference}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+  badge: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,38 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useDeferredValue, useMemo, useState } from 'react';
+import {
+  parseQuranReference,
+  searchQuranReferences,
+  type ReferenceSearchResult,
+} from '../../features/quranSearch/parseQuranReference';
+import { useServices } from '../../hooks/useServices';
+import { useTranslationChoice } from '../../hooks/useTranslationChoice';
+import { createWordSearch, type WordSearchResult } from '../../services/quranWordSearch';
+
+/** `query` is the one that found these verses, which can be older than the typed one. */
+export type WordMatches = WordSearchResult & { query: string };
+
+export type QuranSearch = {
+  /** The typed text, once the search has caught up with it. */
+  query: string;
+  references: ReferenceSearchResult;
+  words: UseQueryResult<WordMatches>;
+};
+
+export function useQuranSearch(typedText: string): QuranSearch {
+  const { content } = useServices();
+  const translationId = useTranslationChoice().id;
+  const [searchWords] = useState(() => createWordSearch(content));
+  const query = useDeferredValue(typedText.trim());
+  const references = useMemo(() => searchQuranReferences(query), [query]);
+  // A reference such as "36" would also match the numbers in a translation's remarks.
+  const isNumeric = references.problems.length > 0 || parseQuranReference(query).length > 0;
+  const wordQuery = isNumeric ? '' : query;
+  const words = useQuery({
+    queryKey: ['quranWordSearch', wordQuery, translationId],
+    queryFn: async () => ({ ...(await searchWords(wordQuery, translationId)), query: wordQuery }),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return { query, references, words };
+}

@@ -1,0 +1,103 @@
+import Play from 'lucide-react-native/icons/play';
+import Type from 'lucide-react-native/icons/type';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../components/atoms/Column';
+import { IconButton } from '../../components/atoms/IconButton';
+import { MiniPlayer } from '../../components/organisms/MiniPlayer';
+import { Screen } from '../../components/organisms/Screen';
+import { getSurahName } from '../../features/quran/surahs';
+import type { ReaderMode } from '../../features/reader/position';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useQuranNames } from '../../hooks/useQuranNames';
+import { useStartPlayback } from '../../hooks/useStartPlayback';
+import { SCREEN_PADDING, spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
+import { MushafReader } from './mushaf/MushafReader';
+import { PageBookmarkButton } from './mushaf/PageBookmarkButton';
+import { ReaderSettingsSheet } from './settings/ReaderSettingsSheet';
+import { TextReader } from './text/TextReader';
+import type { ReaderCursor } from './useReaderCursor';
+import { VerseSheet, type VerseSelection } from './verse/VerseSheet';
+
+type Props = {
+  cursor: ReaderCursor;
+  mode: ReaderMode;
+  onModeChange: (mode: ReaderMode) => void;
+  /** Whether the page counts for the user's own reading once it has been in view long enough. */
+  isDwellCounted: boolean;
+  partBar?: ReactNode;
+};
+
+export function ReaderLayout(props: Props): ReactElement {
+  const { cursor, mode, onModeChange, isDwellCounted, partBar } = props;
+  const { t } = useTranslation('quran');
+  const { language } = useTheme();
+  const { getPageLocation, getPageName } = useQuranNames();
+  const startPlayback = useStartPlayback();
+  const settingsSheet = useDisclosure();
+  const { isOpen, open, close } = useDisclosure();
+  // Outlives `isOpen`, so that the sheet keeps its content while it closes.
+  const [selection, setSelection] = useState<VerseSelection | null>(null);
+  const selectVerse = useCallback(
+    (nextSelection: VerseSelection) => {
+      setSelection(nextSelection);
+      open();
+    },
+    [open],
+  );
+  const viewProps = { cursor, isDwellCounted, onSelect: selectVerse };
+
+  const header = {
+    title: getSurahName(cursor.verse.surah, language),
+    subtitle:
+      mode === 'mushaf'
+        ? getPageLocation(cursor.page)
+        : `${t('verseName', { verse: cursor.verse.verse })} · ${getPageName(cursor.page)}`,
+    actions: (
+      <>
+        {mode === 'mushaf' ? (
+          <PageBookmarkButton cursor={cursor} />
+        ) : (
+          <IconButton
+            icon={Play}
+            label={t('listen')}
+            onPress={() => startPlayback({ first: cursor.verse })}
+          />
+        )}
+        <IconButton icon={Type} label={t('settings')} onPress={settingsSheet.open} />
+      </>
+    ),
+  };
+
+  return (
+    <Screen header={header} hasOwnScroll>
+      {mode === 'mushaf' ? (
+        <MushafReader
+          {...viewProps}
+          selectedVerse={isOpen ? selection : null}
+          isToolbarOptional={partBar !== undefined}
+        />
+      ) : (
+        <TextReader {...viewProps} />
+      )}
+      {partBar !== undefined && <Column style={styles.partBar}>{partBar}</Column>}
+      <MiniPlayer style={styles.player} />
+      <ReaderSettingsSheet
+        isOpen={settingsSheet.isOpen}
+        onClose={settingsSheet.close}
+        mode={mode}
+        onModeChange={onModeChange}
+      />
+      {selection && (
+        <VerseSheet selection={selection} onSelect={setSelection} isOpen={isOpen} onClose={close} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  partBar: { paddingHorizontal: SCREEN_PADDING, paddingVertical: spacing.xxs },
+  player: { marginHorizontal: spacing.sm, marginVertical: spacing.xxs },
+});

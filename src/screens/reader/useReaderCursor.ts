@@ -1,0 +1,67 @@
+import { useMemo, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import {
+  getPageOfVerse,
+  getPageVerseRange,
+  isSameVerse,
+  type VerseKey,
+} from '../../features/quran/verses';
+import { useServices } from '../../hooks/useServices';
+
+/** Each function keeps its identity between renders. */
+export type CursorControls = {
+  /** Records a verse that scrolling or the recitation brought into view. */
+  trackVerse: (verse: VerseKey) => void;
+  /** Brings a verse into view at the user's request. */
+  jumpToVerse: (verse: VerseKey) => void;
+  jumpToPage: (page: number) => void;
+  /** Spread them on each scroll view, to feed `isUserScrolling`. */
+  dragHandlers: Required<Pick<ScrollViewProps, 'onScrollBeginDrag' | 'onScrollEndDrag'>>;
+  /** True during a drag, and for a few seconds after a drag or a jump. */
+  isUserScrolling: () => boolean;
+};
+
+export type ReaderCursor = {
+  verse: VerseKey;
+  page: number;
+  jumpCount: number;
+  controls: CursorControls;
+};
+
+const SCROLL_GRACE_MS = 5_000;
+
+/** The verse in view, which both modes share. */
+export function useReaderCursor(initialVerse: VerseKey): ReaderCursor {
+  const { clock } = useServices();
+  const [state, setState] = useState({ verse: initialVerse, jumpCount: 0 });
+
+  const controls = useMemo((): CursorControls => {
+    let scrollEndTime = 0;
+    const startGracePeriod = (): void => {
+      scrollEndTime = clock.now() + SCROLL_GRACE_MS;
+    };
+    const jumpToVerse = (verse: VerseKey): void => {
+      startGracePeriod();
+      setState(({ jumpCount }) => ({ verse, jumpCount: jumpCount + 1 }));
+    };
+    return {
+      trackVerse: ({ surah, verse }) =>
+        setState(previous =>
+          isSameVerse(previous.verse, { surah, verse })
+            ? previous
+            : { ...previous, verse: { surah, verse } },
+        ),
+      jumpToVerse,
+      jumpToPage: page => jumpToVerse(getPageVerseRange(page).first),
+      dragHandlers: {
+        onScrollBeginDrag: () => {
+          scrollEndTime = Infinity;
+        },
+        onScrollEndDrag: startGracePeriod,
+      },
+      isUserScrolling: () => clock.now() < scrollEndTime,
+    };
+  }, [clock]);
+
+  return { ...state, page: getPageOfVerse(state.verse), controls };
+}
