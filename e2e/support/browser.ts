@@ -18,7 +18,8 @@ export function findChromium(): string {
   return executablePath;
 }
 
-export function getBrowser(): Promise<Browser> {
+/** The first call launches the browser, with `extraArguments` on its command line. */
+export function getBrowser(extraArguments: string[] = []): Promise<Browser> {
   launchedBrowser ??= chromium.launch({
     executablePath: findChromium(),
     args: [
@@ -26,6 +27,7 @@ export function getBrowser(): Promise<Browser> {
       '--disable-quic',
       '--font-render-hinting=none',
       '--autoplay-policy=no-user-gesture-required',
+      ...extraArguments,
     ],
   });
   return launchedBrowser;

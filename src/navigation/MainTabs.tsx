@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Users from 'lucide-react-native/icons/users';
@@ -8,10 +9,12 @@ import { TabDock } from '../components/organisms/TabDock';
 import { GroupsStack } from './groupRoutes';
 import { HomeStack } from './homeRoutes';
 import { MoreStack } from './moreRoutes';
+import { QuranStack } from './quranRoutes';
 
 const TAB_BUTTONS = {
   HomeTab: { icon: House, labelKey: 'tabHome' },
   GroupsTab: { icon: Users, labelKey: 'tabGroups' },
+  QuranTab: { icon: BookOpen, labelKey: 'tabQuran' },
   MoreTab: { icon: LayoutGrid, labelKey: 'tabMore' },
 } as const;
 
@@ -39,6 +42,7 @@ export const MainTabs = createBottomTabNavigator({
   screens: {
     HomeTab: HomeStack,
     GroupsTab: GroupsStack,
+    QuranTab: QuranStack,
     MoreTab: MoreStack,
   },
 });
