@@ -64,6 +64,7 @@ export const quran = defineCatalogue({
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     mushafHint: 'Tap a verse for its translation and commentary.',
+    readSupplications: 'Read the verses of supplication',
   },
   tr: {
     startReading: 'Okumaya başla',
@@ -128,6 +129,7 @@ export const quran = defineCatalogue({
     zoomIn: 'Yakınlaştır',
     zoomOut: 'Uzaklaştır',
     mushafHint: 'Meal ve tefsir için bir âyete dokunun.',
+    readSupplications: 'Dua âyetlerini oku',
   },
   ar: {
     startReading: 'ابدأ القراءة',
@@ -200,6 +202,7 @@ export const quran = defineCatalogue({
     zoomIn: 'تكبير',
     zoomOut: 'تصغير',
     mushafHint: 'اضغط آية لعرض تفسيرها.',
+    readSupplications: 'اقرأ آيات الدعاء',
   },
   de: {
     startReading: 'Lesen beginnen',
@@ -265,6 +268,7 @@ export const quran = defineCatalogue({
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
     mushafHint: 'Tippe auf einen Vers für Übersetzung und Kommentar.',
+    readSupplications: 'Verse des Bittgebets lesen',
   },
   es: {
     startReading: 'Empezar a leer',
@@ -329,6 +333,7 @@ export const quran = defineCatalogue({
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
     mushafHint: 'Toca una aleya para ver su traducción y comentario.',
+    readSupplications: 'Leer las aleyas de súplica',
   },
   ja: {
     startReading: '読み始める',
@@ -392,5 +397,6 @@ export const quran = defineCatalogue({
     zoomIn: '拡大する',
     zoomOut: '縮小する',
     mushafHint: '節をタップすると翻訳と注釈が表示されます。',
+    readSupplications: '祈願の節を読む',
   },
 });
