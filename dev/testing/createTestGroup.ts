@@ -12,7 +12,11 @@ import {
 import { generateInviteCode } from '../../functions/src/groups/inviteCodes';
 import { createFreeUnit, getUnitId } from '../../functions/src/units/unitDocuments';
 import type { CreatedGroup } from '../../src/features/groups/groupRequests';
-import { planUnits, type UnitRange } from '../../src/features/groups/planUnits';
+import {
+  DEFAULT_PAGES_PER_UNIT,
+  planUnits,
+  type UnitRange,
+} from '../../src/features/groups/planUnits';
 import { applyPageChange } from '../../src/features/groups/unitProgress';
 import { getJuzPages, PAGE_COUNT } from '../../src/features/quran/juzPages';
 import { firestore } from './admin';
@@ -31,7 +35,6 @@ export type TestGroupOptions = Partial<
   creator: Reader;
   /** Members besides the creator and the holders, who join automatically. */
   members?: Reader[];
-  pagesPerUnit?: number;
   /** Replaces the units that `type`, `splitMode` and `pagesPerUnit` would give. */
   ranges?: UnitRange[];
   /** Returns who holds the unit with `range`, or nothing for a free unit. */
@@ -92,7 +95,6 @@ export async function createTestGroup(options: TestGroupOptions): Promise<TestGr
   const {
     creator,
     members = [],
-    pagesPerUnit,
     ranges,
     getHolding,
     closingHolder,
@@ -108,7 +110,10 @@ export async function createTestGroup(options: TestGroupOptions): Promise<TestGr
     type: 'quran',
     visibility: 'private',
     splitMode: 'juz',
+    pagesPerUnit: DEFAULT_PAGES_PER_UNIT,
     dueDate: null,
+    autoStartNextRound: false,
+    maxOpenUnitCount: null,
     inviteCode: generateInviteCode(),
     creatorId: creator.userId,
     creatorName: creator.displayName,
@@ -116,7 +121,7 @@ export async function createTestGroup(options: TestGroupOptions): Promise<TestGr
   };
   const groupId = getRoundId(settings.seriesId, 1);
 
-  const unitRanges = ranges ?? planUnits({ ...settings, pagesPerUnit });
+  const unitRanges = ranges ?? planUnits(settings);
   const holdings = unitRanges.map(range => {
     const holding = getHolding?.(range);
     return closingHolder ? { holder: closingHolder, ...holding, pagesRead: ALL_PAGES } : holding;

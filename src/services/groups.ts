@@ -1,13 +1,29 @@
-import type { Group, GroupPreview, Member, Unit } from '../features/groups/group';
 import type {
+  Group,
+  GroupPreview,
+  Member,
+  RemovedMember,
+  Series,
+  Unit,
+} from '../features/groups/group';
+import type {
+  AssignUnitInput,
   ChangedUnits,
   CreatedGroup,
   CreateGroupInput,
+  GroupReference,
   JoinGroupInput,
   LogPagesInput,
   MemberReference,
   ReleaseUnitInput,
+  RemoveMemberInput,
+  ShareOutUnitsInput,
+  SplitUnitInput,
+  StartNextRoundInput,
+  TakeNextFreeUnitInput,
+  TakeRangeInput,
   UnitReference,
+  UpdateGroupInput,
 } from '../features/groups/groupRequests';
 import type { Observer, Unsubscribe } from './subscription';
 
@@ -20,6 +36,7 @@ export type GroupService = {
   watchUnits: (groupId: string, observer: Observer<Unit[]>) => Unsubscribe;
   /** The first `memberLimit` members in order of joining. */
   watchMembers: (groupId: string, memberLimit: number, observer: Observer<Member[]>) => Unsubscribe;
+  watchSeries: (seriesId: string, observer: Observer<Series | null>) => Unsubscribe;
   createGroup: (input: CreateGroupInput) => Promise<CreatedGroup>;
   getGroupPreview: (input: { inviteCode: string }) => Promise<GroupPreview>;
   joinGroup: (input: JoinGroupInput) => Promise<{ groupId: string }>;
@@ -27,4 +44,18 @@ export type GroupService = {
   releaseUnit: (input: ReleaseUnitInput) => Promise<ChangedUnits>;
   logPages: (input: LogPagesInput) => Promise<ChangedUnits>;
   transferClosingPrayer: (input: MemberReference) => Promise<void>;
+  takeRange: (input: TakeRangeInput) => Promise<ChangedUnits>;
+  takeNextFreeUnit: (input: TakeNextFreeUnitInput) => Promise<ChangedUnits>;
+  splitUnit: (input: SplitUnitInput) => Promise<ChangedUnits>;
+  assignUnit: (input: AssignUnitInput) => Promise<ChangedUnits>;
+  shareOutUnits: (input: ShareOutUnitsInput) => Promise<ChangedUnits>;
+  updateGroup: (input: UpdateGroupInput) => Promise<void>;
+  resetInviteCode: (input: GroupReference) => Promise<void>;
+  deleteGroup: (input: GroupReference) => Promise<void>;
+  startNextRound: (input: StartNextRoundInput) => Promise<GroupReference>;
+  leaveGroup: (input: GroupReference) => Promise<void>;
+  removeMember: (input: RemoveMemberInput) => Promise<void>;
+  listRemovedMembers: (input: GroupReference) => Promise<RemovedMember[]>;
+  readmitMember: (input: MemberReference) => Promise<void>;
+  remindMember: (input: MemberReference) => Promise<void>;
 };

@@ -1,10 +1,10 @@
-import { FieldValue, type Query } from 'firebase-admin/firestore';
-import { commitWithRetry } from '../database/commitWithRetry';
+import { FieldValue } from 'firebase-admin/firestore';
 import { readDocuments } from '../database/readDocuments';
 import { collections, queryHeldUnits, queryMemberships } from '../database/references';
+import { updateUserReferences, type UserReferences } from './updateUserReferences';
 
-/** Documents that name a user in `idField` and hold a copy of the display name in `nameField`. */
-type NameCopies = { query: Query; idField: string; nameField: string; extraChanges?: object };
+/** Documents that also hold a copy of the display name in `nameField`. */
+type NameCopies = UserReferences & { nameField: string; extraChanges?: object };
 
 function listNameCopies(userId: string): NameCopies[] {
   const inGroups = (idField: string, nameField: string): NameCopies => ({
@@ -26,16 +26,10 @@ function listNameCopies(userId: string): NameCopies[] {
   ];
 }
 
-async function updateNameCopies(copies: NameCopies, userId: string, name: string): Promise<void> {
-  const { query, idField, nameField, extraChanges } = copies;
-  const updates = (await query.select().get()).docs.map(({ ref }) =>
-    commitWithRetry(async batch => {
-      const [document] = await readDocuments(ref);
-      if (document?.data[idField] !== userId || document.data[nameField] === name) return;
-      batch.update(ref, { [nameField]: name, ...extraChanges }, document.precondition);
-    }),
-  );
-  await Promise.all(updates);
+function updateNameCopies(copies: NameCopies, userId: string, name: string): Promise<void> {
+  const { nameField, extraChanges } = copies;
+  const changes = { [nameField]: name, ...extraChanges };
+  return updateUserReferences(copies, userId, changes, data => data[nameField] !== name);
 }
 
 async function readDisplayName(userId: string): Promise<string | null> {

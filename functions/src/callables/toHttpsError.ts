@@ -7,7 +7,17 @@ const REASONS_BY_CODE: [FunctionsErrorCode, ErrorReason[]][] = [
   ['already-exists', ['alreadyTaken']],
   ['not-found', ['groupNotFound', 'unitNotFound', 'inviteCodeNotFound']],
   ['permission-denied', ['notMember', 'notCreator', 'notHolder', 'notClosingHolder', 'banned']],
-  ['resource-exhausted', ['groupFull', 'activeGroupLimit', 'newGroupLimit', 'inviteCodeLimit']],
+  [
+    'resource-exhausted',
+    [
+      'groupFull',
+      'activeGroupLimit',
+      'newGroupLimit',
+      'inviteCodeLimit',
+      'reminderLimit',
+      'openUnitLimit',
+    ],
+  ],
 ];
 
 export function createHttpsError(code: FunctionsErrorCode, reason: ErrorReason): HttpsError {

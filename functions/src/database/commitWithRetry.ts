@@ -2,8 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { getFirestore, GrpcStatus, type WriteBatch } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/features/errors/AppError';
 
-const MAX_ATTEMPT_COUNT = 12;
 const BACKOFF_STEP_MS = 25;
+
+/** For a write that competes with every member of a busy group. */
+export const HIGH_CONTENTION = { maxAttemptCount: 40 };
 
 const CONFLICT_STATUSES = [
   GrpcStatus.FAILED_PRECONDITION,
@@ -18,20 +20,21 @@ export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
 
 /**
  * Runs `stageWrites`, which reads without locks and adds writes with preconditions to `batch`, then
- * commits. After a conflict it runs `stageWrites` again, so that must have no other side effect.
+ * commits. After a conflict it runs `stageWrites` again, so any other side effect must be idempotent.
  */
 export async function commitWithRetry<Result>(
-  stageWrites: (batch: WriteBatch) => Promise<Result>,
+  stageWrites: (batch: WriteBatch, attempt: number) => Promise<Result>,
+  { maxAttemptCount } = { maxAttemptCount: 12 },
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     const batch = getFirestore().batch();
-    const result = await stageWrites(batch);
+    const result = await stageWrites(batch, attempt);
     try {
       await batch.commit();
       return result;
     } catch (error) {
       if (!CONFLICT_STATUSES.some(status => hasGrpcStatus(error, status))) throw error;
-      if (attempt === MAX_ATTEMPT_COUNT) throw new AppError('unavailable', { cause: error });
+      if (attempt === maxAttemptCount) throw new AppError('unavailable', { cause: error });
       await sleep(Math.random() * BACKOFF_STEP_MS * attempt);
     }
   }

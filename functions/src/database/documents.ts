@@ -2,7 +2,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { Profile } from '../../../src/features/accounts/profile';
 import type { CalendarDate } from '../../../src/features/dates/calendarDate';
 import type { DiscoverFields } from '../../../src/features/discover/searchTerms';
-import type { Group, Member, Unit } from '../../../src/features/groups/group';
+import type { Group, Member, Series, Unit } from '../../../src/features/groups/group';
 import type { NotificationPayload } from '../../../src/features/notifications/notification';
 
 /** The stored form of `Model`: no `id` field, and Timestamps for the epoch milliseconds. */
@@ -20,10 +20,12 @@ export type GroupDocument = Stored<Group, 'createdAt' | 'completedAt'> &
     lastFinisherId: string | null;
   };
 
-export type SeriesDocument = {
+export type SeriesDocument = Omit<Series, 'id'> & {
   inviteCode: string;
+  /** The highest number so far; that round may have been deleted. */
   latestRoundNumber: number;
   createdAt: Timestamp;
+  updatedAt: Timestamp;
 };
 
 /** Names the round that the user joined last; rules cannot search the rounds for a member. */
@@ -37,7 +39,7 @@ export type ReadingLogDocument = {
   userId: string;
   groupId: string | null;
   unitId: string | null;
-  /** The change after clamping; negative for an undo. */
+  /** The change after clamping; negative for an undo, and 0 for the pages of a guest. */
   pages: number;
   date: CalendarDate;
   createdAt: Timestamp;

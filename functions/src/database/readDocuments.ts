@@ -3,6 +3,7 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Precondition,
+  type Query,
 } from 'firebase-admin/firestore';
 
 /** An existing document as it was read. */
@@ -37,4 +38,9 @@ export async function readDocuments<References extends DocumentReference[]>(
 ): Promise<LoadedList<References>> {
   const snapshots = await getFirestore().getAll(...references);
   return snapshots.map(toLoaded) as LoadedList<References>;
+}
+
+/** Reads the documents that `query` matches, without locks. */
+export async function readQuery<T>(query: Query<T>): Promise<Loaded<T>[]> {
+  return (await query.get()).docs.flatMap(snapshot => toLoaded(snapshot) ?? []);
 }

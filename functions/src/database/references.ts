@@ -56,3 +56,16 @@ export function queryMemberships(userId: string): Query<MemberDocument> {
 export function queryHeldUnits(userId: string): Query<UnitDocument> {
   return getCollectionGroup<UnitDocument>('units').where('holderId', '==', userId);
 }
+
+/** The bans of `userId` in all series. */
+export function queryBans(userId: string): Query<BanDocument> {
+  return getCollectionGroup<BanDocument>('bans').where('userId', '==', userId);
+}
+
+/** The notifications about one group or actor in all inboxes. */
+export function queryNotifications(
+  field: 'groupId' | 'actorId',
+  id: string,
+): Query<NotificationDocument> {
+  return getCollectionGroup<NotificationDocument>('notifications').where(field, '==', id);
+}

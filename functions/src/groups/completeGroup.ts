@@ -1,12 +1,12 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { commitWithRetry } from '../database/commitWithRetry';
 import type { GroupDocument } from '../database/documents';
 import { readDocuments, type Loaded } from '../database/readDocuments';
 import { collections } from '../database/references';
+import { runInChunks } from '../database/runInChunks';
+import { awardFirstGroupBadge } from '../habits/awardBadges';
 import { getGroupParameters } from '../push/notificationParameters';
 import type { PushService } from '../push/pushService';
-
-const CONCURRENT_SEND_COUNT = 100;
 
 export function isAwaitingCompletion(group: GroupDocument): boolean {
   return group.status === 'active' && group.doneUnitCount === group.unitCount;
@@ -30,33 +30,35 @@ function markCompleted(groupId: string): Promise<Loaded<GroupDocument> | null> {
       closingHolderName: finisher?.data.displayName ?? creatorName,
     };
     batch.update(group.ref, completion, group.precondition);
+    batch.update(collections.series().doc(group.data.seriesId), {
+      completedRoundCount: FieldValue.increment(1),
+    });
     return { ...group, data: { ...group.data, ...completion } };
   });
 }
 
 async function notifyMembers(group: Loaded<GroupDocument>, push: PushService): Promise<void> {
   const members = (await collections.members(group.id).select().get()).docs;
-  for (let offset = 0; offset < members.length; offset += CONCURRENT_SEND_COUNT) {
-    const sends = members.slice(offset, offset + CONCURRENT_SEND_COUNT).map(member =>
-      push.send(
-        member.id,
-        {
-          type: 'groupCompleted',
-          ...getGroupParameters(group),
-          isClosingHolder: member.id === group.data.closingHolderId,
-        },
-        `groupCompleted_${group.id}`,
-      ),
-    );
-    await Promise.all(sends);
-  }
+  await runInChunks(members, member =>
+    push.send(
+      member.id,
+      {
+        type: 'groupCompleted',
+        ...getGroupParameters(group),
+        isClosingHolder: member.id === group.data.closingHolderId,
+      },
+      `groupCompleted_${group.id}`,
+    ),
+  );
 }
 
 /**
- * Completes a group whose units are all done, then notifies its members. Both steps are
+ * Completes a group whose units are all done, notifies its members and awards badges. All steps are
  * idempotent, so after a rejection a second call does whatever is left.
  */
 export async function completeGroup(groupId: string, push: PushService): Promise<void> {
   const group = await markCompleted(groupId);
-  if (group) await notifyMembers(group, push);
+  if (!group) return;
+  await notifyMembers(group, push);
+  await awardFirstGroupBadge(groupId);
 }

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createGroupSchema, type CreatedGroup } from '../../../src/features/groups/groupRequests';
-import { planUnits } from '../../../src/features/groups/planUnits';
+import { DEFAULT_PAGES_PER_UNIT, planUnits } from '../../../src/features/groups/planUnits';
+import { stageActiveProfile } from '../accounts/stageActiveProfile';
 import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
 import { readDocuments } from '../database/readDocuments';
@@ -39,7 +40,10 @@ export const createGroup = createCallable(createGroupSchema, (input, caller) => 
       type: input.type,
       visibility: input.visibility,
       splitMode: input.type === 'jawshan' ? 'juz' : input.splitMode,
+      pagesPerUnit: input.pagesPerUnit ?? DEFAULT_PAGES_PER_UNIT,
       dueDate: input.dueDate ?? null,
+      autoStartNextRound: input.autoStartNextRound ?? false,
+      maxOpenUnitCount: input.maxOpenUnitCount ?? null,
       inviteCode: generateInviteCode(),
       creatorId: caller.userId,
       creatorName: caller.displayName,
@@ -48,9 +52,10 @@ export const createGroup = createCallable(createGroupSchema, (input, caller) => 
     const [stageNewGroupEvent] = await Promise.all([
       checkRateLimit(NEW_GROUP_LIMIT, caller.userId),
       assertBelowActiveGroupLimit(caller.userId),
+      stageActiveProfile(batch, caller.userId),
     ]);
 
-    const units = planUnits(input).map(range => createFreeUnit(groupId, range));
+    const units = planUnits(settings).map(range => createFreeUnit(groupId, range));
     stageSeries(batch, createRound(settings, [createMember(groupId, caller, 'creator')], units));
     stageNewGroupEvent(batch);
     return { groupId, inviteCode: settings.inviteCode };

@@ -16,7 +16,10 @@ export type RoundSettings = Pick<
   | 'type'
   | 'visibility'
   | 'splitMode'
+  | 'pagesPerUnit'
   | 'dueDate'
+  | 'autoStartNextRound'
+  | 'maxOpenUnitCount'
   | 'inviteCode'
   | 'creatorId'
   | 'creatorName'
@@ -26,6 +29,10 @@ export type Round = { group: GroupDocument; members: MemberDocument[]; units: Un
 
 export function getRoundId(seriesId: string, roundNumber: number): string {
   return `${seriesId}_${roundNumber}`;
+}
+
+export function getSeriesId(groupId: string): string {
+  return groupId.slice(0, groupId.lastIndexOf('_'));
 }
 
 export function createMember(
@@ -77,7 +84,13 @@ export function stageRound(batch: WriteBatch, { group, members, units }: Round):
 /** Adds the series that starts with `firstRound` to `batch`, which fails if its code is in use. */
 export function stageSeries(batch: WriteBatch, firstRound: Round): void {
   const { seriesId, inviteCode, createdAt } = firstRound.group;
-  batch.create(collections.series().doc(seriesId), { inviteCode, latestRoundNumber: 1, createdAt });
+  batch.create(collections.series().doc(seriesId), {
+    inviteCode,
+    latestRoundNumber: 1,
+    completedRoundCount: firstRound.group.status === 'completed' ? 1 : 0,
+    createdAt,
+    updatedAt: createdAt,
+  });
   batch.create(collections.inviteCodes().doc(inviteCode), { seriesId });
   stageRound(batch, firstRound);
 }

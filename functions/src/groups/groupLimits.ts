@@ -15,6 +15,13 @@ export const WRONG_INVITE_CODE_LIMIT: RateLimit = {
   windows: [{ durationMs: DAY_MS, maxCount: 30, reason: 'inviteCodeLimit' }],
 };
 
+export function getReminderLimit(groupId: string): RateLimit {
+  return {
+    name: `reminder_${groupId}`,
+    windows: [{ durationMs: DAY_MS, maxCount: 1, reason: 'reminderLimit' }],
+  };
+}
+
 /** Reads the user's groups only when the active and completed ones together reach the limit. */
 export async function assertBelowActiveGroupLimit(userId: string): Promise<void> {
   const membershipCount = (await queryMemberships(userId).count().get()).data().count;

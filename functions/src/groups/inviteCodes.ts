@@ -5,7 +5,7 @@ import { commitWithRetry } from '../database/commitWithRetry';
 import { readDocuments } from '../database/readDocuments';
 import { collections } from '../database/references';
 import { checkRateLimit } from '../limits/rateLimit';
-import { getRoundId } from './groupDocuments';
+import { readLatestRound, readOpenRound } from '../rounds/readRounds';
 import { WRONG_INVITE_CODE_LIMIT } from './groupLimits';
 
 /** Every code has a digit, which tells it from the words of a pasted chat message. */
@@ -17,7 +17,7 @@ export function generateInviteCode(): string {
   return /\d/.test(code) ? code : generateInviteCode();
 }
 
-/** Returns the id of the round that `inviteCode` leads to. A wrong code counts against `userId`. */
+/** Returns the id of the open round, or else of the latest. A wrong code counts against `userId`. */
 export async function resolveInviteCode(inviteCode: string, userId: string): Promise<string> {
   const invite = await commitWithRetry(async batch => {
     const [stageWrongCode, [invite]] = await Promise.all([
@@ -29,7 +29,8 @@ export async function resolveInviteCode(inviteCode: string, userId: string): Pro
   });
   if (!invite) throw new AppError('inviteCodeNotFound');
 
-  const [series] = await readDocuments(collections.series().doc(invite.data.seriesId));
-  if (!series) throw new AppError('groupNotFound');
-  return getRoundId(series.id, series.data.latestRoundNumber);
+  const { seriesId } = invite.data;
+  const round = (await readOpenRound(seriesId)) ?? (await readLatestRound(seriesId));
+  if (!round) throw new AppError('groupNotFound');
+  return round.id;
 }

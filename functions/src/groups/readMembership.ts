@@ -16,6 +16,42 @@ export async function readMembership(
   return { group, member };
 }
 
+export async function readGroupAsMember(
+  groupId: string,
+  userId: string,
+): Promise<{ group: Loaded<GroupDocument>; member: Loaded<MemberDocument> }> {
+  const { group, member } = await readMembership(groupId, userId);
+  if (!member) throw new AppError('notMember');
+  return { group, member };
+}
+
+export async function readGroupAsCreator(
+  groupId: string,
+  userId: string,
+): Promise<Loaded<GroupDocument>> {
+  const { group } = await readGroupAsMember(groupId, userId);
+  assertCreator(group, userId);
+  return group;
+}
+
+/** Reads the member that a request names. */
+export async function readTargetMember(
+  groupId: string,
+  userId: string,
+): Promise<Loaded<MemberDocument>> {
+  const [member] = await readDocuments(collections.members(groupId).doc(userId));
+  if (!member) throw new AppError('targetNotMember');
+  return member;
+}
+
+export function assertCreator(group: Loaded<GroupDocument>, userId: string): void {
+  if (group.data.creatorId !== userId) throw new AppError('notCreator');
+}
+
+export function assertActive(group: Loaded<GroupDocument>): void {
+  if (group.data.status === 'completed') throw new AppError('groupCompleted');
+}
+
 export async function assertNotBanned(seriesId: string, userId: string): Promise<void> {
   const [ban] = await readDocuments(collections.bans(seriesId).doc(userId));
   if (ban) throw new AppError('banned');

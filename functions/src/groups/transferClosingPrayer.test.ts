@@ -28,6 +28,11 @@ test('the new holder is notified once, also after a retry', async () => {
   ]);
 });
 
+test('the creator reassigns the prayer', async () => {
+  await transfer(creator, member);
+  expect((await readGroup(groupId)).closingHolderId).toBe(member.userId);
+});
+
 test('another member cannot take the prayer', async () => {
   await expect(transfer(member, member)).rejects.toMatchObject({ reason: 'notClosingHolder' });
 });

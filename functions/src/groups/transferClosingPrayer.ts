@@ -2,26 +2,24 @@ import { AppError } from '../../../src/features/errors/AppError';
 import { memberReferenceSchema } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
-import { readDocuments } from '../database/readDocuments';
-import { collections } from '../database/references';
 import { inboxPush } from '../push/inboxPush';
 import { getActorParameters, getGroupParameters } from '../push/notificationParameters';
 import { sendOrLogFailure } from '../push/pushService';
-import { readMembership } from './readMembership';
+import { readGroupAsMember, readTargetMember } from './readMembership';
 
 export const transferClosingPrayer = createCallable(
   memberReferenceSchema,
   async ({ groupId, userId: recipientId }, caller) => {
     const previousGroup = await commitWithRetry(async batch => {
-      const { group, member } = await readMembership(groupId, caller.userId);
-      if (!member) throw new AppError('notMember');
+      const { group } = await readGroupAsMember(groupId, caller.userId);
       if (group.data.status !== 'completed') throw new AppError('groupNotCompleted');
       // A retry after a lost response finds the prayer already handed over.
       if (group.data.closingHolderId === recipientId) return group;
-      if (group.data.closingHolderId !== caller.userId) throw new AppError('notClosingHolder');
+      const { closingHolderId, creatorId } = group.data;
+      if (![closingHolderId, creatorId].includes(caller.userId))
+        throw new AppError('notClosingHolder');
 
-      const [recipient] = await readDocuments(collections.members(groupId).doc(recipientId));
-      if (!recipient) throw new AppError('targetNotMember');
+      const recipient = await readTargetMember(groupId, recipientId);
       batch.update(
         group.ref,
         { closingHolderId: recipientId, closingHolderName: recipient.data.displayName },
@@ -30,7 +28,7 @@ export const transferClosingPrayer = createCallable(
       return group;
     });
 
-    if (previousGroup.data.closingHolderId === recipientId) return;
+    if ([previousGroup.data.closingHolderId, caller.userId].includes(recipientId)) return;
     await sendOrLogFailure(inboxPush, recipientId, {
       type: 'closingPrayerReceived',
       ...getGroupParameters(previousGroup),

@@ -1,5 +1,6 @@
-import type { WriteBatch } from 'firebase-admin/firestore';
+import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import { AppError, type ErrorReason } from '../../../src/features/errors/AppError';
+import type { RateLimitDocument } from '../database/documents';
 import { readDocuments } from '../database/readDocuments';
 import { collections } from '../database/references';
 
@@ -11,6 +12,13 @@ export type RateLimit = {
   windows: { durationMs: number; maxCount: number; reason: ErrorReason }[];
 };
 
+export function getCounterRef(
+  limit: RateLimit,
+  subjectId: string,
+): DocumentReference<RateLimitDocument> {
+  return collections.rateLimits().doc(`${limit.name}_${subjectId}`);
+}
+
 /**
  * Throws if `subjectId` has reached `limit`. Otherwise returns a function that counts one event,
  * under a precondition, so that concurrent calls cannot pass the limit together.
@@ -19,7 +27,7 @@ export async function checkRateLimit(
   limit: RateLimit,
   subjectId: string,
 ): Promise<(batch: WriteBatch) => void> {
-  const counterRef = collections.rateLimits().doc(`${limit.name}_${subjectId}`);
+  const counterRef = getCounterRef(limit, subjectId);
   const [counter] = await readDocuments(counterRef);
   const now = Date.now();
   const listEventTimes = (durationMs: number): number[] =>

@@ -4,7 +4,7 @@ import type { GroupDocument } from '../database/documents';
 import type { Loaded } from '../database/readDocuments';
 
 export function getGroupParameters(
-  group: Loaded<GroupDocument>,
+  group: Pick<Loaded<GroupDocument>, 'id' | 'data'>,
 ): Pick<NotificationPayload, 'groupId' | 'groupTitle' | 'groupType'> {
   return { groupId: group.id, groupTitle: group.data.title, groupType: group.data.type };
 }

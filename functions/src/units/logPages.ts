@@ -12,7 +12,7 @@ import type { ReadingLogDocument } from '../database/documents';
 import { readDocuments } from '../database/readDocuments';
 import { collections } from '../database/references';
 import { readUnitContext } from './readUnitContext';
-import { stageUnitChanges } from './stageUnitChanges';
+import { stageHeldUnitIds, stageUnitChanges } from './stageUnitChanges';
 import { toUnit } from './unitDocuments';
 
 const RECENT_OPERATION_COUNT = 10;
@@ -25,7 +25,7 @@ async function stageUnitProgress(
   input: UnitLogInput,
   userId: string,
 ): Promise<LogEffect> {
-  const { group, unit } = await readUnitContext(input, userId);
+  const { group, member, unit } = await readUnitContext(input, userId);
   if (unit.data.holderId !== userId) throw new AppError('notHolder');
 
   const nextUnit = {
@@ -34,12 +34,11 @@ async function stageUnitProgress(
       -RECENT_OPERATION_COUNT,
     ),
   };
-  return {
-    groupId: group.id,
-    unitId: unit.id,
-    pages: nextUnit.pagesRead - unit.data.pagesRead,
-    units: stageUnitChanges(batch, group, [{ unit, parts: [nextUnit] }]),
-  };
+  const units = stageUnitChanges(batch, group, [{ unit, parts: [nextUnit] }]);
+  // A member who left and joined again still holds the units that they finished earlier.
+  if (!member.data.heldUnitIds.includes(unit.id)) stageHeldUnitIds(batch, member, units);
+  const pages = unit.data.guestName === null ? nextUnit.pagesRead - unit.data.pagesRead : 0;
+  return { groupId: group.id, unitId: unit.id, pages, units };
 }
 
 /** Returns the current state of the unit that `log` counted, if its author may still see it. */
@@ -52,7 +51,7 @@ async function readLoggedUnit(log: ReadingLogDocument): Promise<ChangedUnits> {
   return { units: member && unit ? [toUnit(unit.data)] : [] };
 }
 
-/** Writes at most four documents: the log, the unit, the group and the user's reading dates. */
+/** Normally writes four documents: the log, the unit, the group and the user's reading dates. */
 export const logPages = createCallable(logPagesSchema, async (input, { userId }) => {
   const logRef = collections.readingLogs().doc(`${userId}_${input.operationId}`);
   return commitWithRetry<ChangedUnits>(async batch => {

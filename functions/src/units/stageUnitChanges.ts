@@ -1,9 +1,9 @@
 import { FieldValue, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
-import { AppError } from '../../../src/features/errors/AppError';
 import type { Unit } from '../../../src/features/groups/group';
 import type { GroupDocument, MemberDocument, UnitDocument } from '../database/documents';
 import type { Loaded } from '../database/readDocuments';
 import { collections } from '../database/references';
+import { assertActive } from '../groups/readMembership';
 import { diffUnitCounters } from './unitCounters';
 import { getUnitId, toUnit } from './unitDocuments';
 
@@ -23,6 +23,7 @@ function stageGroupCounters(
   batch: WriteBatch,
   group: Loaded<GroupDocument>,
   changes: UnitChange[],
+  groupChanges?: object,
 ): void {
   const deltas = diffUnitCounters(
     changes.map(({ unit }) => unit.data),
@@ -32,32 +33,36 @@ function stageGroupCounters(
     field,
     FieldValue.increment(delta),
   ]);
-  if (increments.length === 0) return;
+  if (increments.length === 0 && !groupChanges) return;
 
   const finishedUnit = changes
     .filter(({ unit }) => unit.data.status !== 'done')
     .flatMap(({ parts }) => parts)
     .find(part => part.status === 'done');
   const update = {
+    ...groupChanges,
     ...Object.fromEntries(increments),
     ...(finishedUnit && { lastFinisherId: finishedUnit.holderId }),
   };
   // Only a change to a done unit can race with completion; all others add without a conflict.
   const changesDoneUnit = changes.some(({ unit }) => unit.data.status === 'done');
-  batch.update(group.ref, update, changesDoneUnit ? group.precondition : { exists: true });
+  const isGuarded = changesDoneUnit || groupChanges !== undefined;
+  batch.update(group.ref, update, isGuarded ? group.precondition : { exists: true });
 }
 
 /**
  * Adds `changes` and their effect on the counters of `group` to `batch`, and returns the new units.
- * Every change of a holder, a range or progress goes through here.
+ * Every change of a holder, a range or progress goes through here. `groupChanges` are further fields
+ * of the group, which are written under its precondition.
  */
 export function stageUnitChanges(
   batch: WriteBatch,
   group: Loaded<GroupDocument>,
   changes: UnitChange[],
+  groupChanges?: object,
 ): Unit[] {
-  if (group.data.status === 'completed') throw new AppError('groupCompleted');
-  stageGroupCounters(batch, group, changes);
+  assertActive(group);
+  stageGroupCounters(batch, group, changes, groupChanges);
   return changes.flatMap(change => stageUnitChange(batch, change));
 }
 

@@ -2,13 +2,11 @@ import { AppError } from '../../../src/features/errors/AppError';
 import { unitReferenceSchema, type ChangedUnits } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
-import type { UnitDocument } from '../database/documents';
-import { inboxPush } from '../push/inboxPush';
-import { getActorParameters, getGroupParameters } from '../push/notificationParameters';
-import { sendOrLogFailure } from '../push/pushService';
+import { notifyOfUnits } from '../push/notifyOfUnits';
+import { assertBelowOpenUnitLimit } from './openUnitLimit';
 import { readUnitContext } from './readUnitContext';
 import { stageHeldUnitIds, stageUnitChanges } from './stageUnitChanges';
-import { toUnit } from './unitDocuments';
+import { createTakenUnit, toUnit } from './unitDocuments';
 
 export const takeUnit = createCallable(
   unitReferenceSchema,
@@ -18,29 +16,16 @@ export const takeUnit = createCallable(
       const { group, member, unit } = context;
       if (unit.data.holderId === caller.userId) return { ...context, units: [toUnit(unit.data)] };
       if (unit.data.status !== 'free') throw new AppError('alreadyTaken');
+      await assertBelowOpenUnitLimit(group.data, caller.userId, 1);
 
-      const takenUnit: UnitDocument = {
-        ...unit.data,
-        status: 'taken',
-        holderId: caller.userId,
-        holderName: member.data.displayName,
-      };
+      const takenUnit = createTakenUnit(group.id, unit.data, member.data);
       const units = stageUnitChanges(batch, group, [{ unit, parts: [takenUnit] }]);
       stageHeldUnitIds(batch, member, units);
       return { ...context, units };
     });
 
-    const { status: previousStatus, index, startPage, endPage } = unit.data;
-    if (previousStatus === 'free' && group.data.creatorId !== caller.userId) {
-      await sendOrLogFailure(inboxPush, group.data.creatorId, {
-        type: 'unitTaken',
-        ...getGroupParameters(group),
-        ...getActorParameters(caller),
-        index,
-        startPage,
-        endPage,
-        unitCount: 1,
-      });
+    if (unit.data.status === 'free') {
+      await notifyOfUnits(group.data.creatorId, { type: 'unitTaken', group, actor: caller, units });
     }
     return { units };
   },

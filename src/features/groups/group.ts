@@ -19,6 +19,8 @@ export type Group = {
   type: GroupType;
   visibility: Visibility;
   splitMode: SplitMode;
+  /** Applies to the split mode 'pageRange'. */
+  pagesPerUnit: number;
   creatorId: string;
   creatorName: string;
   inviteCode: string;
@@ -26,6 +28,10 @@ export type Group = {
   dueDate: CalendarDate | null;
   seriesId: string;
   roundNumber: number;
+  /** Starts the next round as soon as every unit is taken. */
+  autoStartNextRound: boolean;
+  /** The most unfinished units that one member may take in the series; null for no limit. */
+  maxOpenUnitCount: number | null;
   closingHolderId: string | null;
   closingHolderName: string | null;
   memberCount: number;
@@ -40,6 +46,11 @@ export type Group = {
   createdAt: number;
   completedAt: number | null;
 };
+
+/** What members see of the document `series/{id}`. */
+export type Series = { id: string; completedRoundCount: number };
+
+export type RemovedMember = { userId: string; displayName: string };
 
 /** The document `groups/{groupId}/members/{userId}`. */
 export type Member = {
@@ -68,7 +79,7 @@ export type Unit = {
   status: UnitStatus;
   /** Increases with every write, so a client can order a snapshot and a callable's response. */
   revision: number;
-  /** The latest logPages operations that `pagesRead` includes. */
+  /** The latest logPages and takeNextFreeUnit operations that the unit includes. */
   recentOperationIds: string[];
   updatedAt: number;
 };

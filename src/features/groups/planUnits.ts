@@ -1,8 +1,10 @@
 import { getJuzPages, JUZ_COUNT } from '../quran/juzPages';
 import type { GroupType, SplitMode, Unit } from './group';
-import type { PageRange } from './unitProgress';
+import { countPages, type PageRange } from './unitProgress';
 
 export const JAWSHAN_SECTION_COUNT = 100;
+/** Juz 30 is the longest. */
+export const MAX_JUZ_PAGE_COUNT = countPages(getJuzPages(JUZ_COUNT));
 export const MAX_PAGES_PER_UNIT = 20;
 export const DEFAULT_PAGES_PER_UNIT = 5;
 

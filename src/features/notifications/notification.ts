@@ -8,12 +8,16 @@ type UnitParameters = {
   endPage: number;
   /** How many units the action covered; the other fields describe the first. */
   unitCount: number;
+  /** Units that other members took right afterwards, merged into this notification. */
+  othersUnitCount?: number;
 };
+
+export type UnitNotificationType = 'unitTaken' | 'unitAssigned' | 'unitReleased';
 
 /** What the server sends. The receiving app builds the text in its own language. */
 export type NotificationPayload = GroupParameters &
   (
-    | ({ type: 'unitTaken' | 'unitAssigned' | 'unitReleased' } & ActorParameters & UnitParameters)
+    | ({ type: UnitNotificationType } & ActorParameters & UnitParameters)
     | ({ type: 'closingPrayerReceived' | 'readingReminder' } & ActorParameters)
     | { type: 'groupCompleted'; isClosingHolder: boolean }
     | { type: 'roundStarted' | 'removedFromGroup' }

@@ -43,6 +43,9 @@ export function createGroupService({ firestore, callFunction }: FirebaseClient):
         observer,
       ),
 
+    watchSeries: (seriesId, observer) =>
+      watchDocument(doc(firestore, 'series', seriesId), observer),
+
     createGroup: input => callFunction('createGroup', input),
     getGroupPreview: input => callFunction('getGroupPreview', input),
     joinGroup: input => callFunction('joinGroup', input),
@@ -50,5 +53,19 @@ export function createGroupService({ firestore, callFunction }: FirebaseClient):
     releaseUnit: input => callFunction('releaseUnit', input),
     logPages: input => callFunction('logPages', input),
     transferClosingPrayer: input => callFunction('transferClosingPrayer', input),
+    takeRange: input => callFunction('takeRange', input),
+    takeNextFreeUnit: input => callFunction('takeNextFreeUnit', input),
+    splitUnit: input => callFunction('splitUnit', input),
+    assignUnit: input => callFunction('assignUnit', input),
+    shareOutUnits: input => callFunction('shareOutUnits', input),
+    updateGroup: input => callFunction('updateGroup', input),
+    resetInviteCode: input => callFunction('resetInviteCode', input),
+    deleteGroup: input => callFunction('deleteGroup', input),
+    startNextRound: input => callFunction('startNextRound', input),
+    leaveGroup: input => callFunction('leaveGroup', input),
+    removeMember: input => callFunction('removeMember', input),
+    listRemovedMembers: input => callFunction('listRemovedMembers', input),
+    readmitMember: input => callFunction('readmitMember', input),
+    remindMember: input => callFunction('remindMember', input),
   };
 }

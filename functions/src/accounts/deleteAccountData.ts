@@ -1,0 +1,35 @@
+import { getAuth } from 'firebase-admin/auth';
+import { commitWithRetry } from '../database/commitWithRetry';
+import { deleteMatching } from '../database/deleteMatching';
+import { readDocuments } from '../database/readDocuments';
+import { collections } from '../database/references';
+import { getAddressId } from '../emailCode/emailCodeDocument';
+import { eraseUserData } from './eraseUserData';
+
+/** From here on, the rules and all other callables refuse the user. Returns the profile's address. */
+function markProfile(userId: string): Promise<string | undefined> {
+  return commitWithRetry(async batch => {
+    const [profile] = await readDocuments(collections.users().doc(userId));
+    if (profile) batch.update(profile.ref, { isDeleting: true });
+    return profile?.data.email;
+  });
+}
+
+async function eraseAddressData(email: string): Promise<void> {
+  const addressId = getAddressId(email);
+  await collections.emailCodes().doc(addressId).delete();
+  await deleteMatching(collections.rateLimits().where('subjectId', '==', addressId));
+}
+
+/** Deletes an account. Each step is idempotent, so a second call finishes an interrupted one. */
+export async function deleteAccountData(userId: string): Promise<void> {
+  const email = await markProfile(userId);
+  await eraseUserData(userId);
+  if (email) await eraseAddressData(email);
+  await getAuth()
+    .deleteUser(userId)
+    .catch((error: { code?: string }) => {
+      if (error.code !== 'auth/user-not-found') throw error;
+    });
+  await collections.users().doc(userId).delete();
+}

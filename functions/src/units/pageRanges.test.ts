@@ -1,0 +1,109 @@
+import { assertGroupInvariants } from '../../../dev/testing/assertGroupInvariants';
+import { callInProcess as call } from '../../../dev/testing/callInProcess';
+import { createTestGroup } from '../../../dev/testing/createTestGroup';
+import { createTestUsers } from '../../../dev/testing/createTestUser';
+import { readNotifications, readUnits } from '../../../dev/testing/readState';
+
+let creator, member, groupId;
+
+const toRanges = pairs => pairs.map(([startPage, endPage]) => ({ startPage, endPage }));
+const takeRange = (user, startPage, endPage) =>
+  call(user, 'takeRange', { groupId, startPage, endPage });
+const splitJuz5 = (...pairs) =>
+  call(creator, 'splitUnit', { groupId, unitId: '82', ranges: toRanges(pairs) });
+
+async function createGroup(options = {}) {
+  ({ groupId } = await createTestGroup({ creator, members: [member], ...options }));
+}
+
+beforeEach(async () => {
+  [creator, member] = await createTestUsers(2);
+  await createGroup();
+});
+
+afterEach(() => assertGroupInvariants(groupId));
+
+describe('splitUnit', () => {
+  test('replaces a juz with free ranges', async () => {
+    expect((await splitJuz5([82, 84], [85, 101])).units).toMatchObject([
+      { id: '82', endPage: 84, status: 'free' },
+      { id: '85', endPage: 101, status: 'free', index: 5 },
+    ]);
+  });
+
+  // prettier-ignore
+  test.each([
+    ['a gap', [82, 84], [86, 101]],
+    ['an overlap', [82, 85], [85, 101]],
+    ['a missing end', [82, 84], [85, 100]],
+    ['pages of the next juz', [82, 84], [85, 102]],
+  ])('refuses ranges with %s', async (_, first, second) => {
+    await expect(splitJuz5(first, second)).rejects.toMatchObject({ reason: 'invalidRange' });
+  });
+
+  test('refuses a taken juz', async () => {
+    await takeRange(member, 82, 101);
+    await expect(splitJuz5([82, 84], [85, 101])).rejects.toMatchObject({ reason: 'alreadyTaken' });
+  });
+});
+
+describe('takeRange', () => {
+  test('takes pages from the middle of a juz and leaves the rest free', async () => {
+    expect((await takeRange(member, 600, 602)).units).toMatchObject([
+      { startPage: 582, endPage: 599, status: 'free' },
+      { startPage: 600, endPage: 602, holderId: member.userId },
+      { startPage: 603, endPage: 604, status: 'free' },
+    ]);
+  });
+
+  test('takes a run of sections with one notification, also after a retry', async () => {
+    await createGroup({ type: 'jawshan' });
+    await takeRange(member, 11, 20);
+    expect((await takeRange(member, 11, 20)).units).toHaveLength(10);
+    expect(await readNotifications(creator.userId)).toMatchObject([{ index: 11, unitCount: 10 }]);
+  });
+
+  test('takes nothing if one section of the run is held', async () => {
+    await createGroup({ type: 'jawshan' });
+    await takeRange(creator, 15, 15);
+    await expect(takeRange(member, 11, 20)).rejects.toMatchObject({ reason: 'alreadyTaken' });
+    expect((await readUnits(groupId)).filter(unit => unit.holderId)).toHaveLength(1);
+  });
+
+  test('refuses a section past 100', async () => {
+    await createGroup({ type: 'jawshan' });
+    await expect(takeRange(member, 99, 101)).rejects.toMatchObject({ reason: 'invalidRange' });
+  });
+
+  test('gives overlapping ranges to one of two simultaneous callers', async () => {
+    const results = await Promise.allSettled([
+      takeRange(member, 82, 90),
+      takeRange(creator, 90, 95),
+    ]);
+    expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+});
+
+describe('maxOpenUnitCount', () => {
+  beforeEach(() => createGroup({ maxOpenUnitCount: 1 }));
+
+  test.each([
+    ['takeUnit', { unitId: '82' }],
+    ['takeRange', { startPage: 82, endPage: 83 }],
+    ['takeNextFreeUnit', { operationId: 'next' }],
+  ])('stops %s of a member at the limit', async (name, input) => {
+    await takeRange(member, 1, 21);
+    await expect(call(member, name, { groupId, ...input })).rejects.toMatchObject({
+      reason: 'openUnitLimit',
+    });
+  });
+
+  test('holds for simultaneous takes', async () => {
+    await Promise.allSettled([takeRange(member, 1, 21), takeRange(member, 82, 101)]);
+    expect((await readUnits(groupId)).filter(unit => unit.holderId)).toHaveLength(1);
+  });
+
+  test('does not apply to the creator', async () => {
+    expect((await takeRange(creator, 1, 41)).units).toHaveLength(2);
+  });
+});
