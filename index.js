@@ -4,7 +4,9 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
 import { createFirebaseServices } from './src/services/firebase/createFirebaseServices';
+import { createMediaStore } from './src/services/mediaStore';
 import { createNativeServices } from './src/services/native/createNativeServices';
+import { mediaFiles } from './src/services/native/mediaFiles';
 import { readReleaseSettings } from './src/services/native/readReleaseSettings';
 
 const settings = readReleaseSettings();
@@ -14,6 +16,7 @@ const backend = createFirebaseServices({
   storage: device.storage,
   persistence: getReactNativePersistence(device.storage),
 });
-const services = { ...device, ...backend, settings };
+const media = createMediaStore({ files: mediaFiles, baseUrl: settings.recitationBaseUrl });
+const services = { ...device, ...backend, media, settings };
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

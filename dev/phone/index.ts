@@ -6,7 +6,9 @@ import { name as appName } from '../../app.json';
 import { App } from '../../src/app/App';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import { createNativeServices } from '../../src/services/native/createNativeServices';
+import { mediaFiles } from '../../src/services/native/mediaFiles';
 import type { Services } from '../../src/services/services';
+import { createFakeMediaStore } from '../fakes/mediaStore';
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { createDevSettings } from '../settings';
 
@@ -20,6 +22,7 @@ const backend = createFirebaseServices({
   // The iOS simulator shares the computer's loopback interface; `npm run android` forwards it.
   emulators: { host: LOOPBACK_HOST, ports },
 });
-const services: Services = { ...device, ...backend, settings };
+const media = createFakeMediaStore(mediaFiles, ports);
+const services: Services = { ...device, ...backend, media, settings };
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));

@@ -2,6 +2,7 @@ import { LANGUAGES } from '../../src/features/accounts/profile';
 import { AppError } from '../../src/features/errors/AppError';
 import type { KeyValueStorage, NetworkService } from '../../src/services/device';
 import type { DeviceServices } from '../../src/services/services';
+import { AudioPlayer } from './AudioPlayer';
 import { BottomSheet } from './BottomSheet';
 import { DatePicker } from './DatePicker';
 import { DirectionRoot } from './DirectionRoot';
@@ -69,6 +70,6 @@ export function createBrowserServices(): DeviceServices {
       setKeepAwake: isKeptAwake => usePhoneState.setState({ isKeptAwake }),
       useFontScale: () => usePhoneState(state => state.fontScale),
     },
-    components: { BottomSheet, DatePicker, DirectionRoot },
+    components: { AudioPlayer, BottomSheet, DatePicker, DirectionRoot },
   };
 }

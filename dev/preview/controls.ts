@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/services';
+import { useHighlightStore } from '../../src/store/highlightStore';
 import { useSettingsStore } from '../../src/store/settingsStore';
 import { deliverLink } from './links';
 import { usePhoneState } from './phoneState';
@@ -8,6 +9,7 @@ export type PreviewControls = {
   services: Services;
   phone: typeof usePhoneState;
   settings: typeof useSettingsStore;
+  highlight: typeof useHighlightStore;
   openLink: (url: string) => void;
 };
 
@@ -22,6 +24,7 @@ export function exposeControls(services: Services): void {
     services,
     phone: usePhoneState,
     settings: useSettingsStore,
+    highlight: useHighlightStore,
     openLink: deliverLink,
   };
 }

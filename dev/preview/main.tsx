@@ -3,11 +3,13 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import type { Services } from '../../src/services/services';
+import { createFakeMediaStore } from '../fakes/mediaStore';
 import { LOOPBACK_HOST, type Ports } from '../ports';
 import { createDevSettings } from '../settings';
 import { createBrowserServices } from './browserServices';
 import { exposeControls } from './controls';
 import { loadFonts } from './fonts';
+import { browserMediaFiles } from './mediaFiles';
 
 /** Defined in viteConfig.ts. */
 declare const PREVIEW_PORTS: Ports;
@@ -17,6 +19,7 @@ const settings = createDevSettings(PREVIEW_PORTS);
 const deviceServices = createBrowserServices();
 const services: Services = {
   settings,
+  media: createFakeMediaStore(browserMediaFiles, PREVIEW_PORTS),
   ...deviceServices,
   ...createFirebaseServices({
     settings,

@@ -6,6 +6,7 @@ import { BUILD_DIRECTORY, PROJECT_DIRECTORY } from '../../content/directories';
 import { LEGAL_PAGES } from '../../src/features/accounts/legalPages';
 import { EMULATOR_REGION } from '../emulators/runDirectory';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST, type Ports } from '../ports';
+import { createSampleHostPlugin } from '../recitation/sampleHost';
 
 export type PreviewMode = 'development' | 'production';
 
@@ -71,7 +72,7 @@ export function createViteConfig(ports: Ports, mode: PreviewMode): InlineConfig 
     publicDir: BUILD_DIRECTORY,
     cacheDir: path.join(cacheDirectory, 'dependencies'),
     define,
-    plugins: [createWorkletsPlugin()],
+    plugins: [createWorkletsPlugin(), createSampleHostPlugin()],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
       rolldownOptions: {

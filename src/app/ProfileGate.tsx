@@ -11,6 +11,7 @@ import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ProfileErrorScreen } from '../screens/auth/ProfileErrorScreen';
 import { LoadingScreen } from '../screens/status/LoadingScreen';
 import { useAccountStepStore } from '../store/accountStepStore';
+import { RecitationProvider } from './RecitationProvider';
 import { SessionEffects } from './SessionEffects';
 import { useReconnect } from './useReconnect';
 
@@ -34,7 +35,9 @@ export function ProfileGate(): ReactElement {
   return (
     <ProfileContext value={profile.data}>
       <SessionEffects />
-      <MainNavigator />
+      <RecitationProvider>
+        <MainNavigator />
+      </RecitationProvider>
     </ProfileContext>
   );
 }

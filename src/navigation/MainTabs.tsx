@@ -5,6 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DockedMiniPlayer } from '../components/organisms/MiniPlayer';
 import { TabDock } from '../components/organisms/TabDock';
 import { GroupsStack } from './groupRoutes';
 import { HomeStack } from './homeRoutes';
@@ -33,7 +34,12 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       },
     };
   });
-  return <TabDock items={items} />;
+  return (
+    <>
+      <DockedMiniPlayer />
+      <TabDock items={items} />
+    </>
+  );
 }
 
 export const MainTabs = createBottomTabNavigator({

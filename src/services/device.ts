@@ -1,6 +1,7 @@
 import type { ComponentType, PropsWithChildren, RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import type { Language } from '../features/accounts/profile';
+import type { AudioPlayerProps } from './audioPlayer';
 import type { Unsubscribe } from './subscription';
 
 export type KeyValueStorage = {
@@ -82,6 +83,8 @@ export type DatePickerProps = {
 export type DirectionRootProps = PropsWithChildren<{ direction: 'ltr' | 'rtl' }>;
 
 export type PlatformComponents = {
+  /** Invisible. Mount it once. */
+  AudioPlayer: ComponentType<AudioPlayerProps>;
   /** As tall as its content. The content scrolls itself and limits its own height. */
   BottomSheet: ComponentType<BottomSheetProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -16,6 +16,7 @@ import type { DiscoverService } from './discover';
 import type { GroupService } from './groups';
 import type { HabitService } from './habits';
 import type { LocalNotificationService } from './localNotifications';
+import type { MediaStore } from './mediaStore';
 import type { PreferenceService } from './preferences';
 import type { InboxService, PushService } from './push';
 import type { ReleaseSettings } from './releaseSettings';
@@ -50,4 +51,5 @@ export type BackendServices = {
   reconnect: () => Promise<void>;
 };
 
-export type Services = DeviceServices & BackendServices & { settings: ReleaseSettings };
+export type Services = DeviceServices &
+  BackendServices & { settings: ReleaseSettings; media: MediaStore };

@@ -1,4 +1,5 @@
 import { useAccountStore } from './accountStore';
+import { useDownloadStore } from './downloadStore';
 import { useBlockedUsersStore } from './blockedUsersStore';
 import { useBookmarkStore } from './bookmarkStore';
 import { useCelebratedBadgesStore } from './celebratedBadgesStore';
@@ -10,6 +11,7 @@ import { usePlanStore } from './planStore';
 import { usePositionStore } from './positionStore';
 import { usePrayerStore } from './prayerStore';
 import { useReaderSettingsStore } from './readerSettingsStore';
+import { useRecitationStore } from './recitationStore';
 import { useSettingsStore } from './settingsStore';
 
 /** Belong to the phone. Loaded before the first screen. */
@@ -17,6 +19,8 @@ export const DEVICE_STORES: Persistable[] = [
   useAccountStore,
   useSettingsStore,
   usePendingLinkStore,
+  useRecitationStore,
+  useDownloadStore,
   usePrayerStore,
   useReaderSettingsStore,
   useJawshanDisplayStore,

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../services';
+import { AudioPlayer } from './AudioPlayer';
 import { BottomSheet } from './BottomSheet';
 import { clipboard } from './clipboard';
 import { clock } from './clock';
@@ -28,6 +29,6 @@ export function createNativeServices(): DeviceServices {
     display,
     notifications: createNotificationService(),
     content,
-    components: { BottomSheet, DatePicker, DirectionRoot },
+    components: { AudioPlayer, BottomSheet, DatePicker, DirectionRoot },
   };
 }
