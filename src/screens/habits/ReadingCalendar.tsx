@@ -35,7 +35,7 @@ export const ReadingCalendar = memo(function ReadingCalendar({
   const monthDates = readingDates.filter(date => date.startsWith(month));
   const weeks = listMonthWeeks(monthStart, FIRST_WEEKDAYS[language]);
   // Arabic has no short weekday names other than single letters.
-  const weekdayStyle = language === 'ar' ? 'shortWeekday' : 'shortWeekday';
+  const weekdayStyle = language === 'ar' ? 'narrowWeekday' : 'shortWeekday';
 
   return (
     <Column gap="xs">

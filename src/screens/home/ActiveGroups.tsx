@@ -10,7 +10,7 @@ import { GroupCard } from '../../components/organisms/GroupCard';
 import type { Group } from '../../features/groups/group';
 import { useToday } from '../../hooks/useToday';
 
-const MAX_GROUP_COUNT = 5;
+const MAX_GROUP_COUNT = 3;
 
 export function ActiveGroups({ groups }: { groups: Group[] }): ReactElement {
   const { t } = useTranslation(['home', 'groups', 'common']);

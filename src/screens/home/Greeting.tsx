@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageTitle } from '../../components/molecules/PageTitle';
+import { useHijriDate } from '../../hooks/useHijriDate';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
@@ -11,10 +12,12 @@ export function Greeting(): ReactElement {
   const { t } = useTranslation('home');
   const { displayName } = useProfile();
   const { language } = useTheme();
+  const date = formatDate(useToday(), 'weekdayDayMonth', language);
+  const hijriDate = useHijriDate();
   return (
     <PageTitle
       title={t('greeting', { name: displayName })}
-      subtitle={formatDate(useToday(), 'weekdayDayMonth', language)}
+      subtitle={`${date} · ${hijriDate}`}
       actions={<InboxButton />}
     />
   );

@@ -1,26 +1,47 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../components/atoms/Row';
 import { QueryView } from '../../components/molecules/QueryView';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
 import { Screen } from '../../components/organisms/Screen';
+import { getFridayMessage } from '../../features/friday/fridayMessages';
 import { useMyGroups } from '../../hooks/useGroups';
+import { useToday } from '../../hooks/useToday';
+import { selectPlan, usePlanStore } from '../../store/planStore';
+import { PlanCard } from '../habits/PlanCard';
+import { ContinueReadingCard } from '../quran/ContinueReadingCard';
 import { ActiveGroups } from './ActiveGroups';
+import { FridayCard } from './FridayCard';
 import { Greeting } from './Greeting';
+import { JawshanCard } from './JawshanCard';
 import { MyParts } from './MyParts';
+import { StreakTile } from './StreakTile';
 
 export function HomeScreen(): ReactElement {
   const myGroups = useMyGroups();
+  const plan = usePlanStore(selectPlan);
+  const fridayMessage = getFridayMessage(useToday());
+
+  // Whatever can appear unprompted lies below MyParts, so that it moves no "+1" button.
   return (
     <Screen>
       <Greeting />
+      {myGroups.data && <MyParts groups={myGroups.data} />}
+      <Row isWrapping style={styles.tiles}>
+        <StreakTile />
+      </Row>
       <OfflineBanner />
-      <QueryView query={myGroups} skeletonHeights={[104, 104, 104]}>
-        {groups => (
-          <>
-            <MyParts groups={groups} />
-            <ActiveGroups groups={groups} />
-          </>
-        )}
+      {plan && <PlanCard plan={plan} />}
+      {fridayMessage && <FridayCard message={fridayMessage} />}
+      <QueryView query={myGroups} skeletonHeights={[104, 104]}>
+        {groups => <ActiveGroups groups={groups} />}
       </QueryView>
+      <ContinueReadingCard />
+      <JawshanCard />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+});

@@ -1,32 +1,67 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/atoms/Button';
 import { FinishGroupSheet } from '../../components/organisms/FinishGroupSheet';
-import type { Group, Unit } from '../../features/groups/group';
-import { listMyParts } from '../../features/groups/myParts';
+import type { Group } from '../../features/groups/group';
+import { listMyParts, type MyPart } from '../../features/groups/myParts';
 import { getUnitKey } from '../../features/groups/unitRevisions';
+import { arrangeHomeParts } from '../../features/home/homeParts';
 import { useMyUnits } from '../../hooks/useGroups';
+import { useOnForeground } from '../../hooks/useOnForeground';
 import { usePageLogger } from '../../hooks/usePageLogger';
 import { PartCard } from './PartCard';
 
+/** The limit also bounds the rendering that one tap causes. */
+const MAX_PART_COUNTS = { collapsed: 3, expanded: 12 };
+
 export function MyParts({ groups }: { groups: Group[] }): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
   const myUnits = useMyUnits().data ?? [];
-  // A part finished here stays until the user leaves, or a repeated tap would hit the next part.
-  const [finishedUnits, setFinishedUnits] = useState<Unit[]>([]);
-  useFocusEffect(useCallback(() => () => setFinishedUnits([]), []));
-  const { logChange, confirmation } = usePageLogger(unit => {
-    if (unit.status === 'done') setFinishedUnits([...finishedUnits, unit]);
-  });
+  const [isExpanded, setIsExpanded] = useState(false);
+  // A tap pins the cards until the user leaves, or a repeated tap could hit another part.
+  const [pinnedParts, setPinnedParts] = useState<MyPart[]>([]);
+  useFocusEffect(useCallback(() => () => setPinnedParts([]), []));
+  useOnForeground(() => setPinnedParts([]));
+
+  const finishedUnits = pinnedParts.map(part => part.unit).filter(unit => unit.status === 'done');
+  const { visibleParts, hiddenCount } = arrangeHomeParts(
+    listMyParts(groups, myUnits, finishedUnits),
+    pinnedParts,
+    MAX_PART_COUNTS[isExpanded ? 'expanded' : 'collapsed'],
+  );
+  const { logChange, confirmation } = usePageLogger(loggedUnit =>
+    setPinnedParts(
+      visibleParts.map(({ group, unit }) => ({
+        group,
+        unit: {
+          ...(getUnitKey(unit) === getUnitKey(loggedUnit) ? loggedUnit : unit),
+          confirmed: undefined,
+        },
+      })),
+    ),
+  );
 
   return (
     <>
-      {listMyParts(groups, myUnits, finishedUnits).map(({ group, unit }) => (
+      {visibleParts.map(part => (
         <PartCard
-          key={getUnitKey(unit)}
-          group={group}
-          unit={unit}
-          onAddPage={() => logChange(group, unit, { pageDelta: 1 })}
+          key={getUnitKey(part.unit)}
+          {...part}
+          onAddPage={() => logChange(part.group, part.unit, { pageDelta: 1 })}
         />
       ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('moreParts', { count: hiddenCount })}
+          onPress={() =>
+            isExpanded ? navigation.navigate('Tabs', { screen: 'GroupsTab' }) : setIsExpanded(true)
+          }
+        />
+      )}
       <FinishGroupSheet {...confirmation} />
     </>
   );

@@ -11,22 +11,28 @@ import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Row } from '../../components/atoms/Row';
 import { Tappable } from '../../components/atoms/Tappable';
 import { PendingChip } from '../../components/molecules/PendingChip';
-import type { MyPart } from '../../features/groups/myParts';
 import { countPages } from '../../features/groups/unitProgress';
+import type { HomePart } from '../../features/home/homeParts';
 import { useGroupText } from '../../hooks/useGroupText';
 import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 
 const BUTTON_SIZE = 64;
+/** The count's line wraps by this width, not by its text, so a tap never changes the card's height. */
+const COUNT_WIDTH = 120;
+const MAX_COUNT_SCALE = 1.4;
 /** The left-to-right mark keeps the plus sign before the digit in Arabic. */
 const ADD_PAGE_LABEL = '\u200e+1';
 
 export function PartCard({
   group,
   unit,
+  isOpen,
   onAddPage,
-}: MyPart & { onAddPage: () => void }): ReactElement {
+}: HomePart & { onAddPage: () => void }): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
+  const { fontScale } = useTheme();
   const part = useGroupText().getPartName(group.type, unit);
   const count = countPages(unit);
 
@@ -43,7 +49,16 @@ export function PartCard({
           <Row isWrapping gap="xs" style={styles.titleRow}>
             <AppText variant="title">{part}</AppText>
             {group.type === 'quran' && (
-              <AppText variant="caption" color="textMuted">
+              <AppText
+                variant="caption"
+                color="textMuted"
+                numberOfLines={1}
+                maxScale={MAX_COUNT_SCALE}
+                style={[
+                  styles.count,
+                  { flexBasis: COUNT_WIDTH * Math.min(fontScale, MAX_COUNT_SCALE) },
+                ]}
+              >
                 {t('pageProgress', { pagesRead: unit.pagesRead, count })}
               </AppText>
             )}
@@ -57,6 +72,7 @@ export function PartCard({
             size="large"
             label={ADD_PAGE_LABEL}
             accessibleName={t('addPageTo', { part })}
+            isDisabled={!isOpen}
             onPress={onAddPage}
             style={styles.button}
           />
@@ -73,6 +89,7 @@ const styles = StyleSheet.create({
   row: { gap: spacing.md },
   summary: { flex: 1, gap: spacing.xxs },
   titleRow: { alignItems: 'baseline', rowGap: 0, marginBottom: spacing.xxs },
+  count: { flexGrow: 1, flexShrink: 1 },
   button: { width: BUTTON_SIZE, paddingHorizontal: 0 },
   // On the card's edge, so that its appearance moves nothing under the user's finger.
   pending: { position: 'absolute', top: -spacing.md, end: spacing.md, pointerEvents: 'none' },

@@ -1,0 +1,60 @@
+import { createTestUser } from '../../dev/testing/createTestUser';
+import { listDatesBefore, seedReadingDates } from '../../dev/testing/seedReadingDates';
+import { toLocalDate } from '../../src/features/dates/calendarDate';
+import { openPhone } from '../support/openPhone';
+import type { Scene } from '../support/scene';
+
+const DAY_MS = 86_400_000;
+
+/** From no reading to the first badge, and a plan from its start to its end. */
+export const runScene: Scene = async capture => {
+  const elif = await createTestUser({ displayName: 'Elif' });
+  const phone = await openPhone({ user: elif });
+  await phone.press('0 days Streak');
+  await capture(phone, 'empty');
+
+  const dates = listDatesBefore(toLocalDate(Date.now()), 12);
+  await seedReadingDates(elif.userId, [...dates.slice(0, 5), ...dates.slice(6)]);
+  await phone.waitForText('Best: 6 days');
+  await phone.press(/^Make a plan/);
+  await phone.press('30 days', 'radio');
+  await capture(phone, 'plan-form');
+  await phone.press('Start the plan');
+  await capture(phone, 'streak');
+
+  await phone.press('I read from a printed mushaf');
+  await phone.fill('Pages read', '700');
+  await phone.press('Save');
+  await capture(phone, 'log-invalid');
+  await phone.fill('Pages read', '8');
+  await capture(phone, 'log');
+  await phone.press('Save');
+  await phone.getByRole('alert').click();
+  await capture(phone, 'celebration');
+  await phone.press('Alhamdulillah');
+  await phone
+    .getByRole('img', /: read$/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture(phone, 'calendar');
+  await phone.getByText('Complete a group').scrollIntoViewIfNeeded();
+  await capture(phone, 'badges');
+
+  await phone.press('Log pages');
+  await phone.press('Save');
+  await phone.getByRole('alert').click();
+  await capture(phone, 'plan-day-done');
+  await phone.setTime(Date.now() + 31 * DAY_MS);
+  await phone.waitForText('The date has passed');
+  await capture(phone, 'plan-overdue');
+  await phone.press('Choose a new date');
+  await phone.press('End the plan');
+  await capture(phone, 'plan-stop');
+  await phone.press('Cancel');
+  await phone.fill('Next page to read', '604');
+  await phone.press('Save');
+  await phone.press('Log pages');
+  await phone.press('Save');
+  await phone.waitForText('You finished the Quran');
+  await capture(phone, 'plan-finished');
+};
