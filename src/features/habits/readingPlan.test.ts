@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { addDays } from '../dates/calendarDate';
-import { advancePlan, createPlan, getPlanStatus, revisePlan } from './readingPlan';
+import {
+  advancePlan,
+  createPlan,
+  getPlanStatus,
+  revisePlan,
+  wasPlanFinishedBefore,
+} from './readingPlan';
 
 const FIRST_DATE = '2027-02-08';
 const SECOND_DATE = '2027-02-09';
@@ -41,6 +47,12 @@ test('an unfinished plan is overdue after its last day', () => {
 test('a plan does not advance past the last page', () => {
   const plan = advancePlan(advancePlan(PLAN, 700, FIRST_DATE), 1, SECOND_DATE);
   expect(plan).toMatchObject({ startPage: 1, nextPage: 605 });
+});
+
+test('a plan counts as finished before a date from the day after its last page', () => {
+  const plan = advancePlan(PLAN, 604, SECOND_DATE);
+  expect(wasPlanFinishedBefore(plan, SECOND_DATE)).toBe(false);
+  expect(wasPlanFinishedBefore(plan, addDays(SECOND_DATE, 1))).toBe(true);
 });
 
 test("a new end date keeps the day's progress", () => {

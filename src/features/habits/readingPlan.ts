@@ -61,6 +61,10 @@ export function isPlanFinished(plan: ReadingPlan): boolean {
   return plan.nextPage > PAGE_COUNT;
 }
 
+export function wasPlanFinishedBefore(plan: ReadingPlan, today: CalendarDate): boolean {
+  return isPlanFinished(plan) && plan.startDate < today;
+}
+
 export function getPlanStatus(plan: ReadingPlan, today: CalendarDate): PlanStatus {
   if (isPlanFinished(plan)) return { type: 'finished' };
   if (today > plan.endDate) return { type: 'overdue' };

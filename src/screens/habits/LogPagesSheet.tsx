@@ -47,6 +47,7 @@ export function LogPagesSheet({ sheet, suggestedPageCount = 1 }: Props): ReactEl
   function close(): void {
     sheet.close();
     changeText(null);
+    setIsForPlan(true);
   }
 
   function submit(): void {

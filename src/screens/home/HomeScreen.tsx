@@ -5,6 +5,7 @@ import { QueryView } from '../../components/molecules/QueryView';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
 import { Screen } from '../../components/organisms/Screen';
 import { getFridayMessage } from '../../features/friday/fridayMessages';
+import { wasPlanFinishedBefore } from '../../features/habits/readingPlan';
 import { useMyGroups } from '../../hooks/useGroups';
 import { useToday } from '../../hooks/useToday';
 import { selectPlan, usePlanStore } from '../../store/planStore';
@@ -20,7 +21,8 @@ import { StreakTile } from './StreakTile';
 export function HomeScreen(): ReactElement {
   const myGroups = useMyGroups();
   const plan = usePlanStore(selectPlan);
-  const fridayMessage = getFridayMessage(useToday());
+  const today = useToday();
+  const fridayMessage = getFridayMessage(today);
 
   // Whatever can appear unprompted lies below MyParts, so that it moves no "+1" button.
   return (
@@ -31,7 +33,7 @@ export function HomeScreen(): ReactElement {
         <StreakTile />
       </Row>
       <OfflineBanner />
-      {plan && <PlanCard plan={plan} />}
+      {plan && !wasPlanFinishedBefore(plan, today) && <PlanCard plan={plan} />}
       {fridayMessage && <FridayCard message={fridayMessage} />}
       <QueryView query={myGroups} skeletonHeights={[104, 104]}>
         {groups => <ActiveGroups groups={groups} />}

@@ -11,15 +11,13 @@ import type { TourStep } from './tourSteps';
 
 type Props = { step: TourStep; width: number; height: number };
 
-const DRAWING_HEIGHT_FRACTION = { normal: 0.58, largeText: 0.36 };
+const DRAWING_HEIGHT_FRACTION = { normal: 0.64, largeText: 0.36 };
 
 export const TourSlide = memo(function TourSlide({ step, width, height }: Props): ReactElement {
   const { t } = useTranslation('tour');
   const { isLargeText } = useTheme();
-  const size = Math.min(
-    width - 2 * SCREEN_PADDING,
-    height * DRAWING_HEIGHT_FRACTION[isLargeText ? 'largeText' : 'normal'],
-  );
+  const panelHeight = height * DRAWING_HEIGHT_FRACTION[isLargeText ? 'largeText' : 'normal'];
+  const size = Math.min(width - 2 * SCREEN_PADDING, panelHeight);
   return (
     <ScrollView style={{ width, height }} contentContainerStyle={styles.content}>
       <View aria-hidden style={styles.panel}>
@@ -28,7 +26,7 @@ export const TourSlide = memo(function TourSlide({ step, width, height }: Props)
           starPosition={{ bottom: -size * 0.35, start: -size * 0.35 }}
         />
         <View>
-          <Svg width={size} height={size} viewBox="-160 -160 320 320">
+          <Svg width={size} height={panelHeight} viewBox="-160 -160 320 320">
             <step.Drawing />
           </Svg>
         </View>

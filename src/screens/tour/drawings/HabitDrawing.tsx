@@ -3,7 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import { StarShape } from '../../../components/atoms/StarShape';
 import { lightColors as colors } from '../../../theme/colors';
 
-const DAY_POSITIONS = [-120, -80, -40, 0, 40, 80, 120];
+const DAY_POSITIONS = [-122, -82, -42, -2, 38, 78, 122];
 const READ_DAY_COUNT = 6;
 
 /** A lit lantern above a week of reading days. */
@@ -13,7 +13,7 @@ export function HabitDrawing(): ReactElement {
       <G transform="translate(0 -24)">
         <Circle r={96} fill={colors.heroPattern} />
         <Circle r={72} fill={colors.heroOverlay} />
-        <Path d="M0-150V-96" stroke={colors.heroAccent} strokeWidth={3} />
+        <Path d="M0-260V-96" stroke={colors.heroAccent} strokeWidth={3} />
         <Circle cy={-88} r={7} stroke={colors.heroAccent} strokeWidth={3.5} fill="none" />
         <Path d="M-30-44C-30-66-10-68 0-82 10-68 30-66 30-44Z" fill={colors.heroAccent} />
         <Path
