@@ -12,7 +12,7 @@ const parser = new XMLParser({
 
 const readSource = path => readFileSync(`${MAIN_DIRECTORY}/${path}`, 'utf8');
 const { manifest } = parser.parse(readSource('AndroidManifest.xml'));
-const { activity } = manifest.application;
+const [activity, alarmActivity] = manifest.application.activity;
 const findLinkFilter = scheme =>
   activity['intent-filter'].find(({ data }) => data?.scheme === scheme);
 
@@ -66,5 +66,35 @@ test('names the dev entry point in debug builds only', () => {
 test('does not sign a release with the debug key', () => {
   expect(readFileSync('android/app/build.gradle', 'utf8')).toMatch(
     /release \{\s+signingConfig signingConfigs\.release/,
+  );
+});
+
+test.each(['RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'USE_FULL_SCREEN_INTENT'])(
+  'requests %s for alerts',
+  name => {
+    expect(manifest['uses-permission']).toContainEqual({ name: `android.permission.${name}` });
+  },
+);
+
+test('shows only the alarm over the lock screen', () => {
+  expect(manifest.application.activity.filter(({ showWhenLocked }) => showWhenLocked)).toEqual([
+    alarmActivity,
+  ]);
+});
+
+test('keeps the alarm in a task that no other app can start', () => {
+  expect(alarmActivity).toMatchObject({
+    name: '.AlarmActivity',
+    exported: 'false',
+    launchMode: 'singleInstance',
+  });
+});
+
+test('implements each method of the alarm module that the app declares', () => {
+  const listNames = (source, pattern) => [...source.matchAll(pattern)].map(([, name]) => name);
+  expect(
+    listNames(readSource('java/app/halqa/AlarmModule.kt'), /@ReactMethod\s+fun (\w+)/g),
+  ).toEqual(
+    listNames(readFileSync('src/services/native/alarmModule.ts', 'utf8'), /^ {2}(\w+): \(/gm),
   );
 });

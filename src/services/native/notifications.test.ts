@@ -88,6 +88,15 @@ test('returns the link of the notification that started the app', async () => {
   expect(await service.getInitialUrl()).toBe(GROUP_URL);
 });
 
+test('returns no link after a press of Stop with the app closed', async () => {
+  const { notification: stopped } = createEvent(EventType.ACTION_PRESS).detail;
+  notifee.getInitialNotification.mockResolvedValueOnce({
+    notification: stopped,
+    pressAction: { id: 'stop' },
+  });
+  expect(await service.getInitialUrl()).toBeNull();
+});
+
 test('returns no link after an ordinary start', async () => {
   notifee.getInitialNotification.mockResolvedValueOnce(null);
   expect(await service.getInitialUrl()).toBeNull();

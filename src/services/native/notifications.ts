@@ -3,18 +3,20 @@ import notifee, {
   AndroidStyle,
   AuthorizationStatus,
   EventType,
-  type Event,
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { LocalNotification, LocalNotificationService } from '../localNotifications';
+import { subscribeToNotifeeEvents } from './notifeeEvents';
 
 const GROUP_CHANNEL_ID = 'groups';
 /** A drawable in android/app/src/main/res/. */
-const SMALL_ICON = 'ic_notification';
+export const SMALL_ICON = 'ic_notification';
+/** Without this press action, a press does not open the app. */
+export const PRESS_ACTION = { id: 'default' };
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+export function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return (
     authorizationStatus === AuthorizationStatus.AUTHORIZED ||
     authorizationStatus === AuthorizationStatus.PROVISIONAL
@@ -27,7 +29,7 @@ function getUrl(notification: Notification | undefined): string | null {
 }
 
 /** On Android, notifee parses titles and bodies as HTML, and they contain names that users typed. */
-function toPlatformText(text: string): string {
+export function toPlatformText(text: string): string {
   return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 }
 
@@ -49,34 +51,29 @@ async function displayNotification(notification: LocalNotification): Promise<voi
       channelId: GROUP_CHANNEL_ID,
       smallIcon: SMALL_ICON,
       style: { type: AndroidStyle.BIGTEXT, text: toPlatformText(body) },
-      // Without a press action, a press does not open the app.
-      pressAction: { id: 'default' },
+      pressAction: PRESS_ACTION,
     },
     ios: { sound: 'default' },
   });
 }
 
-/** Call at the top level of an entry point: Android can deliver an event before React mounts. */
+async function getInitialUrl(): Promise<string | null> {
+  const initial = await notifee.getInitialNotification();
+  // Android also reports an earlier press of Stop or Snooze, which did not open the app.
+  const pressActionId = initial?.pressAction?.id ?? PRESS_ACTION.id;
+  return pressActionId === PRESS_ACTION.id ? getUrl(initial?.notification) : null;
+}
+
 export function createNotificationService(): LocalNotificationService {
-  const pressListeners = new Set<(url: string) => void>();
-
-  function handleEvent({ type, detail }: Event): void {
-    const url = getUrl(detail.notification);
-    if (type === EventType.PRESS && url !== null) pressListeners.forEach(listener => listener(url));
-  }
-
-  notifee.onForegroundEvent(handleEvent);
-  // notifee keeps one background handler for the whole app.
-  notifee.onBackgroundEvent(async event => handleEvent(event));
-
   return {
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     display: displayNotification,
-    getInitialUrl: async () => getUrl((await notifee.getInitialNotification())?.notification),
-    subscribeToPresses: listener => {
-      pressListeners.add(listener);
-      return () => pressListeners.delete(listener);
-    },
+    getInitialUrl,
+    subscribeToPresses: listener =>
+      subscribeToNotifeeEvents(({ type, detail }) => {
+        const url = getUrl(detail.notification);
+        if (type === EventType.PRESS && url !== null) listener(url);
+      }),
   };
 }

@@ -6,6 +6,9 @@
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.VIBRATE" />
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+  <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" />
 
   <uses-permission
     android:name="android.permission.WRITE_EXTERNAL_STORAGE"
@@ -59,5 +62,19 @@
         <action android:name="androidx.media3.session.MediaSessionService" />
       </intent-filter>
     </service>
+
+    <!-- In a task of its own, so that closing it reveals the lock screen and never the app. -->
+    <activity
+      android:name=".AlarmActivity"
+      android:configChanges="keyboard|keyboardHidden|layoutDirection|locale|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:excludeFromRecents="true"
+      android:exported="false"
+      android:launchMode="singleInstance"
+      android:noHistory="true"
+      android:screenOrientation="portrait"
+      android:showWhenLocked="true"
+      android:taskAffinity="${applicationId}.alarm"
+      android:theme="@style/AlarmTheme"
+      android:turnScreenOn="true" />
   </application>
 </manifest>

@@ -5,6 +5,10 @@
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 
+    <style name="AlarmTheme" parent="AppTheme">
+        <item name="android:windowBackground">@color/bootsplash_background</item>
+    </style>
+
     <style name="BootTheme" parent="Theme.BootSplash">
         <item name="darkContentBarsStyle">false</item>
 
