@@ -3,7 +3,7 @@ import { buildContent } from './buildContent';
 
 const { values } = parseArgs({ options: { release: { type: 'boolean' } } });
 
-buildContent({ isRelease: values.release }).catch((error: unknown) => {
-  console.error(error);
+buildContent({ isRelease: values.release }).catch((error: Error) => {
+  console.error(error.message);
   process.exitCode = 1;
 });

@@ -1,7 +1,8 @@
 import { LANGUAGES } from '../../src/features/accounts/profile';
 import { AppError } from '../../src/features/errors/AppError';
-import type { KeyValueStorage, NetworkService } from '../../src/services/device';
+import type { Clock, KeyValueStorage, NetworkService } from '../../src/services/device';
 import type { DeviceServices } from '../../src/services/services';
+import { createBrowserAlerts } from './alerts';
 import { AudioPlayer } from './AudioPlayer';
 import { BottomSheet } from './BottomSheet';
 import { DatePicker } from './DatePicker';
@@ -25,6 +26,11 @@ const network: NetworkService = {
     }),
 };
 
+const clock: Clock = {
+  now: () => Date.now() + usePhoneState.getState().clockOffsetMs,
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
+
 async function readContentText(path: string): Promise<string> {
   const response = await fetch(`/assets/content/${path}`, { headers: { Accept: 'text/plain' } });
   if (!response.ok) throw new AppError('contentUnavailable');
@@ -46,10 +52,8 @@ export function createBrowserServices(): DeviceServices {
     links: browserLinks,
     notifications: browserNotifications,
     content: { readText: readContentText },
-    clock: {
-      now: () => Date.now() + usePhoneState.getState().clockOffsetMs,
-      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-    },
+    clock,
+    alerts: createBrowserAlerts(clock),
     locale: {
       getPreferredLanguage: () =>
         LANGUAGES.find(code => navigator.language.startsWith(code)) ?? 'en',

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services/services';
 import { useHighlightStore } from '../../src/store/highlightStore';
 import { useSettingsStore } from '../../src/store/settingsStore';
+import { useSystemAlerts } from './alerts';
 import { deliverLink } from './links';
 import { usePhoneState } from './phoneState';
 
@@ -8,6 +9,7 @@ import { usePhoneState } from './phoneState';
 export type PreviewControls = {
   services: Services;
   phone: typeof usePhoneState;
+  systemAlerts: typeof useSystemAlerts;
   settings: typeof useSettingsStore;
   highlight: typeof useHighlightStore;
   openLink: (url: string) => void;
@@ -23,6 +25,7 @@ export function exposeControls(services: Services): void {
   window.halqa = {
     services,
     phone: usePhoneState,
+    systemAlerts: useSystemAlerts,
     settings: useSettingsStore,
     highlight: useHighlightStore,
     openLink: deliverLink,

@@ -1,4 +1,5 @@
 import type { AuthService, ProfileService } from './accounts';
+import type { AlertService } from './alerts';
 import type { ContentService } from './content';
 import type {
   ClipboardService,
@@ -33,6 +34,7 @@ export type DeviceServices = {
   haptics: HapticsService;
   display: DisplayService;
   notifications: LocalNotificationService;
+  alerts: AlertService;
   content: ContentService;
   components: PlatformComponents;
 };

@@ -1,6 +1,7 @@
 import { useAccountStore } from './accountStore';
 import { useDownloadStore } from './downloadStore';
 import { useBlockedUsersStore } from './blockedUsersStore';
+import { useAccountRemindersStore, useAlertSettingsStore } from './alertStore';
 import { useBookmarkStore } from './bookmarkStore';
 import { useCelebratedBadgesStore } from './celebratedBadgesStore';
 import { useCountedPagesStore } from './countedPagesStore';
@@ -22,6 +23,8 @@ export const DEVICE_STORES: Persistable[] = [
   useRecitationStore,
   useDownloadStore,
   usePrayerStore,
+  useAlertSettingsStore,
+  useAccountRemindersStore,
   useReaderSettingsStore,
   useJawshanDisplayStore,
 ];

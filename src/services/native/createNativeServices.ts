@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../services';
+import { createAlertService } from './alerts';
 import { AudioPlayer } from './AudioPlayer';
 import { BottomSheet } from './BottomSheet';
 import { clipboard } from './clipboard';
@@ -15,7 +16,7 @@ import { createNotificationService } from './notifications';
 import { share } from './share';
 import { storage } from './storage';
 
-/** Call once: the network and notification services listen for the life of the process. */
+/** Call once: the network and alert services listen for the life of the process. */
 export function createNativeServices(): DeviceServices {
   return {
     storage,
@@ -28,6 +29,7 @@ export function createNativeServices(): DeviceServices {
     haptics,
     display,
     notifications: createNotificationService(),
+    alerts: createAlertService(clock),
     content,
     components: { AudioPlayer, BottomSheet, DatePicker, DirectionRoot },
   };
