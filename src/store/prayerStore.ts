@@ -1,3 +1,4 @@
+import type { PrayerLocation } from '../features/location/location';
 import {
   DEFAULT_PRAYER_SETTINGS,
   type PrayerSettings,
@@ -14,4 +15,9 @@ export const usePrayerStore = createPersistedStore(PRAYER_STATE_FORMAT, {
 
 export function updatePrayerSettings(changes: Partial<PrayerSettings>): void {
   usePrayerStore.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+}
+
+/** `phoneTimeZone` is kept, so that a later change of it can prompt for a new location. */
+export function setPrayerLocation(location: PrayerLocation, phoneTimeZone: string): void {
+  usePrayerStore.setState({ location, confirmedTimeZone: phoneTimeZone });
 }

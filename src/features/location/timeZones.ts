@@ -60,9 +60,9 @@ export function toZonedDate(timestamp: number, timeZone: string): CalendarDate {
   return toWallClock(timestamp, timeZone).toISOString().slice(0, 10);
 }
 
-/** Whether two zones show the same time at `timestamp`, whatever their names. */
-export function haveSameClock(timestamp: number, firstZone: string, secondZone: string): boolean {
-  return getUtcOffset(timestamp, firstZone) === getUtcOffset(timestamp, secondZone);
+/** Whether `timeZone` shows the phone's time. Hermes's Intl may reject the phone's zone name. */
+export function matchesPhoneClock(timestamp: number, timeZone: string): boolean {
+  return getUtcOffset(timestamp, timeZone) === -new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
 }
 
 /** Returns when the date next changes in `timeZone`, assuming that its offset stays the same. */

@@ -4,6 +4,8 @@ import { DAILY_TIMES, type DailyTime, type TimetableDay } from './prayerDay';
 /** `date` is that of the timetable day, which `time` can precede or follow. */
 export type PrayerEvent = { name: DailyTime; time: number; date: CalendarDate };
 
+export type SurroundingEvents = { current?: PrayerEvent; next?: PrayerEvent };
+
 function listEvents(days: readonly TimetableDay[]): PrayerEvent[] {
   return days
     .flatMap(day => DAILY_TIMES.map(name => ({ name, time: day[name], date: day.date })))
@@ -17,7 +19,7 @@ function listEvents(days: readonly TimetableDay[]): PrayerEvent[] {
 export function findSurroundingEvents(
   days: readonly TimetableDay[],
   now: number,
-): { current: PrayerEvent | undefined; next: PrayerEvent | undefined } {
+): SurroundingEvents {
   const events = listEvents(days);
   const elapsedCount = events.filter(event => event.time <= now).length;
   return { current: events[elapsedCount - 1], next: events[elapsedCount] };

@@ -1,0 +1,75 @@
+import { isWithinEditDistance } from '../text/isWithinEditDistance';
+import { getLabel, parseTownEntry, type TownEntry, type TownIndex } from './townIndex';
+import type { Country } from './towns';
+
+const MAX_RESULT_COUNT = 40;
+const MIN_INFIX_LENGTH = 3;
+/** A search with fewer results than this also looks for misspellings. */
+const ENOUGH_RESULT_COUNT = 5;
+const LATIN_START = /^[a-z]/;
+
+/** `displayName` is an alternate name if the user typed it in full or in another script. */
+export type TownResult = TownEntry & { displayName: string };
+
+/** A way to read the typed text: a town's name, and optionally its region or country. */
+export type TownQuery = { name: string; area: string };
+
+/** Reads "Kale Denizli" as one name, and then as Kale in Denizli. A comma marks the split. */
+export function listTownQueries(text: string): TownQuery[] {
+  const trimmed = text.trim();
+  const [, name, area] = /^(.+?)[,،、/](.+)$/.exec(trimmed) ?? /^(.+)\s(.+)$/.exec(trimmed) ?? [];
+  const wholeQuery = { name: trimmed, area: '' };
+  return name && area ? [wholeQuery, { name, area }] : [wholeQuery];
+}
+
+/** Whether the entry's region, or its country in any language, has a name that passes `isMatch`. */
+export function isInArea(
+  { countryCode, regionIndex }: TownEntry,
+  countries: Map<string, Country>,
+  isMatch: (name: string) => boolean,
+): boolean {
+  const country = countries.get(countryCode);
+  if (!country) return false;
+  return [country.regionNames[regionIndex] ?? '', ...Object.values(country.names)].some(isMatch);
+}
+
+function getAllowedEditCount(foldedName: string): number {
+  if (foldedName.length >= 8) return 2;
+  return foldedName.length >= 4 ? 1 : 0;
+}
+
+/**
+ * Returns each matching town once: exact names, then beginnings, then other parts of a name, then
+ * misspellings. Within each of these, towns keep the order of `indexes`.
+ */
+export function searchTownIndexes(
+  indexes: TownIndex[],
+  foldedName: string,
+  isAllowed: (entry: TownEntry) => boolean,
+): TownResult[] {
+  const results = new Map<string, TownResult>();
+
+  function collect(isMatch: (foldedLabel: string) => boolean, keepsLabel: boolean): void {
+    for (const { lines, foldedLines } of indexes) {
+      for (let index = 0; index < lines.length && results.size < MAX_RESULT_COUNT; index++) {
+        if (!isMatch(getLabel(foldedLines[index] ?? ''))) continue;
+        const entry = parseTownEntry(lines[index] ?? '');
+        const key = `${entry.countryCode}/${entry.regionIndex}/${entry.townName}`;
+        if (results.has(key) || !isAllowed(entry)) continue;
+        results.set(key, { ...entry, displayName: keepsLabel ? entry.label : entry.townName });
+      }
+    }
+  }
+
+  const isOtherScript = !LATIN_START.test(foldedName);
+  collect(label => label === foldedName, true);
+  collect(label => label.startsWith(foldedName), isOtherScript);
+  if (foldedName.length >= MIN_INFIX_LENGTH) {
+    collect(label => label.includes(foldedName), isOtherScript);
+  }
+  const editCount = getAllowedEditCount(foldedName);
+  if (results.size < ENOUGH_RESULT_COUNT && editCount > 0) {
+    collect(label => isWithinEditDistance(label, foldedName, editCount), isOtherScript);
+  }
+  return [...results.values()];
+}

@@ -1,0 +1,50 @@
+import type { Language } from '../accounts/profile';
+import type { DiyanetTableKey, PrayerLocation } from './location';
+
+export const COUNTRIES_PATH = 'towns/countries.json';
+
+export type Bounds = { south: number; north: number; west: number; east: number };
+
+export type Country = {
+  code: string;
+  names: Record<Language, string>;
+  /** Encloses all of its towns. */
+  bounds: Bounds;
+  /** In the order of the country's file. A name is empty if the source gives no region. */
+  regionNames: string[];
+};
+
+export type TownDetails = {
+  /** Present if it differs from the region's. */
+  timeZone?: string;
+  diyanetTable?: DiyanetTableKey;
+  /** The other settlements of a Turkish district, which resolve to it as the nearest town. */
+  villages?: [latitude: number, longitude: number][];
+};
+
+/** A tuple, because there are 170,000 of them. */
+export type Town = [name: string, latitude: number, longitude: number, details?: TownDetails];
+
+/** `towns` are in alphabetical order, after a Turkish province's centre. Their names are unique. */
+export type Region = { name: string; timeZone: string; towns: Town[] };
+
+/** Identifies a town in the content files. */
+export type TownKey = { countryCode: string; regionIndex: number; townName: string };
+
+/** The file holds the country's `Region[]`. */
+export function getCountryPath(countryCode: string): string {
+  return `towns/countries/${countryCode}.json`;
+}
+
+export function toLocation(countryCode: string, region: Region, town: Town): PrayerLocation {
+  const [name, latitude, longitude, details] = town;
+  return {
+    name,
+    region: region.name,
+    countryCode,
+    latitude,
+    longitude,
+    timeZone: details?.timeZone ?? region.timeZone,
+    diyanetTable: details?.diyanetTable ?? null,
+  };
+}

@@ -1,0 +1,40 @@
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Country, Region } from '../features/location/towns';
+import type { TownResult } from '../features/location/townSearch';
+import { createTownSearch, loadCountries, loadRegions } from '../services/towns';
+import { useServices } from './useServices';
+
+export function useCountries(): UseQueryResult<Country[]> {
+  const { content } = useServices();
+  return useQuery({
+    queryKey: ['countries'],
+    queryFn: () => loadCountries(content),
+    staleTime: Infinity,
+  });
+}
+
+export function useRegions(countryCode: string): UseQueryResult<Region[]> {
+  const { content } = useServices();
+  return useQuery({
+    queryKey: ['regions', countryCode],
+    queryFn: () => loadRegions(content, countryCode),
+    staleTime: Infinity,
+  });
+}
+
+/** Keeps the previous results while a search runs. `countryCode` limits it to one country. */
+export function useTownSearch(text: string, countryCode?: string): UseQueryResult<TownResult[]> {
+  const { content } = useServices();
+  const countries = useCountries().data;
+  const searchTowns = useMemo(
+    () => countries && createTownSearch(content, countries),
+    [content, countries],
+  );
+  return useQuery({
+    queryKey: ['townSearch', text, countryCode],
+    queryFn: searchTowns ? () => searchTowns(text, countryCode) : skipToken,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+}

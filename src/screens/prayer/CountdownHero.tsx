@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/atoms/AppText';
+import { Column } from '../../components/atoms/Column';
+import { HeroCard } from '../../components/molecules/HeroCard';
+import type { PrayerEvent } from '../../features/prayerTimes/currentPrayer';
+import { Countdown } from './Countdown';
+import { usePrayerText } from './usePrayerText';
+
+export function CountdownHero({ next }: { next: PrayerEvent }): ReactElement {
+  const { t } = useTranslation('prayer');
+  const { getTimeName } = usePrayerText();
+  return (
+    <HeroCard>
+      <Column>
+        <AppText variant="label" color="heroAccent">
+          {next.name === 'sunrise'
+            ? t('sunriseIn')
+            : t('beginsIn', { name: getTimeName(next.name) })}
+        </AppText>
+        <Countdown targetTime={next.time} variant="figure" color="onHero" />
+      </Column>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,15 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/molecules/Banner';
+import type { PrayerLocation } from '../../features/location/location';
+import { matchesPhoneClock } from '../../features/location/timeZones';
+
+type Props = { location: PrayerLocation; timestamp: number };
+
+/** Appears if the location's clock differs from the phone's at `timestamp`. */
+export function OtherClockBanner({ location, timestamp }: Props): ReactElement | null {
+  const { t } = useTranslation('prayer');
+  if (matchesPhoneClock(timestamp, location.timeZone)) return null;
+  return <Banner icon={Clock} message={t('otherClockNotice', { name: location.name })} />;
+}

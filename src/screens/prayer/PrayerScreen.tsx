@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/molecules/ListRow';
+import { ListSection } from '../../components/molecules/ListSection';
+import { PageTitle } from '../../components/molecules/PageTitle';
+import { QueryView } from '../../components/molecules/QueryView';
+import { Screen } from '../../components/organisms/Screen';
+import { useHijriDate } from '../../hooks/useHijriDate';
+import { useLocationToday } from '../../hooks/useLocationToday';
+import { useUpcomingTimetable } from '../../hooks/useTimetable';
+import { formatDate } from '../../i18n/formatDate';
+import { usePrayerStore } from '../../store/prayerStore';
+import { useTheme } from '../../theme/useTheme';
+import { LocationInvitation } from './LocationInvitation';
+import { TODAY_SKELETON_HEIGHTS, TodayTimes } from './TodayTimes';
+
+export function PrayerScreen(): ReactElement {
+  const { t } = useTranslation('prayer');
+  const navigation = useNavigation();
+  const { language } = useTheme();
+  const hasLocation = usePrayerStore(state => state.location !== null);
+  const query = useUpcomingTimetable();
+  const today = useLocationToday();
+  const hijriDate = useHijriDate(today);
+  return (
+    <Screen>
+      <PageTitle
+        title={t('title')}
+        subtitle={`${formatDate(today, 'weekdayDayMonth', language)} · ${hijriDate}`}
+      />
+      {hasLocation ? (
+        <>
+          <QueryView query={query} skeletonHeights={TODAY_SKELETON_HEIGHTS}>
+            {timetable => <TodayTimes timetable={timetable} today={today} />}
+          </QueryView>
+          <ListSection>
+            <ListRow
+              icon={SlidersHorizontal}
+              title={t('settingsTitle')}
+              onPress={() => navigation.navigate('PrayerSettings')}
+            />
+          </ListSection>
+        </>
+      ) : (
+        <LocationInvitation />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/atoms/Button';
+import { Column } from '../../components/atoms/Column';
+import { Row } from '../../components/atoms/Row';
+import { Skeleton } from '../../components/atoms/Skeleton';
+import { Banner } from '../../components/molecules/Banner';
+import { SectionHeader } from '../../components/molecules/SectionHeader';
+import type { CalendarDate } from '../../features/dates/calendarDate';
+import { DAILY_TIMES } from '../../features/prayerTimes/prayerDay';
+import type { Timetable } from '../../features/prayerTimes/timetable';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatZonedTime } from '../../i18n/formatZonedTime';
+import { spacing } from '../../theme/spacing';
+import { CountdownHero } from './CountdownHero';
+import { OtherClockBanner } from './OtherClockBanner';
+import { TimeRow } from './TimeRow';
+import { TimetableChips } from './TimetableChips';
+import { TravelPrompt } from './TravelPrompt';
+import { useSurroundingEvents } from './useSurroundingEvents';
+
+export const TODAY_SKELETON_HEIGHTS = [120, 56, 56, 56, 56, 56, 56];
+
+type Props = { timetable: Timetable; today: CalendarDate };
+
+export function TodayTimes({ timetable, today }: Props): ReactElement {
+  const { t } = useTranslation(['prayer', 'ramadan']);
+  const navigation = useNavigation();
+  const { location, days } = timetable;
+  const timeFormat = useTimeFormat(location.timeZone);
+  const { current, next } = useSurroundingEvents(days);
+  const [day, tomorrow] = days.filter(({ date }) => date >= today);
+
+  // After a long suspension, the previous days remain until the new ones have loaded.
+  if (day?.date !== today || !tomorrow || !next) {
+    return <Skeleton heights={TODAY_SKELETON_HEIGHTS} />;
+  }
+  const formatTime = (time: number): string => formatZonedTime(time, timeFormat);
+  const hasFajrBegun = next.time > day.fajr;
+
+  return (
+    <>
+      <Column gap="xs" style={styles.summary}>
+        <TimetableChips input={timetable} source={day.source} />
+        <TravelPrompt location={location} />
+        <CountdownHero next={next} />
+      </Column>
+      <OtherClockBanner location={location} timestamp={next.time} />
+      <Column gap="xs">
+        {DAILY_TIMES.map(name => (
+          <TimeRow
+            key={name}
+            name={name}
+            timeText={formatTime(day[name])}
+            isCurrent={current?.time === day[name]}
+          />
+        ))}
+      </Column>
+      {day.isEstimated && <Banner message={t('estimatedNotice')} />}
+      <Row isWrapping>
+        <Button
+          variant="tonal"
+          icon={CalendarDays}
+          label={t('thirtyDays')}
+          onPress={() => navigation.navigate('PrayerMonth')}
+          style={styles.link}
+        />
+        <Button
+          variant="tonal"
+          icon={Moon}
+          label={t('ramadan:title')}
+          onPress={() => navigation.navigate('Ramadan')}
+          style={styles.link}
+        />
+      </Row>
+      <Column gap="xs">
+        <SectionHeader title={t('voluntaryPrayers')} />
+        {!hasFajrBegun && <TimeRow name="tahajjud" timeText={formatTime(day.tahajjud)} />}
+        <TimeRow name="ishraq" timeText={formatTime(day.ishraq)} />
+        <TimeRow name="duha" timeText={formatTime(day.duha)} />
+        <TimeRow name="awwabin" timeText={formatTime(day.awwabin)} />
+        {hasFajrBegun && (
+          <TimeRow name="tahajjud" timeText={formatTime(tomorrow.tahajjud)} note={t('tonight')} />
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' targets are taller than the chips.
+  summary: { marginTop: -spacing.sm },
+  link: { flexGrow: 1 },
+});

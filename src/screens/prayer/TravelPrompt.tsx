@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/atoms/AppText';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Row } from '../../components/atoms/Row';
+import type { PrayerLocation } from '../../features/location/location';
+import { useOnForeground } from '../../hooks/useOnForeground';
+import { useServices } from '../../hooks/useServices';
+import { setPrayerLocation, usePrayerStore } from '../../store/prayerStore';
+
+/** Offers to update the location after the phone's time zone has changed. */
+export function TravelPrompt({ location }: { location: PrayerLocation }): ReactElement | null {
+  const { t } = useTranslation('prayer');
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const confirmedTimeZone = usePrayerStore(state => state.confirmedTimeZone);
+  const [phoneTimeZone, setPhoneTimeZone] = useState(() => clock.getTimeZone());
+  useOnForeground(() => setPhoneTimeZone(clock.getTimeZone()));
+
+  if (phoneTimeZone === confirmedTimeZone || phoneTimeZone === location.timeZone) return null;
+  return (
+    <Card fill="accentFill">
+      <AppText aria-live="polite" variant="captionStrong" color="onAccentFill">
+        {t('travelNotice', { name: location.name })}
+      </AppText>
+      <Row gap="xs" isWrapping>
+        <Button
+          size="small"
+          label={t('updateLocation')}
+          onPress={() => navigation.navigate('LocationPicker')}
+        />
+        <Button
+          size="small"
+          variant="accent"
+          label={t('keepLocation')}
+          onPress={() => setPrayerLocation(location, phoneTimeZone)}
+        />
+      </Row>
+    </Card>
+  );
+}

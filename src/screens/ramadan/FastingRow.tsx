@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/atoms/AppText';
+import { Column } from '../../components/atoms/Column';
+import { Row } from '../../components/atoms/Row';
+import type { TimetableDay } from '../../features/prayerTimes/prayerDay';
+import { formatDate } from '../../i18n/formatDate';
+import { formatShortZonedTime, type TimeFormat } from '../../i18n/formatZonedTime';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
+import { useDayNotes } from '../prayer/useDayNotes';
+
+const TIME_COLUMN_WIDTH = 68;
+
+/** With large text, the times have a line of their own and share its width. */
+function TimeColumns({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
+  const { isLargeText, fontScale } = useTheme();
+  const cellStyle = isLargeText ? styles.flexible : { width: TIME_COLUMN_WIDTH * fontScale };
+  return (
+    <Row gap="xxs" style={isLargeText && styles.fullWidth}>
+      <View style={cellStyle}>{children[0]}</View>
+      <View style={cellStyle}>{children[1]}</View>
+    </Row>
+  );
+}
+
+export function FastingHeadings(): ReactElement {
+  const { t } = useTranslation('ramadan');
+  return (
+    <Row aria-hidden style={styles.headings}>
+      <TimeColumns>
+        <AppText variant="tiny" color="accent" isCentered>
+          {t('suhurEnds')}
+        </AppText>
+        <AppText variant="tiny" color="accent" isCentered>
+          {t('iftar')}
+        </AppText>
+      </TimeColumns>
+    </Row>
+  );
+}
+
+type Props = {
+  day: TimetableDay;
+  dayNumber: number;
+  listSource: TimetableDay['source'];
+  isToday: boolean;
+  isLaylatAlQadrEve: boolean;
+  timeFormat: TimeFormat;
+};
+
+export function FastingRow(props: Props): ReactElement {
+  const { day, dayNumber, listSource, isToday, isLaylatAlQadrEve, timeFormat } = props;
+  const { t } = useTranslation('ramadan');
+  const { colors, language, fontScale } = useTheme();
+  const dayNotes = useDayNotes(day, listSource, isToday);
+  const notes = isLaylatAlQadrEve ? [...dayNotes, t('laylatAlQadr')] : dayNotes;
+  const color = isToday ? 'onBrandFill' : 'text';
+  const accentColor = isToday ? 'heroAccent' : 'accent';
+  const dateText = `${formatDate(day.date, 'shortWeekday', language)} ${formatDate(day.date, 'shortDayMonth', language)}`;
+  const imsakText = formatShortZonedTime(day.imsak, timeFormat);
+  const iftarText = formatShortZonedTime(day.maghrib, timeFormat);
+  const spokenTimes = [`${t('suhurEnds')} ${imsakText}`, `${t('iftar')} ${iftarText}`];
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={[dayNumber, dateText, ...notes, ...spokenTimes].join(', ')}
+      gap="xs"
+      isWrapping
+      style={[styles.row, { backgroundColor: colors[isToday ? 'brandFill' : 'section'] }]}
+    >
+      <AppText
+        variant="subtitle"
+        color={accentColor}
+        isCentered
+        style={{ minWidth: 24 * fontScale }}
+      >
+        {dayNumber}
+      </AppText>
+      <Column isFlexible>
+        <AppText variant="captionStrong" color={color}>
+          {dateText}
+        </AppText>
+        {notes.length > 0 && (
+          <AppText variant="tiny" color={accentColor}>
+            {notes.join(' · ')}
+          </AppText>
+        )}
+      </Column>
+      <TimeColumns>
+        <AppText variant="subtitle" color={color} isCentered isTabular>
+          {imsakText}
+        </AppText>
+        <AppText variant="subtitle" color={color} isCentered isTabular>
+          {iftarText}
+        </AppText>
+      </TimeColumns>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { justifyContent: 'flex-end', paddingHorizontal: spacing.sm },
+  row: {
+    minHeight: 48,
+    alignContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.md,
+  },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
+});

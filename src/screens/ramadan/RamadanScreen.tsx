@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/molecules/Banner';
+import { QueryView } from '../../components/molecules/QueryView';
+import { Screen } from '../../components/organisms/Screen';
+import { findRamadan } from '../../features/ramadan/ramadan';
+import { useLocationToday } from '../../hooks/useLocationToday';
+import { useTimetable } from '../../hooks/useTimetable';
+import { usePrayerStore } from '../../store/prayerStore';
+import { LocationInvitation } from '../prayer/LocationInvitation';
+import { FastingTable } from './FastingTable';
+import { RamadanDates } from './RamadanDates';
+import { RamadanHero } from './RamadanHero';
+
+export function RamadanScreen(): ReactElement {
+  const { t } = useTranslation('ramadan');
+  const navigation = useNavigation();
+  const { location, settings } = usePrayerStore();
+  const today = useLocationToday();
+  const ramadan = findRamadan(today, settings.hijriOffset);
+  const query = useTimetable({ startDate: ramadan.startDate, dayCount: ramadan.dayCount });
+  return (
+    <Screen header={{ title: t('title') }}>
+      <RamadanHero ramadan={ramadan} timetable={query.data} />
+      <RamadanDates ramadan={ramadan} />
+      {location ? (
+        <QueryView query={query} skeletonHeights={[48, 48, 48, 48, 48]}>
+          {timetable => <FastingTable ramadan={ramadan} timetable={timetable} today={today} />}
+        </QueryView>
+      ) : (
+        <LocationInvitation />
+      )}
+      <Banner
+        message={t('moonNotice')}
+        action={{ label: t('adjustDates'), onPress: () => navigation.navigate('PrayerSettings') }}
+      />
+    </Screen>
+  );
+}
