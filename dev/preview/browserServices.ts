@@ -8,6 +8,7 @@ import { BottomSheet } from './BottomSheet';
 import { DatePicker } from './DatePicker';
 import { DirectionRoot } from './DirectionRoot';
 import { browserLinks } from './links';
+import { browserLocation } from './location';
 import { browserNotifications } from './notifications';
 import { usePhoneState } from './phoneState';
 
@@ -51,6 +52,7 @@ export function createBrowserServices(): DeviceServices {
     network,
     links: browserLinks,
     notifications: browserNotifications,
+    location: browserLocation,
     content: { readText: readContentText },
     clock,
     alerts: createBrowserAlerts(clock),

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +11,14 @@ import { TabDock } from '../components/organisms/TabDock';
 import { GroupsStack } from './groupRoutes';
 import { HomeStack } from './homeRoutes';
 import { MoreStack } from './moreRoutes';
+import { PrayerStack } from './prayerRoutes';
 import { QuranStack } from './quranRoutes';
 
 const TAB_BUTTONS = {
   HomeTab: { icon: House, labelKey: 'tabHome' },
   GroupsTab: { icon: Users, labelKey: 'tabGroups' },
   QuranTab: { icon: BookOpen, labelKey: 'tabQuran' },
+  PrayerTab: { icon: MoonStar, labelKey: 'tabPrayer' },
   MoreTab: { icon: LayoutGrid, labelKey: 'tabMore' },
 } as const;
 
@@ -49,6 +52,7 @@ export const MainTabs = createBottomTabNavigator({
     HomeTab: HomeStack,
     GroupsTab: GroupsStack,
     QuranTab: QuranStack,
+    PrayerTab: PrayerStack,
     MoreTab: MoreStack,
   },
 });

@@ -18,6 +18,7 @@ import type { GroupService } from './groups';
 import type { HabitService } from './habits';
 import type { LocalNotificationService } from './localNotifications';
 import type { MediaStore } from './mediaStore';
+import type { LocationService } from './location';
 import type { PreferenceService } from './preferences';
 import type { InboxService, PushService } from './push';
 import type { ReleaseSettings } from './releaseSettings';
@@ -36,6 +37,7 @@ export type DeviceServices = {
   notifications: LocalNotificationService;
   alerts: AlertService;
   content: ContentService;
+  location: LocationService;
   components: PlatformComponents;
 };
 

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, RefAttributes } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, spacing } from '../../theme/spacing';
 
@@ -8,7 +8,9 @@ function Separator(): ReactElement {
 }
 
 /** A virtualized list with the padding of a screen. Use it in a Screen with `hasOwnScroll`. */
-export function ItemList<Item>(props: FlashListProps<Item>): ReactElement {
+export function ItemList<Item>(
+  props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+): ReactElement {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

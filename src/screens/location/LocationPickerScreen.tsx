@@ -8,6 +8,7 @@ import { filterByName } from '../../features/location/filterByName';
 import { useCountries, useTownSearch } from '../../hooks/useTowns';
 import { usePrayerStore } from '../../store/prayerStore';
 import { useTheme } from '../../theme/useTheme';
+import { MyLocationButton } from './MyLocationButton';
 import { PickerList, type PickerOption } from './PickerList';
 import { useTownOptions } from './useTownOptions';
 
@@ -58,6 +59,7 @@ export function LocationPickerScreen(): ReactElement {
         header={
           isSearching ? undefined : (
             <Column gap="lg">
+              <MyLocationButton />
               <AppText role="heading" variant="label" color="accent">
                 {t('chooseCountry')}
               </AppText>

@@ -63,6 +63,7 @@ export function PickerList(props: Props): ReactElement {
         <SearchField label={searchLabel} value={searchText} onChange={search} />
       </View>
       <ItemList
+        ref={list}
         data={options}
         keyExtractor={option => option.key}
         ItemSeparatorComponent={Separator}

@@ -11,6 +11,7 @@ import { display } from './display';
 import { haptics } from './haptics';
 import { links } from './links';
 import { locale } from './locale';
+import { location } from './location';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { share } from './share';
@@ -31,6 +32,7 @@ export function createNativeServices(): DeviceServices {
     notifications: createNotificationService(),
     alerts: createAlertService(clock),
     content,
+    location,
     components: { AudioPlayer, BottomSheet, DatePicker, DirectionRoot },
   };
 }
