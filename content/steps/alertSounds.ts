@@ -1,7 +1,7 @@
 import { ADHAN_RECORDINGS, getSoundFileName } from '../../src/features/alerts/adhanRecordings';
 import { PRAYERS } from '../../src/features/prayerTimes/prayerDay';
 import type { ContentStep, StepContext } from '../contentStep';
-import { measureLoudness, runFfmpeg } from '../runFfmpeg';
+import { runFfmpeg } from '../recitation/ffmpeg';
 
 type Sound = { fileName: string; inputArguments: string[]; seconds?: number; clipSeconds: number };
 
@@ -33,6 +33,15 @@ function listAdhans({ hasSource, getSourcePath }: StepContext): Sound[] {
       clipSeconds: clipEndSeconds - startSeconds,
     };
   });
+}
+
+/** Returns the integrated loudness in LUFS of the input, mixed to mono. */
+export async function measureLoudness(inputArguments: string[]): Promise<number> {
+  const filter =
+    'aformat=channel_layouts=mono,ebur128=metadata=1,ametadata=print:key=lavfi.r128.I:file=-';
+  const output = await runFfmpeg([...inputArguments, '-af', filter, '-f', 'null', '-']);
+  // Each frame prints the loudness so far.
+  return Number(output.toString().split('lavfi.r128.I=').at(-1));
 }
 
 async function encodeSound(

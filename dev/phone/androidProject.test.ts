@@ -90,6 +90,11 @@ test('keeps the alarm in a task that no other app can start', () => {
   });
 });
 
+test('starts the alarm component that registerApp registers', () => {
+  const [, name] = readSource('java/app/halqa/AlarmActivity.kt').match(/String = "(\w+)"/);
+  expect(readFileSync('src/app/registerApp.tsx', 'utf8')).toContain(`registerComponent('${name}'`);
+});
+
 test('implements each method of the alarm module that the app declares', () => {
   const listNames = (source, pattern) => [...source.matchAll(pattern)].map(([, name]) => name);
   expect(

@@ -100,6 +100,7 @@ export const alerts = defineCatalogue({
     refillBody: 'Your phone holds only a limited number of them.',
     testTitle: 'Test alert',
     testBody: 'This is only a test, not a prayer time.',
+    chooseLocation: 'Choose location',
   },
   tr: {
     title: 'Uyarılar',
@@ -201,6 +202,7 @@ export const alerts = defineCatalogue({
     refillBody: 'Telefonunuz sınırlı sayıda uyarı saklayabilir.',
     testTitle: 'Deneme uyarısı',
     testBody: 'Bu yalnızca bir denemedir, namaz vakti değildir.',
+    chooseLocation: 'Konum seç',
   },
   ar: {
     title: 'التنبيهات',
@@ -322,6 +324,7 @@ export const alerts = defineCatalogue({
     refillBody: 'لا يحتفظ هاتفك إلا بعدد محدود منها.',
     testTitle: 'تنبيه تجريبي',
     testBody: 'هذه تجربة فقط، وليست وقت صلاة.',
+    chooseLocation: 'اختر الموقع',
   },
   de: {
     title: 'Erinnerungen',
@@ -425,6 +428,7 @@ export const alerts = defineCatalogue({
     refillBody: 'Dein Handy speichert nur eine begrenzte Zahl.',
     testTitle: 'Test',
     testBody: 'Das ist nur ein Test, keine Gebetszeit.',
+    chooseLocation: 'Ort wählen',
   },
   es: {
     title: 'Avisos',
@@ -527,6 +531,7 @@ export const alerts = defineCatalogue({
     refillBody: 'Tu teléfono solo guarda un número limitado.',
     testTitle: 'Aviso de prueba',
     testBody: 'Es solo una prueba, no una hora de oración.',
+    chooseLocation: 'Elegir ubicación',
   },
   ja: {
     title: 'アラート',
@@ -621,5 +626,6 @@ export const alerts = defineCatalogue({
     refillBody: '端末が保持できる数には限りがあります。',
     testTitle: 'テスト',
     testBody: 'これはテストです。礼拝の時刻ではありません。',
+    chooseLocation: '場所を選ぶ',
   },
 });
