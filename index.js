@@ -1,8 +1,5 @@
 import { getReactNativePersistence } from 'firebase/auth';
-import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
-import { name as appName } from './app.json';
-import { App } from './src/app/App';
+import { registerApp } from './src/app/registerApp';
 import { createFirebaseServices } from './src/services/firebase/createFirebaseServices';
 import { createMediaStore } from './src/services/mediaStore';
 import { createNativeServices } from './src/services/native/createNativeServices';
@@ -19,4 +16,4 @@ const backend = createFirebaseServices({
 const media = createMediaStore({ files: mediaFiles, baseUrl: settings.recitationBaseUrl });
 const services = { ...device, ...backend, media, settings };
 
-AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));
+registerApp(services);

@@ -1,9 +1,6 @@
 import { HALQA_PORT_OFFSET } from '@env';
 import { getReactNativePersistence } from 'firebase/auth';
-import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
-import { name as appName } from '../../app.json';
-import { App } from '../../src/app/App';
+import { registerApp } from '../../src/app/registerApp';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import { createNativeServices } from '../../src/services/native/createNativeServices';
 import { mediaFiles } from '../../src/services/native/mediaFiles';
@@ -25,4 +22,4 @@ const backend = createFirebaseServices({
 const media = createFakeMediaStore(mediaFiles, ports);
 const services: Services = { ...device, ...backend, media, settings };
 
-AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));
+registerApp(services);

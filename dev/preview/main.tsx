@@ -1,11 +1,13 @@
 import { browserSessionPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
+import { startAlertScheduler } from '../../src/app/startAlertScheduler';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import type { Services } from '../../src/services/services';
 import { createFakeMediaStore } from '../fakes/mediaStore';
 import { LOOPBACK_HOST, type Ports } from '../ports';
 import { createDevSettings } from '../settings';
+import { AlarmWindow } from './AlarmWindow';
 import { createBrowserServices } from './browserServices';
 import { exposeControls } from './controls';
 import { loadFonts } from './fonts';
@@ -30,6 +32,12 @@ const services: Services = {
 };
 
 exposeControls(services);
+startAlertScheduler(services);
 void loadFonts().then(() =>
-  createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />),
+  createRoot(document.getElementById('root') as HTMLElement).render(
+    <>
+      <App services={services} />
+      <AlarmWindow services={services} />
+    </>,
+  ),
 );

@@ -1,3 +1,4 @@
+import { useAccountReminderSync } from '../hooks/useAccountReminderSync';
 import { useBlockedUsersSync } from '../hooks/useBlockedUsers';
 import { useJawshanSync } from '../hooks/useJawshan';
 import { usePlanSync } from '../hooks/usePlanSync';
@@ -9,6 +10,7 @@ import { usePushMessages } from './usePushMessages';
 export function SessionEffects(): null {
   useProfileSync();
   usePushMessages();
+  useAccountReminderSync();
   usePlanSync();
   useReaderSync();
   useJawshanSync();
