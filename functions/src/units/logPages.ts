@@ -51,11 +51,12 @@ async function readLoggedUnit(log: ReadingLogDocument): Promise<ChangedUnits> {
   return { units: member && unit ? [toUnit(unit.data)] : [] };
 }
 
-/** Normally writes four documents: the log, the unit, the group and the user's reading dates. */
+/** Normally writes the log, the unit and the group, and once a day the user's reading dates. */
 export const logPages = createCallable(logPagesSchema, async (input, { userId }) => {
   const logRef = collections.readingLogs().doc(`${userId}_${input.operationId}`);
+  const summaryRef = collections.habits(userId).doc('summary');
   return commitWithRetry<ChangedUnits>(async batch => {
-    const [countedLog] = await readDocuments(logRef);
+    const [countedLog, summary] = await readDocuments(logRef, summaryRef);
     if (countedLog) return readLoggedUnit(countedLog.data);
 
     const { units, ...effect } =
@@ -64,9 +65,10 @@ export const logPages = createCallable(logPagesSchema, async (input, { userId })
         : { units: [], groupId: null, unitId: null, pages: input.pageDelta };
     // localDate is not compared with the server's clock: a wrong phone clock must not lose pages.
     batch.create(logRef, { ...effect, userId, date: input.localDate, createdAt: Timestamp.now() });
-    if (effect.pages > 0) {
+    // A known date is not written again, so that the badge trigger runs once a day.
+    if (effect.pages > 0 && !summary?.data.readingDates.includes(input.localDate)) {
       const readingDates = FieldValue.arrayUnion(input.localDate);
-      batch.set(collections.habits(userId).doc('summary'), { readingDates }, { merge: true });
+      batch.set(summaryRef, { readingDates }, { merge: true });
     }
     return { units };
   });

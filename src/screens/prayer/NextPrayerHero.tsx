@@ -22,7 +22,7 @@ import { Countdown } from './Countdown';
 import { usePrayerText } from './usePrayerText';
 import { useSurroundingEvents } from './useSurroundingEvents';
 
-export const HERO_SKELETON_HEIGHTS = [172];
+export const HERO_SKELETON_HEIGHTS = [181];
 
 /** A longer name does not fit a narrow phone in the largest type. */
 const MAX_FIGURE_NAME_LENGTH = 7;
@@ -81,7 +81,8 @@ export function NextPrayerHero({ timetable }: { timetable: Timetable }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'space-between', rowGap: 0 },
+  // As tall with a long name as with a short one, so that a new prayer moves nothing below it.
+  summary: { minHeight: 64, justifyContent: 'space-between', alignContent: 'center', rowGap: 0 },
   details: { alignItems: 'flex-end', maxWidth: '100%' },
   shrinking: { flexShrink: 1 },
   pill: {

@@ -9,10 +9,11 @@ export function useCountPage(): (page: number) => boolean {
   const { clock } = useServices();
   const onPageRead = useOnPageRead();
   return page => {
+    // A page counted earlier today may have become the plan's next page since.
+    onPageRead(page);
     const counted = addCountedPage(useCountedPagesStore.getState(), page, toLocalDate(clock.now()));
     if (!counted) return false;
     useCountedPagesStore.setState(counted);
-    onPageRead(page);
     return true;
   };
 }
