@@ -4,7 +4,7 @@ import { calculateBestStreak } from '../../../src/features/habits/calculateStrea
 import { region } from '../settings';
 import { awardBadges } from './awardBadges';
 
-/** Runs once per new reading date: a write that changes nothing produces no event. */
+/** Runs once per new reading date, since logPages does not write a known one. */
 export const onReadingDatesWritten = onDocumentWritten(
   { document: 'users/{userId}/habits/summary', region, retry: true },
   async ({ data, params }) => {

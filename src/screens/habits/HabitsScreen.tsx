@@ -12,6 +12,7 @@ import { Screen } from '../../components/organisms/Screen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useHabits } from '../../hooks/useHabits';
 import { selectPlan, usePlanStore } from '../../store/planStore';
+import { ReadingReminderRow } from '../alerts/ReadingReminderRow';
 import { BadgeCelebration } from './BadgeCelebration';
 import { BadgeGrid } from './BadgeGrid';
 import { LogPagesSheet } from './LogPagesSheet';
@@ -39,18 +40,18 @@ export function HabitsScreen(): ReactElement {
       </QueryView>
       <Button icon={BookCheck} label={t('logPrinted')} onPress={logSheet.open} />
       <OfflineBanner />
-      {plan ? (
-        <PlanCard plan={plan} />
-      ) : (
-        <ListSection>
+      {plan && <PlanCard plan={plan} />}
+      <ListSection>
+        {!plan && (
           <ListRow
             icon={CalendarCheck}
             title={t('makePlan')}
             subtitle={t('planInvitation')}
             onPress={() => navigation.navigate('Plan')}
           />
-        </ListSection>
-      )}
+        )}
+        <ReadingReminderRow />
+      </ListSection>
       {query.data && (
         <>
           <ReadingCalendar readingDates={query.data.readingDates} />

@@ -10,12 +10,14 @@ import { useMyGroups } from '../../hooks/useGroups';
 import { useToday } from '../../hooks/useToday';
 import { selectPlan, usePlanStore } from '../../store/planStore';
 import { PlanCard } from '../habits/PlanCard';
+import { NextPrayerCard } from '../prayer/NextPrayerCard';
 import { ContinueReadingCard } from '../quran/ContinueReadingCard';
 import { ActiveGroups } from './ActiveGroups';
 import { FridayCard } from './FridayCard';
 import { Greeting } from './Greeting';
 import { JawshanCard } from './JawshanCard';
 import { MyParts } from './MyParts';
+import { RamadanTile } from './RamadanTile';
 import { StreakTile } from './StreakTile';
 
 export function HomeScreen(): ReactElement {
@@ -28,9 +30,11 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen>
       <Greeting />
+      <NextPrayerCard />
       {myGroups.data && <MyParts groups={myGroups.data} />}
       <Row isWrapping style={styles.tiles}>
         <StreakTile />
+        <RamadanTile />
       </Row>
       <OfflineBanner />
       {plan && !wasPlanFinishedBefore(plan, today) && <PlanCard plan={plan} />}
