@@ -17,6 +17,7 @@ import { ListSection } from '../../components/molecules/ListSection';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { Screen } from '../../components/organisms/Screen';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { DownloadsRow } from '../recitation/DownloadsRow';
 import { FeatureTile } from './FeatureTile';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
@@ -42,6 +43,7 @@ export function MoreScreen(): ReactElement {
       <ListSection title={t('preferences')}>
         <LanguageRow />
         <ThemeRow />
+        <DownloadsRow />
       </ListSection>
       <ListSection title={t('help')}>
         <ListRow icon={CirclePlay} title={t('replayTour')} onPress={() => navigate('Tour')} />

@@ -1,0 +1,96 @@
+import { getAuth } from 'firebase-admin/auth';
+import { z } from 'zod';
+import { emailSchema } from '../../../src/features/accounts/credentials';
+import { emailCodeSchema } from '../../../src/features/accounts/emailCode';
+import type { Language } from '../../../src/features/accounts/profile';
+import { AppError, type ErrorReason } from '../../../src/features/errors/AppError';
+import { auth } from '../../../src/i18n/catalogues/auth';
+import { emailCode } from '../../../src/i18n/catalogues/emailCode';
+import { errors } from '../../../src/i18n/catalogues/errors';
+import { settings } from '../../../src/i18n/catalogues/settings';
+import { deleteAccountData } from '../accounts/deleteAccountData';
+import { redeemEmailCode } from '../emailCode/redeemEmailCode';
+import { sendEmailCode } from '../emailCode/sendEmailCode';
+import { getPageTexts } from './getPageTexts';
+import { html, type Html } from './html';
+import { renderPage } from './renderPage';
+import { renderSections } from './staticPages';
+
+const formSchema = z
+  .object({ email: z.string(), code: z.string().optional() })
+  .catch({ email: '' });
+
+/** The first step has no `code` field; the second has one. */
+type Form = z.infer<typeof formSchema>;
+
+function renderEmailFields(language: Language, email: string): Html {
+  return html`<p>${getPageTexts(language).deletionHint}</p>
+    <label>
+      ${auth[language].email}
+      <input name="email" type="email" autocomplete="email" dir="ltr" required value="${email}" />
+    </label>
+    <button class="button">${emailCode[language].send}</button>`;
+}
+
+function renderCodeFields(language: Language, email: string): Html {
+  return html`<h2><bdi>${email}</bdi></h2>
+    <p>${settings[language].deleteMessage}</p>
+    <input name="email" type="hidden" value="${email}" />
+    <label>
+      ${emailCode[language].code}
+      <input name="code" inputmode="numeric" autocomplete="one-time-code" dir="ltr" required />
+    </label>
+    <button class="button danger">${settings[language].deleteConfirm}</button>
+    <a class="button" href="?lang=${language}">${emailCode[language].resend}</a>`;
+}
+
+export function renderDeletionPage(
+  language: Language,
+  { email, code }: Form = { email: '' },
+  reason?: ErrorReason,
+): string {
+  const texts = settings[language];
+  const renderFields = code === undefined ? renderEmailFields : renderCodeFields;
+  return renderPage(language, {
+    title: texts.deleteAccount,
+    content: html`<form method="post">
+        ${reason !== undefined && html`<p role="alert">${errors[language][reason]}</p>`}
+        ${renderFields(language, email)}
+      </form>
+      ${renderSections([
+        { heading: texts.deleteData, text: getPageTexts(language).deletedData },
+        { heading: texts.deleteParts, text: texts.deletePartsHint },
+        { heading: texts.deleteGroups, text: texts.deleteGroupsHint },
+      ])}`,
+  });
+}
+
+async function advanceDeletion(language: Language, form: Form): Promise<string> {
+  const email = emailSchema.safeParse(form.email).data;
+  if (!email) throw new AppError('emailInvalid');
+  if (form.code === undefined) {
+    await sendEmailCode(email, language);
+    return renderDeletionPage(language, { email, code: '' });
+  }
+
+  const code = emailCodeSchema.safeParse(form.code).data;
+  if (!code) throw new AppError('emailCodeFormat');
+  await redeemEmailCode(email, code);
+  const [account] = (await getAuth().getUsers([{ email }])).users;
+  if (account) await deleteAccountData(account.uid);
+  return renderPage(language, {
+    title: settings[language].deleted,
+    lead: html`<p>${getPageTexts(language).deletionDone}</p>`,
+  });
+}
+
+/** Handles a posted step of the form, and returns the next page or the same one with its error. */
+export async function submitDeletionForm(language: Language, body: unknown): Promise<string> {
+  const form = formSchema.parse(body);
+  try {
+    return await advanceDeletion(language, form);
+  } catch (error) {
+    if (error instanceof AppError) return renderDeletionPage(language, form, error.reason);
+    throw error;
+  }
+}
