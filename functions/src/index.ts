@@ -14,6 +14,7 @@ export * from './groups/resetInviteCode';
 export * from './groups/transferClosingPrayer';
 export * from './groups/updateGroup';
 export * from './habits/onReadingDatesWritten';
+export * from './invitePages/invitePages';
 export * from './members/leaveGroup';
 export * from './members/listRemovedMembers';
 export * from './members/readmitMember';
