@@ -8,6 +8,7 @@ import { Screen } from '../../components/organisms/Screen';
 import { setLastSection } from '../../features/jawshan/jawshanProgress';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useJawshanSection } from '../../hooks/useJawshan';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useJawshanProgressStore } from '../../store/jawshanStore';
 import { DisplaySheet } from './DisplaySheet';
 import { SectionFooter } from './SectionFooter';
@@ -24,6 +25,7 @@ export function JawshanSectionScreen({ route }: Props): ReactElement {
   const getSectionName = useSectionName();
   const query = useJawshanSection(section);
   const sheet = useDisclosure();
+  useKeepAwake();
 
   useEffect(() => {
     // Reading for a group leaves the position of the user's own reading where it is.
