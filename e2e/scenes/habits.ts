@@ -32,10 +32,7 @@ export const runScene: Scene = async capture => {
   await phone.getByRole('alert').click();
   await capture(phone, 'celebration');
   await phone.press('Alhamdulillah');
-  await phone
-    .getByRole('img', /: read$/)
-    .last()
-    .scrollIntoViewIfNeeded();
+  await phone.getByText('Reading days').evaluate(heading => heading.scrollIntoView());
   await capture(phone, 'calendar');
   await phone.getByText('Complete a group').scrollIntoViewIfNeeded();
   await capture(phone, 'badges');

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -15,6 +16,7 @@ import { AL_KAHF_SURAH, type FridayMessage } from '../../features/friday/fridayM
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLoadShareText, useQuotation } from '../../hooks/useQuotation';
 import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme/spacing';
 
 export function FridayCard({ message }: { message: FridayMessage }): ReactElement {
   const { t } = useTranslation(['friday', 'common']);
@@ -34,10 +36,9 @@ export function FridayCard({ message }: { message: FridayMessage }): ReactElemen
     <Card>
       <Row>
         <Column isFlexible>
-          <AppText role="heading" variant="label" color="accent">
+          <AppText role="heading" variant="title" color="accent" maxScale={1.2}>
             {t('title')}
           </AppText>
-          <AppText variant="subtitle">{t(message.key)}</AppText>
         </Column>
         <IconButton
           icon={Share2}
@@ -45,7 +46,8 @@ export function FridayCard({ message }: { message: FridayMessage }): ReactElemen
           onPress={() => shareMessage().catch(showError)}
         />
       </Row>
-      <Card fill="background">
+      <AppText variant="subtitle">{t(message.key)}</AppText>
+      <Card fill="background" style={styles.quotation}>
         <QueryView query={query} skeletonHeights={[140]}>
           {quotation => <QuotationText quotation={quotation} />}
         </QueryView>
@@ -60,3 +62,7 @@ export function FridayCard({ message }: { message: FridayMessage }): ReactElemen
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  quotation: { marginHorizontal: -spacing.xs, paddingHorizontal: spacing.xs },
+});

@@ -11,13 +11,13 @@ import { InboxButton } from './InboxButton';
 export function Greeting(): ReactElement {
   const { t } = useTranslation('home');
   const { displayName } = useProfile();
-  const { language } = useTheme();
+  const { language, isLargeText } = useTheme();
   const date = formatDate(useToday(), 'weekdayDayMonth', language);
   const hijriDate = useHijriDate();
   return (
     <PageTitle
       title={t('greeting', { name: displayName })}
-      subtitle={`${date} · ${hijriDate}`}
+      subtitle={[date, hijriDate].join(isLargeText ? '\n' : ' · ')}
       actions={<InboxButton />}
     />
   );

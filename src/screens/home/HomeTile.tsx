@@ -17,9 +17,9 @@ type Props = {
   onPress: () => void;
 };
 
-const MIN_WIDTH = 130;
+const MIN_WIDTH = 150;
 
-/** Shares a wrapping row with another tile, or takes a row of its own at large text sizes. */
+/** Shares a wrapping row with another tile, or takes a row of its own on a narrow phone or with large text. */
 export function HomeTile({ icon, title, caption, isHighlighted, onPress }: Props): ReactElement {
   const { fontScale } = useTheme();
   return (

@@ -20,7 +20,7 @@ import { useTheme } from '../../theme/useTheme';
 const BUTTON_SIZE = 64;
 /** The count's line wraps by this width, not by its text, so a tap never changes the card's height. */
 const COUNT_WIDTH = 120;
-const MAX_COUNT_SCALE = 1.4;
+const MAX_DETAIL_SCALE = 1.4;
 /** The left-to-right mark keeps the plus sign before the digit in Arabic. */
 const ADD_PAGE_LABEL = '\u200e+1';
 
@@ -43,7 +43,7 @@ export function PartCard({
           style={styles.summary}
           onPress={() => navigation.navigate('Juz', { groupId: group.id, index: unit.index })}
         >
-          <AppText variant="label" color="accent" numberOfLines={2}>
+          <AppText variant="label" color="accent" numberOfLines={2} maxScale={MAX_DETAIL_SCALE}>
             {`${unit.guestName ?? t('yourPart')} · ${group.title}`}
           </AppText>
           <Row isWrapping gap="xs" style={styles.titleRow}>
@@ -53,10 +53,10 @@ export function PartCard({
                 variant="caption"
                 color="textMuted"
                 numberOfLines={1}
-                maxScale={MAX_COUNT_SCALE}
+                maxScale={MAX_DETAIL_SCALE}
                 style={[
                   styles.count,
-                  { flexBasis: COUNT_WIDTH * Math.min(fontScale, MAX_COUNT_SCALE) },
+                  { flexBasis: COUNT_WIDTH * Math.min(fontScale, MAX_DETAIL_SCALE) },
                 ]}
               >
                 {t('pageProgress', { pagesRead: unit.pagesRead, count })}
