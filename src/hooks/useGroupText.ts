@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, type CalendarDate } from '../features/dates/calendarDate';
 import type { Group, GroupType } from '../features/groups/group';
-import type { UnitRange } from '../features/groups/planUnits';
+import { hasWholeJuzUnits, type GroupShape, type UnitRange } from '../features/groups/planUnits';
 import { countPages, type PageRange } from '../features/groups/unitProgress';
 import { getJuzPages } from '../features/quran/juzPages';
 import { getSurahName } from '../features/quran/surahs';
@@ -19,7 +19,7 @@ export type GroupText = {
   getVersesName: (range: PageRange) => string;
   /** The index name, followed by the pages if the part is less than a juz. */
   getPartName: (type: GroupType, range: UnitRange) => string;
-  getFreeText: (group: Pick<Group, 'type' | 'splitMode' | 'freeUnitCount'>) => string;
+  getFreeText: (group: GroupShape & Pick<Group, 'freeUnitCount'>) => string;
   getDueText: (dueDate: CalendarDate, today: CalendarDate) => string;
 };
 
@@ -53,9 +53,9 @@ export function useGroupText(): GroupText {
         return isWhole ? indexName : `${indexName} · ${text.getPagesName(range)}`;
       },
 
-      getFreeText: ({ type, splitMode, freeUnitCount: count }) => {
+      getFreeText: ({ freeUnitCount: count, ...shape }) => {
         if (count === 0) return t('allTaken');
-        return t(type === 'quran' && splitMode === 'juz' ? 'freeJuz' : 'freeParts', { count });
+        return t(hasWholeJuzUnits(shape) ? 'freeJuz' : 'freeParts', { count });
       },
 
       getDueText: (dueDate, today) => {

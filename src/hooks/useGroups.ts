@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { Group, Member, Unit } from '../features/groups/group';
+import type { Group, Member, Series, Unit } from '../features/groups/group';
 import { keepNewerUnits } from '../features/groups/unitRevisions';
 import { applyPendingLogs, type DisplayedUnit } from '../features/pageLog/pendingProgress';
 import type { Observer, Unsubscribe } from '../services/subscription';
@@ -18,6 +18,13 @@ export function useMyGroups(): LiveQuery<Group[]> {
 export function useGroup(groupId: string): LiveQuery<Group> {
   const { groups } = useServices();
   return useLiveQuery<Group>(`groups/${groupId}`, observer => groups.watchGroup(groupId, observer));
+}
+
+export function useSeries(seriesId: string): LiveQuery<Series | null> {
+  const { groups } = useServices();
+  return useLiveQuery<Series | null>(`series/${seriesId}`, observer =>
+    groups.watchSeries(seriesId, observer),
+  );
 }
 
 /** The first `memberLimit` members in order of joining. */

@@ -14,7 +14,9 @@ export function useNotificationText(): (notification: NotificationPayload) => st
         const first = getPartName(notification.groupType, notification);
         const count = notification.unitCount - 1;
         const part = count > 0 ? t('andMore', { part: first, count }) : first;
-        return t(notification.type, { name: notification.actorName, part });
+        const text = t(notification.type, { name: notification.actorName, part });
+        const { othersUnitCount } = notification;
+        return othersUnitCount ? t('andOthers', { text, count: othersUnitCount }) : text;
       }
       case 'closingPrayerReceived':
       case 'readingReminder':

@@ -19,10 +19,14 @@ import { SegmentRing } from '../atoms/SegmentRing';
 type Props = { group: Group; today: CalendarDate; onOpen: (groupId: string) => void };
 
 export const GroupCard = memo(function GroupCard({ group, today, onOpen }: Props): ReactElement {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation(['groups', 'groupTools', 'common']);
   const { language, isLargeText } = useTheme();
   const { getFreeText, getDueText } = useGroupText();
   const percent = calculatePercent(group);
+  const labels = [
+    group.type === 'jawshan' && t('jawshanType'),
+    group.roundNumber > 1 && t('groupTools:round', { number: group.roundNumber }),
+  ];
   const details = group.completedAt
     ? [t('completedOn', { date: formatDate(toLocalDate(group.completedAt), 'dayMonth', language) })]
     : [getFreeText(group), group.dueDate && getDueText(group.dueDate, today)];
@@ -38,7 +42,7 @@ export const GroupCard = memo(function GroupCard({ group, today, onOpen }: Props
         <Column isFlexible gap="xxs">
           <AppText variant="subtitle">{group.title}</AppText>
           <AppText variant="caption" color="textMuted">
-            {[group.type === 'jawshan' && t('jawshanType'), ...details].filter(Boolean).join(' · ')}
+            {[...labels, ...details].filter(Boolean).join(' · ')}
           </AppText>
           <Row>
             <Column isFlexible>

@@ -1,5 +1,5 @@
 import { getJuzPages, JUZ_COUNT } from '../quran/juzPages';
-import type { GroupType, SplitMode, Unit } from './group';
+import type { Group, GroupType, SplitMode, Unit } from './group';
 import { countPages, type PageRange } from './unitProgress';
 
 export const JAWSHAN_SECTION_COUNT = 100;
@@ -43,4 +43,11 @@ export function planUnits(options: {
   return indexRanges.flatMap(juz =>
     splitRange(juz, pagesPerUnit).map(range => ({ index: juz.index, ...range })),
   );
+}
+
+/** A preview has no `unitCount`, and is then judged by its split mode alone. */
+export type GroupShape = Pick<Group, 'type' | 'splitMode'> & Partial<Pick<Group, 'unitCount'>>;
+
+export function hasWholeJuzUnits({ type, splitMode, unitCount = JUZ_COUNT }: GroupShape): boolean {
+  return type === 'quran' && splitMode === 'juz' && unitCount === JUZ_COUNT;
 }

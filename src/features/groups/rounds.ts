@@ -1,5 +1,5 @@
-import { addDays, countDaysBetween, type CalendarDate } from '../dates/calendarDate';
-import type { GroupType } from './group';
+import { addDays, countDaysBetween, toLocalDate, type CalendarDate } from '../dates/calendarDate';
+import type { Group, GroupType } from './group';
 import { listIndexRanges, type UnitRange } from './planUnits';
 
 /**
@@ -30,4 +30,32 @@ export function advanceDueDate(
   const periodDays = Math.max(countDaysBetween(startDate, dueDate), 1);
   const elapsedPeriodCount = Math.floor(Math.max(countDaysBetween(dueDate, today), 0) / periodDays);
   return addDays(dueDate, (elapsedPeriodCount + 1) * periodDays);
+}
+
+function listRounds(seriesId: string, groups: Group[]): Group[] {
+  return groups
+    .filter(group => group.seriesId === seriesId)
+    .sort((a, b) => b.roundNumber - a.roundNumber);
+}
+
+/** Returns the latest round among `groups` that follows `group` in its series. */
+export function findLaterRound(group: Group, groups: Group[]): Group | undefined {
+  return listRounds(group.seriesId, groups).find(round => round.roundNumber > group.roundNumber);
+}
+
+/** Keeps the interval since the previous round's due date, so a weekly hatim keeps its weekday. */
+export function suggestNextDueDate(
+  group: Group,
+  groups: Group[],
+  today: CalendarDate,
+): CalendarDate | null {
+  const { seriesId, dueDate, createdAt } = group;
+  if (dueDate === null) return null;
+  const earlierRound = listRounds(seriesId, groups).find(
+    round => round.dueDate !== null && round.dueDate < dueDate,
+  );
+  return advanceDueDate(
+    { startDate: earlierRound?.dueDate ?? toLocalDate(createdAt), dueDate },
+    today,
+  );
 }

@@ -25,6 +25,8 @@ export const inbox = defineCatalogue({
     groupCompletedForHolder: 'The reading is complete, and the closing prayer is yours.',
     roundStarted: 'A new round has begun',
     removedFromGroup: 'You were removed from this group',
+    andOthers_one: '{{text}}, and others took {{count}} more part',
+    andOthers_other: '{{text}}, and others took {{count}} more parts',
   },
   tr: {
     title: 'Bildirimler',
@@ -50,6 +52,8 @@ export const inbox = defineCatalogue({
     groupCompletedForHolder: 'Okuma tamamlandı; hatim duası sizde.',
     roundStarted: 'Yeni tur başladı',
     removedFromGroup: 'Bu gruptan çıkarıldınız',
+    andOthers_one: '{{text}}; diğerleri {{count}} bölüm daha aldı',
+    andOthers_other: '{{text}}; diğerleri {{count}} bölüm daha aldı',
   },
   ar: {
     title: 'الإشعارات',
@@ -83,6 +87,12 @@ export const inbox = defineCatalogue({
     groupCompletedForHolder: 'اكتملت الختمة، ودعاء الختم لك.',
     roundStarted: 'بدأت ختمة جديدة',
     removedFromGroup: 'تمت إزالتك من هذه الختمة',
+    andOthers_zero: '{{text}}، وأخذ آخرون أورادًا أخرى ({{count}})',
+    andOthers_one: '{{text}}، وأخذ آخرون أورادًا أخرى ({{count}})',
+    andOthers_two: '{{text}}، وأخذ آخرون أورادًا أخرى ({{count}})',
+    andOthers_few: '{{text}}، وأخذ آخرون أورادًا أخرى ({{count}})',
+    andOthers_many: '{{text}}، وأخذ آخرون أورادًا أخرى ({{count}})',
+    andOthers_other: '{{text}}، وأخذ آخرون أورادًا أخرى ({{count}})',
   },
   de: {
     title: 'Mitteilungen',
@@ -108,6 +118,8 @@ export const inbox = defineCatalogue({
     groupCompletedForHolder: 'Die Lesung ist vollendet, und das Abschlussgebet ist deins.',
     roundStarted: 'Eine neue Runde hat begonnen',
     removedFromGroup: 'Du wurdest aus dieser Gruppe entfernt',
+    andOthers_one: '{{text}}, andere {{count}} weiteren Teil',
+    andOthers_other: '{{text}}, andere {{count}} weitere Teile',
   },
   es: {
     title: 'Notificaciones',
@@ -133,6 +145,8 @@ export const inbox = defineCatalogue({
     groupCompletedForHolder: 'La lectura está completa y la súplica final te toca a ti.',
     roundStarted: 'Ha empezado una nueva ronda',
     removedFromGroup: 'Te han quitado de este grupo',
+    andOthers_one: '{{text}}, y otros tomaron {{count}} parte más',
+    andOthers_other: '{{text}}, y otros tomaron {{count}} partes más',
   },
   ja: {
     title: 'お知らせ',
@@ -156,5 +170,6 @@ export const inbox = defineCatalogue({
     groupCompletedForHolder: '読了しました。締めくくりのドゥアーはあなたの担当です。',
     roundStarted: '新しいラウンドが始まりました',
     removedFromGroup: 'このグループから外されました',
+    andOthers_other: '{{text}}（ほかのメンバーも{{count}}件）',
   },
 });

@@ -8,10 +8,12 @@ import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Column';
 import { Row } from '../../components/atoms/Row';
 import type { Group } from '../../features/groups/group';
+import { FINAL_PRAYER_SECTION } from '../../features/jawshan/jawshanText';
 import { useSession } from '../../hooks/useSession';
+import { ClosingPrayerButton } from '../closingPrayer/ClosingPrayerButton';
 
 export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'groupTools']);
   const navigation = useNavigation();
   const { userId } = useSession();
   const name = group.closingHolderName ?? t('formerMember');
@@ -31,6 +33,15 @@ export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
           </AppText>
         </Column>
       </Row>
+      {group.type === 'quran' ? (
+        <ClosingPrayerButton groupId={group.id} />
+      ) : (
+        <Button
+          variant="accent"
+          label={t('groupTools:readClosingPrayer')}
+          onPress={() => navigation.navigate('JawshanSection', { section: FINAL_PRAYER_SECTION })}
+        />
+      )}
       {canHandOver && (
         <Button
           variant="onHero"

@@ -13,6 +13,7 @@ import { useGroupWithUnits } from '../../hooks/useGroups';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, spacing } from '../../theme/spacing';
 import { ClosingPrayerCard } from './ClosingPrayerCard';
 import { CompletionSummary } from './CompletionSummary';
+import { NextRoundButton } from './NextRoundButton';
 
 export function CompletionScreen({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function CompletionScreen({ route }: StaticScreenProps<{ groupId: string 
       <ScrollView contentContainerStyle={styles.content}>
         <CompletionSummary {...data} />
         <ClosingPrayerCard group={data.group} />
+        <NextRoundButton group={data.group} />
       </ScrollView>
     </View>
   );

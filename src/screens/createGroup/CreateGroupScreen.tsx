@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
 import { ErrorBanner } from '../../components/molecules/ErrorBanner';
@@ -13,9 +13,8 @@ import { DEFAULT_PAGES_PER_UNIT } from '../../features/groups/planUnits';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServices } from '../../hooks/useServices';
 import { createId } from '../../services/createId';
-import { DueDateField } from './DueDateField';
 import { ReadingFields } from './ReadingFields';
-import { VisibilityField } from './VisibilityField';
+import { SettingsFields } from './SettingsFields';
 
 const DEFAULT_VALUES: CreateGroupInput = {
   title: '',
@@ -25,6 +24,8 @@ const DEFAULT_VALUES: CreateGroupInput = {
   splitMode: 'juz',
   pagesPerUnit: DEFAULT_PAGES_PER_UNIT,
   dueDate: null,
+  autoStartNextRound: false,
+  maxOpenUnitCount: null,
 };
 
 export function CreateGroupScreen(): ReactElement {
@@ -33,10 +34,11 @@ export function CreateGroupScreen(): ReactElement {
   const { groups, notifications } = useServices();
   // One id for the form, so a retry after a lost response creates no second group.
   const [operationId] = useState(createId);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(createGroupSchema),
     defaultValues: DEFAULT_VALUES,
   });
+  const { control, handleSubmit, formState } = form;
   const creation = useServerAction(groups.createGroup);
   const submit = handleSubmit(values => creation.mutate({ ...values, operationId }));
   const groupId = creation.data?.groupId;
@@ -66,19 +68,9 @@ export function CreateGroupScreen(): ReactElement {
         placeholder={t('titlePlaceholder')}
       />
       <ReadingFields control={control} />
-      <Controller
-        control={control}
-        name="visibility"
-        render={({ field }) => <VisibilityField value={field.value} onChange={field.onChange} />}
-      />
-      <Controller
-        control={control}
-        name="dueDate"
-        render={({ field }) => (
-          <DueDateField value={field.value ?? null} onChange={field.onChange} />
-        )}
-      />
-      <FormField control={control} name="description" label={t('description')} multiline />
+      <FormProvider {...form}>
+        <SettingsFields />
+      </FormProvider>
       <DiscardGuard hasChanges={formState.isDirty && !groupId} />
     </Screen>
   );

@@ -3,20 +3,28 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
+import { getResumePage } from '../../features/reader/partReading';
 import type { GroupWithUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useSession } from '../../hooks/useSession';
+import { useTheme } from '../../theme/useTheme';
+import { PaceText } from './PaceText';
+import { useTakeNext } from './useTakeNext';
 
 /** The user's next step in the group. */
 export function GroupFooter({ group, units }: GroupWithUnits): ReactElement | null {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'groupTools']);
   const navigation = useNavigation();
   const { userId } = useSession();
+  const { isLargeText } = useTheme();
   const { getIndexName } = useGroupText();
+  const takeNext = useTakeNext(group);
   const groupId = group.id;
-  const myUnit = units.find(unit => unit.holderId === userId && unit.status === 'taken');
+  const myUnits = units.filter(
+    unit => unit.holderId === userId && unit.guestName === null && unit.status === 'taken',
+  );
+  const [unit] = myUnits;
 
   if (group.status === 'completed') {
     return (
@@ -27,19 +35,23 @@ export function GroupFooter({ group, units }: GroupWithUnits): ReactElement | nu
       />
     );
   }
-  if (myUnit) {
-    return (
-      <Button
-        icon={BookOpen}
-        label={t('continuePart', { part: getIndexName(group.type, myUnit.index) })}
-        onPress={() => navigation.navigate('Juz', { groupId, index: myUnit.index })}
-      />
-    );
-  }
-  if (group.freeUnitCount === 0) return null;
+  if (!unit) return takeNext && <Button {...takeNext} />;
   return (
-    <AppText variant="caption" color="textMuted" isCentered>
-      {t('choosePart')}
-    </AppText>
+    <>
+      {!isLargeText && <PaceText group={group} units={myUnits} />}
+      {group.type === 'quran' ? (
+        <Button
+          icon={BookOpen}
+          label={t('groupTools:continueAtPage', { index: unit.index, page: getResumePage(unit) })}
+          onPress={() => navigation.navigate('Reader', { groupId, unitId: unit.id })}
+        />
+      ) : (
+        <Button
+          icon={BookOpen}
+          label={t('continuePart', { part: getIndexName(group.type, unit.index) })}
+          onPress={() => navigation.navigate('JawshanSection', { section: unit.index, groupId })}
+        />
+      )}
+    </>
   );
 }

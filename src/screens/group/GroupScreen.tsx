@@ -8,6 +8,7 @@ import { OfflineBanner } from '../../components/organisms/OfflineBanner';
 import { Screen } from '../../components/organisms/Screen';
 import { useGroupWithUnits } from '../../hooks/useGroups';
 import { GroupFooter } from './GroupFooter';
+import { GroupMenu } from './GroupMenu';
 import { GroupOverview } from './GroupOverview';
 
 export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
@@ -17,12 +18,17 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): 
   const query = useGroupWithUnits(groupId);
   const group = query.data?.group;
 
-  const actions = group?.status === 'active' && (
-    <IconButton
-      icon={Share}
-      label={t('invite')}
-      onPress={() => navigation.navigate('Invite', { groupId })}
-    />
+  const actions = query.data && (
+    <>
+      {group?.status === 'active' && (
+        <IconButton
+          icon={Share}
+          label={t('invite')}
+          onPress={() => navigation.navigate('Invite', { groupId })}
+        />
+      )}
+      <GroupMenu {...query.data} />
+    </>
   );
 
   return (

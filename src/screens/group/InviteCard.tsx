@@ -11,6 +11,7 @@ import { buildInviteLink, formatInviteCode } from '../../features/groups/inviteC
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../store/toastStore';
+import { InviteQrCode } from './InviteQrCode';
 
 /** Keeps the two halves of a code in order inside Arabic text. */
 const LEFT_TO_RIGHT_MARK = '\u200e';
@@ -30,6 +31,7 @@ export function InviteCard({ group }: { group: Group }): ReactElement {
   return (
     <>
       <HeroCard>
+        <InviteQrCode link={link} />
         <AppText variant="label" color="heroAccent" isCentered>
           {t('inviteCode')}
         </AppText>

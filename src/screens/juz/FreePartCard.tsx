@@ -9,24 +9,31 @@ import { Column } from '../../components/atoms/Column';
 import { IconBadge } from '../../components/atoms/IconBadge';
 import { Row } from '../../components/atoms/Row';
 import type { MyPart } from '../../features/groups/myParts';
+import { countPages, type PageRange } from '../../features/groups/unitProgress';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { useUnitAction } from '../../hooks/useUnitAction';
 import { useTheme } from '../../theme/useTheme';
+import { FreePartMenu } from './FreePartMenu';
+import { TakeRangeSheet } from './TakeRangeSheet';
+
+type Props = MyPart & { freeRange: PageRange; isOnlyPart: boolean };
 
 /** A juz that is one free part makes Take the screen's main action. */
-export function FreePartCard({
-  group,
-  unit,
-  isOnlyPart,
-}: MyPart & { isOnlyPart: boolean }): ReactElement {
-  const { t } = useTranslation('groups');
+export function FreePartCard({ group, unit, freeRange, isOnlyPart }: Props): ReactElement {
+  const { t } = useTranslation(['groups', 'groupTools']);
   const { groups } = useServices();
   const { isLargeText } = useTheme();
   const { getPartName, getPagesName, getVersesName } = useGroupText();
   // A toast, because the winner's snapshot replaces this card before the refusal arrives.
   const take = useUnitAction(groups.takeUnit, { onError: useErrorToast() });
+  const rangeSheet = useDisclosure();
+  const isCreator = group.creatorId === useSession().userId;
+  const canTakeRange = countPages(freeRange) > 1;
+  const onTakeSome = canTakeRange && !isOnlyPart ? rangeSheet.open : undefined;
   const isStacked = isOnlyPart || isLargeText;
 
   const button = (
@@ -44,7 +51,11 @@ export function FreePartCard({
   return (
     <Card fill={isOnlyPart ? 'card' : 'section'}>
       <Row>
-        <IconBadge icon={Plus} fill="track" />
+        {isCreator || onTakeSome ? (
+          <FreePartMenu group={group} unit={unit} onTakeSome={onTakeSome} />
+        ) : (
+          <IconBadge icon={Plus} fill="track" />
+        )}
         <Column isFlexible>
           <AppText variant="bodyStrong">{t('free')}</AppText>
           <AppText variant="caption" color="textMuted">
@@ -54,6 +65,15 @@ export function FreePartCard({
         {!isStacked && button}
       </Row>
       {isStacked && button}
+      {isOnlyPart && canTakeRange && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t(group.type === 'quran' ? 'groupTools:takeSomePages' : 'groupTools:takeRun')}
+          onPress={rangeSheet.open}
+        />
+      )}
+      <TakeRangeSheet group={group} freeRange={freeRange} sheet={rangeSheet} />
     </Card>
   );
 }

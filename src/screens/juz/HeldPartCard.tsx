@@ -12,11 +12,14 @@ import { getReaderName } from '../../features/groups/indexProgress';
 import type { MyPart } from '../../features/groups/myParts';
 import { countPages } from '../../features/groups/unitProgress';
 import { useGroupText } from '../../hooks/useGroupText';
+import { useSession } from '../../hooks/useSession';
+import { ReleaseButton } from './ReleaseButton';
 
-/** A part's reader and progress, without controls. */
+/** A part's reader and progress. The creator can release it until it is finished. */
 export function HeldPartCard({ group, unit }: MyPart): ReactElement {
   const { t } = useTranslation('groups');
-  const { getPagesName, getVersesName } = useGroupText();
+  const { getPartName, getPagesName, getVersesName } = useGroupText();
+  const canRelease = group.creatorId === useSession().userId && unit.status === 'taken';
   const name = getReaderName(unit) ?? t('formerMember');
   const count = countPages(unit);
   const progress =
@@ -39,6 +42,12 @@ export function HeldPartCard({ group, unit }: MyPart): ReactElement {
           <IconBadge icon={Check} fill="brandFill" color="onBrandFill" size={32} />
         )}
       </Row>
+      {canRelease && (
+        <ReleaseButton
+          unit={unit}
+          accessibleName={`${t('release')}: ${getPartName(group.type, unit)}`}
+        />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/atoms/Button';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { FinishGroupSheet } from '../../components/organisms/FinishGroupSheet';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
+import { getFreeRange } from '../../features/groups/unitRuns';
 import { getJuzPages } from '../../features/quran/juzPages';
 import type { GroupWithUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
@@ -11,15 +16,23 @@ import { FreePartCard } from './FreePartCard';
 import { HeldPartCard } from './HeldPartCard';
 import { MyPartCard } from './MyPartCard';
 
-/** `units` are those of the juz or section `index`. The user's own come first. */
+/** Keeps "Pages 102–121" on one line, with a no-break space and word joiners. */
+function preventLineBreak(text: string): string {
+  return text.replace(' ', '\u00a0').replace('–', '\u2060–\u2060');
+}
+
+/** The parts of the juz or section `index`. The user's own come first. */
 export function JuzParts({
   group,
-  units,
+  units: groupUnits,
   index,
 }: GroupWithUnits & { index: number }): ReactElement {
+  const { t } = useTranslation('groupTools');
+  const navigation = useNavigation();
   const { userId } = useSession();
   const { getIndexName, getPagesName, getVersesName } = useGroupText();
   const { logChange, confirmation } = usePageLogger();
+  const units = groupUnits.filter(unit => unit.index === index);
   const myUnits = units.filter(unit => unit.holderId === userId && group.status === 'active');
   const otherUnits = units.filter(unit => !myUnits.includes(unit));
   const pages = group.type === 'quran' ? getJuzPages(index) : undefined;
@@ -28,22 +41,39 @@ export function JuzParts({
     <>
       <PageTitle
         title={getIndexName(group.type, index)}
-        subtitle={pages && `${getVersesName(pages)} · ${getPagesName(pages)}`}
+        subtitle={pages && `${getVersesName(pages)} · ${preventLineBreak(getPagesName(pages))}`}
       />
       {myUnits.map(unit => (
         <MyPartCard
           key={unit.id}
           group={group}
           unit={unit}
+          isOnlyPart={units.length === 1}
           onChange={change => logChange(group, unit, change)}
         />
       ))}
       {otherUnits.map(unit =>
         unit.status === 'free' ? (
-          <FreePartCard key={unit.id} group={group} unit={unit} isOnlyPart={units.length === 1} />
+          <FreePartCard
+            key={unit.id}
+            group={group}
+            unit={unit}
+            freeRange={getFreeRange(group.type, groupUnits, unit)}
+            isOnlyPart={units.length === 1}
+          />
         ) : (
           <HeldPartCard key={unit.id} group={group} unit={unit} />
         ),
+      )}
+      {group.type === 'jawshan' && (
+        <Button
+          variant="tonal"
+          icon={BookOpen}
+          label={t('readSection')}
+          onPress={() =>
+            navigation.navigate('JawshanSection', { section: index, groupId: group.id })
+          }
+        />
       )}
       <OfflineBanner />
       <FinishGroupSheet {...confirmation} />

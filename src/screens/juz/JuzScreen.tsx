@@ -14,13 +14,7 @@ export function JuzScreen({
   return (
     <Screen header={{ title: query.data?.group.title }}>
       <QueryView query={query} skeletonHeights={[64, 320, 84]}>
-        {({ group, units }) => (
-          <JuzParts
-            group={group}
-            index={index}
-            units={units.filter(unit => unit.index === index)}
-          />
-        )}
+        {data => <JuzParts {...data} index={index} />}
       </QueryView>
     </Screen>
   );

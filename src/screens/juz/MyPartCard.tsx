@@ -15,12 +15,15 @@ import { useGroupText } from '../../hooks/useGroupText';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
+import { PaceText } from '../group/PaceText';
+import { ReadPartButton } from '../reader/ReadPartButton';
+import { ListenToPartButton } from '../recitation/ListenToPartButton';
 import { PageCounter } from './PageCounter';
 import { ReleaseButton } from './ReleaseButton';
 
-type Props = MyPart & { onChange: (change: PageChange) => void };
+type Props = MyPart & { isOnlyPart: boolean; onChange: (change: PageChange) => void };
 
-export function MyPartCard({ group, unit, onChange }: Props): ReactElement {
+export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactElement {
   const { t } = useTranslation('groups');
   const { colors } = useTheme();
   const { getIndexName, getPagesName, getVersesName } = useGroupText();
@@ -35,7 +38,7 @@ export function MyPartCard({ group, unit, onChange }: Props): ReactElement {
         <AppText variant="title">
           {isQuran ? getPagesName(unit) : getIndexName(group.type, unit.index)}
         </AppText>
-        {isQuran && (
+        {isQuran && !isOnlyPart && (
           <AppText variant="caption" color="textMuted">
             {getVersesName(unit)}
           </AppText>
@@ -65,6 +68,13 @@ export function MyPartCard({ group, unit, onChange }: Props): ReactElement {
           onPress={() => onChange({ pageDelta: -1 })}
         />
       )}
+      {isQuran && unit.status !== 'done' && unit.guestName === null && (
+        <Column gap="xs">
+          <ReadPartButton group={group} unit={unit} variant="tonal" />
+          <ListenToPartButton group={group} unit={unit} />
+        </Column>
+      )}
+      {isQuran && <PaceText group={group} units={[unit]} />}
       {unit.status !== 'done' && <ReleaseButton unit={unit} />}
       <Row style={styles.pending}>
         <PendingChip unit={unit} />

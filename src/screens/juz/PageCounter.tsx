@@ -49,7 +49,7 @@ export function PageCounter({ unit, onChange }: Props): ReactElement {
               {pagesRead}
             </AppText>
             <AppText variant="title" color="textMuted" maxScale={1.1}>
-              {`/ ${count}`}
+              {`/\u00a0${count}`}
             </AppText>
           </Tappable>
           <IconButton
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'baseline',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.xxs,
   },
 });

@@ -6,14 +6,28 @@ import type { Unit } from '../../features/groups/group';
 import { countPages } from '../../features/groups/unitProgress';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { useUnitAction } from '../../hooks/useUnitAction';
 
-export function ReleaseButton({ unit }: { unit: Unit }): ReactElement {
-  const { t } = useTranslation('groups');
+type Props = { unit: Unit; accessibleName?: string };
+
+/** Releases the user's own unit or, for the creator, another member's. */
+export function ReleaseButton({ unit, accessibleName }: Props): ReactElement {
+  const { t } = useTranslation(['groups', 'groupTools']);
   const { groups } = useServices();
   const sheet = useDisclosure();
   const release = useUnitAction(groups.releaseUnit, { onSuccess: sheet.close });
   const count = unit.pagesRead;
+  const isOwn = unit.holderId === useSession().userId;
+  const text = isOwn
+    ? {
+        message: count > 0 ? t('releaseLoss', { count }) : t('releaseMessage'),
+        keepLabel: t('releaseKeep', { count, rest: countPages(unit) - count }),
+      }
+    : {
+        message: t('groupTools:releaseForOther', { name: unit.holderName ?? t('formerMember') }),
+        keepLabel: t('groupTools:releaseUnread'),
+      };
 
   function createAction(label: string, keepPagesRead: boolean): ButtonProps {
     return {
@@ -27,10 +41,7 @@ export function ReleaseButton({ unit }: { unit: Unit }): ReactElement {
 
   const actions =
     count > 0
-      ? [
-          createAction(t('releaseKeep', { count, rest: countPages(unit) - count }), true),
-          createAction(t('releaseAll'), false),
-        ]
+      ? [createAction(text.keepLabel, true), createAction(t('releaseAll'), false)]
       : [createAction(t('release'), false)];
 
   return (
@@ -39,6 +50,7 @@ export function ReleaseButton({ unit }: { unit: Unit }): ReactElement {
         variant="plain"
         size="small"
         label={t('release')}
+        accessibleName={accessibleName}
         onPress={() => {
           release.reset();
           sheet.open();
@@ -48,7 +60,7 @@ export function ReleaseButton({ unit }: { unit: Unit }): ReactElement {
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t('releaseTitle')}
-        message={count > 0 ? t('releaseLoss', { count }) : t('releaseMessage')}
+        message={text.message}
         actions={actions}
         error={release.error}
       />

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../components/atoms/Button';
+import type { Group } from '../../features/groups/group';
+import { hasWholeJuzUnits } from '../../features/groups/planUnits';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useServices } from '../../hooks/useServices';
+import { useUnitAction } from '../../hooks/useUnitAction';
+import { createId } from '../../services/createId';
+
+/** The action that takes the series' next free unit and opens it; null if there can be none. */
+export function useTakeNext(
+  group: Group,
+): Pick<ButtonProps, 'label' | 'isBusy' | 'onPress'> | null {
+  const { t } = useTranslation('groupTools');
+  const navigation = useNavigation();
+  const { groups } = useServices();
+  // Renewed only after a success, so a retry after a lost response takes no second unit.
+  const [operationId, setOperationId] = useState(createId);
+  const take = useUnitAction(groups.takeNextFreeUnit, {
+    onError: useErrorToast(),
+    onSuccess: ({ units: [unit] }) => {
+      setOperationId(createId());
+      if (unit) navigation.navigate('Juz', { groupId: unit.groupId, index: unit.index });
+    },
+  });
+
+  if (group.freeUnitCount === 0 && !group.autoStartNextRound) return null;
+  return {
+    label: t(hasWholeJuzUnits(group) ? 'takeNextJuz' : 'takeNextPart'),
+    isBusy: take.isPending,
+    onPress: () => take.mutate({ groupId: group.id, operationId }),
+  };
+}
