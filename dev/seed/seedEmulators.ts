@@ -1,5 +1,5 @@
-import { addDays, toLocalDate } from '../../src/features/dates/calendarDate';
-import { collections } from '../testing/admin';
+import { toLocalDate } from '../../src/features/dates/calendarDate';
+import { listDatesBefore, seedReadingDates } from '../testing/seedReadingDates';
 import { seedGroups } from './seedGroups';
 import { seedUsers } from './seedUsers';
 
@@ -13,12 +13,8 @@ export type TestLogin = {
 };
 
 /** Gives the user a streak that ended yesterday, so that the next page extends it. */
-async function seedStreak(userId: string): Promise<void> {
-  const today = toLocalDate(Date.now());
-  const readingDates = Array.from({ length: STREAK_DAY_COUNT }, (_, index) =>
-    addDays(today, index - STREAK_DAY_COUNT),
-  );
-  await collections.habits(userId).doc('summary').set({ readingDates });
+function seedStreak(userId: string): Promise<void> {
+  return seedReadingDates(userId, listDatesBefore(toLocalDate(Date.now()), STREAK_DAY_COUNT));
 }
 
 /** Fills freshly started emulators with sample users and groups, and returns the logins. */

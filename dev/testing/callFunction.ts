@@ -30,6 +30,7 @@ export async function callFunction<Result = unknown>(
     method: 'POST',
     headers: {
       'Content-Type': 'application/json',
+      Connection: 'close',
       ...(idToken && { Authorization: `Bearer ${idToken}` }),
     },
     body: JSON.stringify({ data: input }),

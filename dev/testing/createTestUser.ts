@@ -35,7 +35,8 @@ export async function createTestAccount(email = createUniqueEmail()): Promise<Te
     `${origin}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=dev`,
     {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
+      // A reused idle socket can be closed by the emulator in the middle of a request.
+      headers: { 'Content-Type': 'application/json', Connection: 'close' },
       body: JSON.stringify({ email, password: TEST_PASSWORD, returnSecureToken: true }),
     },
   );
