@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flame from 'lucide-react-native/icons/flame';
 import Library from 'lucide-react-native/icons/library';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
@@ -25,7 +27,16 @@ import { SignOutRow } from './SignOutRow';
 import { ThemeRow } from './ThemeRow';
 
 export function MoreScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common', 'discover', 'jawshan', 'habits', 'credits']);
+  const { t } = useTranslation([
+    'settings',
+    'common',
+    'discover',
+    'jawshan',
+    'habits',
+    'ramadan',
+    'alerts',
+    'credits',
+  ]);
   const { navigate } = useNavigation();
   const { openLegalPage, openStorePage } = useOpenUrl();
   return (
@@ -39,10 +50,16 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigate('Jawshan')}
         />
         <FeatureTile icon={Flame} title={t('habits:title')} onPress={() => navigate('Habits')} />
+        <FeatureTile
+          icon={MoonStar}
+          title={t('ramadan:title')}
+          onPress={() => navigate('Ramadan')}
+        />
       </Row>
       <ListSection title={t('preferences')}>
         <LanguageRow />
         <ThemeRow />
+        <ListRow icon={Bell} title={t('alerts:title')} onPress={() => navigate('AlertSettings')} />
         <DownloadsRow />
       </ListSection>
       <ListSection title={t('help')}>
