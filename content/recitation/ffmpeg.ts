@@ -19,8 +19,7 @@ export async function runFfmpeg(
     pipeline(input, child.stdin),
   ]);
   if (exitCode !== 0) {
-    const cause = errorText.trim().split('\n').at(-1);
-    throw new Error(`"ffmpeg ${ffmpegArguments.join(' ')}" exited with code ${exitCode}: ${cause}`);
+    throw new Error(`ffmpeg exited with code ${exitCode}: ${errorText.trim()}`);
   }
   return output;
 }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { hasOpeningBasmala } from '../../src/features/quran/surahs';
 import { getVerseCount } from '../../src/features/quran/verses';
@@ -12,6 +13,8 @@ import { runFfmpeg } from './ffmpeg';
 
 export const SAMPLE_RATE = 44_100;
 const BYTES_PER_SAMPLE = 2;
+/** Starting ffmpeg takes longer than decoding a verse. */
+const DECODE_BATCH_SIZE = 32;
 const PCM_FORMAT = ['-f', 's16le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
 
 /** A constant bitrate lets players compute the byte of a position, so that a seek is exact. */
@@ -34,9 +37,27 @@ export function hasAllVerseFiles(verseDirectory: string, surah: number): boolean
   return listSourcePaths(verseDirectory, surah).every(existsSync);
 }
 
-/** Resolves to mono 16-bit samples at `SAMPLE_RATE`. */
-export function decodeAudio(audioPath: string): Promise<Buffer> {
-  return runFfmpeg(['-i', audioPath, ...PCM_FORMAT, '-']);
+/** Yields the mono 16-bit samples of each file, at `SAMPLE_RATE`. */
+export async function* decodeAudioFiles(audioPaths: string[]): AsyncGenerator<Buffer> {
+  const directory = mkdtempSync(path.join(tmpdir(), 'halqa-decode-'));
+  const getSamplesPath = (index: number): string => path.join(directory, `${index}.pcm`);
+  try {
+    for (let start = 0; start < audioPaths.length; start += DECODE_BATCH_SIZE) {
+      const batch = audioPaths.slice(start, start + DECODE_BATCH_SIZE);
+      await runFfmpeg([
+        ...batch.flatMap(audioPath => ['-i', audioPath]),
+        ...batch.flatMap((_, index) => [
+          '-map',
+          `${index}:a`,
+          ...PCM_FORMAT,
+          getSamplesPath(index),
+        ]),
+      ]);
+      for (const index of batch.keys()) yield readFileSync(getSamplesPath(index));
+    }
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
 }
 
 function createSilence(durationMs: number): Buffer {
@@ -63,9 +84,8 @@ export async function packSurah(
     Math.round((byteCount / BYTES_PER_SAMPLE / SAMPLE_RATE) * 1000);
 
   async function* readSamples(): AsyncGenerator<Buffer> {
-    for (const sourcePath of listSourcePaths(verseDirectory, surah)) {
+    for await (const samples of decodeAudioFiles(listSourcePaths(verseDirectory, surah))) {
       const gap = createSilence(offsetsMs.length === 0 ? 0 : VERSE_GAP_MS);
-      const samples = await decodeAudio(sourcePath);
       byteCount += gap.length;
       offsetsMs.push(getPositionMs());
       byteCount += samples.length;

@@ -60,6 +60,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   const seekFilter = createSeekFilter();
   let track: Track | null = null;
   let latestLoadId = 0;
+  let isPlayRequested = false;
   let shouldResumeOnFocus = false;
 
   function publishPosition({ surah, index, timings }: Track, exactPositionMs: number): void {
@@ -76,7 +77,8 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
 
   /** Follows each seek and load, since the lock screen changes the player without its knowledge. */
   function applyIsPlaying(): void {
-    if (getState().isPlaying) getPlayer()?.play();
+    isPlayRequested = getState().isPlaying;
+    if (isPlayRequested) getPlayer()?.play();
     else getPlayer()?.pause();
   }
 
@@ -141,8 +143,9 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   }
 
   function pause(): void {
+    isPlayRequested = false;
     shouldResumeOnFocus = false;
-    setState({ isPlaying: false, isBuffering: false });
+    setState({ isPlaying: false });
     getPlayer()?.pause();
   }
 
@@ -151,6 +154,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
     if (!verse) return;
     const hasExpired =
       sleepTimer !== 'endOfSurah' && isSleepTimerDue(sleepTimer, verse, clock.now());
+    isPlayRequested = true;
     setState({ isPlaying: true, sleepTimer: hasExpired ? null : sleepTimer });
     if (failure) void loadVerse(verse);
     else if (track) getPlayer()?.play();
@@ -194,13 +198,15 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
       else if (!seekFilter.isSeeking()) setState({ isPlaying });
     },
     onBufferingChange: isBuffering => {
-      if (track) setState({ isBuffering });
+      if (!track) return;
+      // Android reports an empty buffer as a stop, followed by this event.
+      setState(isBuffering && isPlayRequested ? { isBuffering, isPlaying: true } : { isBuffering });
     },
     onFocusChange: hasFocus => {
       if (hasFocus && shouldResumeOnFocus) {
         shouldResumeOnFocus = false;
         resume();
-      } else if (!hasFocus && (getState().isPlaying || getState().isBuffering)) {
+      } else if (!hasFocus && getState().isPlaying) {
         pause();
         shouldResumeOnFocus = true;
       }

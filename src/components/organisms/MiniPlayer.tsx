@@ -32,7 +32,7 @@ function ActiveMiniPlayer({ verse, style }: Props & { verse: VerseKey }): ReactE
   const { playback } = useRecitation();
   const sheet = useDisclosure();
   const reciterId = useRecitationStore(state => state.reciterId);
-  const isActive = usePlaybackState(state => state.isPlaying || state.isBuffering);
+  const isPlaying = usePlaybackState(state => state.isPlaying);
   const failure = usePlaybackState(state => state.failure);
   const title = `${getSurahName(verse.surah, language)} ${formatVerseKey(verse)}`;
 
@@ -61,7 +61,7 @@ function ActiveMiniPlayer({ verse, style }: Props & { verse: VerseKey }): ReactE
             {failure ? t(failure) : getReciterName(reciterId)}
           </AppText>
         </Tappable>
-        {isActive ? (
+        {isPlaying ? (
           <SkipButton step={1} fill="transparent" />
         ) : (
           <IconButton

@@ -18,14 +18,18 @@ export type RecitedWords = { verse: number; words: WordRange | null };
 
 const NO_WORDS: WordRange = { first: 0, endExclusive: 0 };
 
-/** A word that the source skips, or gives no duration, joins the next segment. */
+/** A zero-length segment joins the next one. A word without a segment lies in the previous one. */
 export function encodeVerseTimings(segments: TimingSegment[], wordCount: number): VerseTimings {
-  if (Math.max(0, ...segments.map(([, endWord]) => endWord)) !== wordCount) return [];
+  const orderedSegments = [...segments].sort(([left], [right]) => left - right);
+  if (orderedSegments.at(-1)?.[1] !== wordCount) return [];
 
   const timings: VerseTimings = [];
   let previousTick = 0;
-  for (const [, endWord, startMs, endMs] of segments) {
-    if (endMs <= startMs && endWord < wordCount) continue;
+  let hasPendingWords = true;
+  for (const [firstWord, endWord, startMs, endMs] of orderedSegments) {
+    while (!hasPendingWords && timings.length < firstWord) timings.push(0);
+    hasPendingWords = endMs <= startMs && endWord < wordCount;
+    if (hasPendingWords) continue;
     const tick = Math.max(Math.round(startMs / TICK_MS), previousTick);
     while (timings.length < endWord) {
       timings.push(tick - previousTick);

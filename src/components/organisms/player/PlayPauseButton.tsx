@@ -21,11 +21,11 @@ export function PlayPauseButton({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   const { playback } = useRecitation();
   const isWaiting = usePlaybackState(
-    state => state.isBuffering || (state.isPlaying && !state.index),
+    state => state.isPlaying && (state.isBuffering || !state.index),
   );
   const mode = usePlaybackState(state => {
     if (state.failure) return 'failed';
-    return state.isPlaying || state.isBuffering ? 'playing' : 'paused';
+    return state.isPlaying ? 'playing' : 'paused';
   });
   return (
     <Tappable
