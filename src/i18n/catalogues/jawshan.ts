@@ -64,7 +64,7 @@ export const jawshan = defineCatalogue({
     startAgainMessage: 'ستُمسح علامات الفصول التي قرأتها، وتبقى أيام قراءتك ومجموعاتك كما هي.',
     read: 'تمت القراءة',
     blessing: 'تقبّل الله منك.',
-    countsFor: 'نصيبك في «{{title}}»',
+    countsFor: 'وردك في «{{title}}»',
     loggedFor: 'احتُسب في «{{title}}»',
     previousSection: 'الفصل السابق',
     nextSection: 'الفصل التالي',
@@ -80,7 +80,7 @@ export const jawshan = defineCatalogue({
   },
   de: {
     title: 'Dschauschan al-Kabir',
-    finalPrayer: 'Abschlussgebet',
+    finalPrayer: 'Schlussgebet',
     yourReading: 'Deine Lesung',
     startReading: 'Lesen beginnen',
     continueAt: 'Weiter: {{name}}',
@@ -94,7 +94,7 @@ export const jawshan = defineCatalogue({
     loggedFor: 'Für „{{title}}“ gezählt',
     previousSection: 'Vorheriger Abschnitt',
     nextSection: 'Nächster Abschnitt',
-    textSettings: 'Texteinstellungen',
+    textSettings: 'Darstellung',
     textSize: 'Schriftgröße',
     transliteration: 'Umschrift',
     translation: 'Übersetzung',
@@ -103,7 +103,7 @@ export const jawshan = defineCatalogue({
     arabicMissing:
       'In dieser Version der App fehlt der arabische Text. Umschrift und Übersetzung werden angezeigt.',
     editionNote:
-      'Dies ist die in der Türkei gelesene Fassung. Ihr Abschlussgebet nennt Said Nursi und die Schüler der Risale-i Nur.',
+      'Dies ist die in der Türkei gelesene Fassung. Ihr Schlussgebet nennt Said Nursi und die Schüler der Risale-i Nur.',
   },
   es: {
     title: 'Yaushan al-Kabir',
