@@ -4,7 +4,7 @@ import { addDays } from '../features/dates/calendarDate';
 import { toZonedDate } from '../features/location/timeZones';
 import type { TimetableDay } from '../features/prayerTimes/prayerDay';
 import { createI18n } from '../i18n/createI18n';
-import { describeAlert, type AlertTextContext } from '../i18n/describeAlert';
+import { describePlan, type AlertTextContext } from '../i18n/describeAlert';
 import { loadTimetable } from '../services/prayerTimetable';
 import type { DeviceServices } from '../services/services';
 import { useAccountStore } from '../store/accountStore';
@@ -58,6 +58,6 @@ export async function refreshAlerts(services: SchedulerServices): Promise<Planne
       uses24HourClock: locale.uses24HourClock(),
     },
   };
-  await alerts.applyPlan(plan.map(alert => describeAlert(alert, context)));
+  await alerts.applyPlan(describePlan(plan, context));
   return plan;
 }

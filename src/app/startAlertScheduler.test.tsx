@@ -1,10 +1,10 @@
 import { AlarmType, AndroidCategory } from '@notifee/react-native';
 import { NativeModules, Platform } from 'react-native';
 import { createMemoryStorage } from '../../dev/fakes/storage';
+import { getIstanbulTimestamp, ISTANBUL_PRAYER_STATE } from '../../dev/testing/istanbul';
 import { simulateNotifee } from '../../dev/testing/simulateNotifee';
 import { ADHAN_RECORDINGS } from '../features/alerts/adhanRecordings';
 import { DEFAULT_ALERT_SETTINGS } from '../features/alerts/alertSettings';
-import { DEFAULT_PRAYER_SETTINGS } from '../features/prayerTimes/prayerSettings';
 import { createAlertService } from '../services/native/alerts';
 import { useAccountStore } from '../store/accountStore';
 import {
@@ -21,15 +21,6 @@ jest.mock('@notifee/react-native', () => ({
   ...jest.requireActual('@notifee/react-native/jest-mock'),
 }));
 
-const ISTANBUL = {
-  name: 'İstanbul',
-  region: '',
-  countryCode: 'TR',
-  latitude: 41.01384,
-  longitude: 28.94966,
-  timeZone: 'Europe/Istanbul',
-  diyanetTable: null,
-};
 const FAMILY = {
   id: 'family',
   title: 'Family hatim',
@@ -37,12 +28,10 @@ const FAMILY = {
   dueDate: '2027-01-03',
   remainingPageCount: 8,
 };
-/** Diyanet publishes Dhuhr 13:12 and Asr 15:32 for this date. */
-const getTimestamp = time => Date.parse(`2027-01-01T${time}+03:00`);
 
 const STORED_STATE = {
   account: { account: { userId: 'elif', email: 'elif@example.com' } },
-  prayer: { location: ISTANBUL, settings: DEFAULT_PRAYER_SETTINGS, confirmedTimeZone: null },
+  prayer: ISTANBUL_PRAYER_STATE,
   alertSettings: DEFAULT_ALERT_SETTINGS,
   accountReminders: { reminders: { lastReadingDate: null, dueGroups: [FAMILY] } },
 };
@@ -77,7 +66,7 @@ function startProcess() {
 
 beforeEach(async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  jest.useFakeTimers({ now: getTimestamp('14:00'), doNotFake: ['setTimeout'] });
+  jest.useFakeTimers({ now: getIstanbulTimestamp('14:00'), doNotFake: ['setTimeout'] });
   system = simulateNotifee();
   storage = createMemoryStorage();
   for (const [key, value] of Object.entries(STORED_STATE)) {
@@ -94,10 +83,10 @@ test('acceptance check 9: an Asr alarm 15 minutes early fires with the Hijaz adh
     AlarmType.SET_ALARM_CLOCK,
   );
 
-  await system.advanceClock(getTimestamp('15:16:59'));
+  await system.advanceClock(getIstanbulTimestamp('15:16:59'));
   expect(system.displayed.size).toBe(0);
 
-  await system.advanceClock(getTimestamp('15:17'));
+  await system.advanceClock(getIstanbulTimestamp('15:17'));
   const [alarm] = system.displayed.values();
   expect(alarm).toMatchObject({
     title: 'Asr in 15 minutes',
@@ -117,7 +106,7 @@ test('acceptance check 9: an Asr alarm 15 minutes early fires with the Hijaz adh
 
 test('a delivery in the background refills the triggers', async () => {
   const initialCount = system.pending.size;
-  await system.advanceClock(getTimestamp('15:32'));
+  await system.advanceClock(getIstanbulTimestamp('15:32'));
   expect([system.displayed.size, system.pending.size]).toEqual([1, initialCount]);
 });
 
@@ -127,10 +116,13 @@ test('a change of language rewrites the pending alerts', async () => {
 });
 
 test('a change of location moves the pending alerts', async () => {
+  const { location } = ISTANBUL_PRAYER_STATE;
   await waitForRefresh(() =>
-    usePrayerStore.setState({ location: { ...ISTANBUL, longitude: ISTANBUL.longitude - 1 } }),
+    usePrayerStore.setState({ location: { ...location, longitude: location.longitude - 1 } }),
   );
-  expect(system.pending.get('asr/2027-01-01/0').trigger.timestamp).toBe(getTimestamp('15:36'));
+  expect(system.pending.get('asr/2027-01-01/0').trigger.timestamp).toBe(
+    getIstanbulTimestamp('15:36'),
+  );
 });
 
 test('sign-out leaves no reminder and no stored title of the account', async () => {

@@ -69,6 +69,21 @@ export function describeAlert(alert: PlannedAlert, context: AlertTextContext): S
   return toScheduledAlert(alert, describeSubject(alert.subject, context), context.t);
 }
 
+/** A plan repeats a few strings hundreds of times, and i18next resolves each call anew. */
+function memoizeTranslator(t: AlertTranslator): AlertTranslator {
+  const texts = new Map<string, unknown>();
+  return ((...parameters: Parameters<AlertTranslator>) => {
+    const key = JSON.stringify(parameters);
+    if (!texts.has(key)) texts.set(key, t(...parameters));
+    return texts.get(key);
+  }) as AlertTranslator;
+}
+
+export function describePlan(plan: PlannedAlert[], context: AlertTextContext): ScheduledAlert[] {
+  const memoizedContext = { ...context, t: memoizeTranslator(context.t) };
+  return plan.map(alert => describeAlert(alert, memoizedContext));
+}
+
 /** Describes a test or a sound preview, whose text says that no prayer is due. */
 export function describeTestAlert(
   alert: Omit<PlannedAlert, 'subject'>,
