@@ -6,11 +6,8 @@ import {
   type AudioPlayerHandle,
   type AudioSource,
 } from '../../src/services/audioPlayer';
-import {
-  createPlaybackController,
-  type PlaybackController,
-  type PlaybackOptions,
-} from '../../src/services/playbackController';
+import type { PlaybackController, PlaybackOptions } from '../../src/services/playback';
+import { createPlaybackController } from '../../src/services/playbackController';
 import type { Track } from '../../src/services/recitationTrack';
 
 export const FAKE_VERSE_MS = 4_000;

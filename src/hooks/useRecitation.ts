@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { PlaybackState } from '../features/recitation/playbackState';
 import type { DownloadQueue } from '../services/downloadQueue';
-import type { PlaybackController } from '../services/playbackController';
+import type { PlaybackController } from '../services/playback';
 
 export type Recitation = { playback: PlaybackController; downloadQueue: DownloadQueue };
 

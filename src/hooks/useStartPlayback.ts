@@ -1,4 +1,4 @@
-import type { PlaybackRequest } from '../services/playbackController';
+import type { PlaybackRequest } from '../services/playback';
 import { useRecitation } from './useRecitation';
 
 /** Returns a stable function that plays from `first`, up to `last` if it is given. */

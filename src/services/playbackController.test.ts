@@ -207,6 +207,15 @@ describe('interruptions', () => {
     expect(player.isPlaying).toBe(true);
   });
 
+  test('buffering after a pause from the lock screen is still a pause', async () => {
+    const { events, advance, getState } = await startPlayback('2:10');
+    await advance(100);
+    events.onPlayingChange(false);
+    await advance(1_000);
+    events.onBufferingChange(true);
+    expect(getState().isPlaying).toBe(false);
+  });
+
   test('a skip during a pause stays paused while it buffers', async () => {
     const { playback, events, getState } = await startPlayback('2:10');
     playback.pause();

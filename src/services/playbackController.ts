@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/shallow';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import { getVerseCount, type VerseKey } from '../features/quran/verses';
 import {
   adjustPlanToVerse,
@@ -7,12 +7,9 @@ import {
   getFollowingVerse,
   isSleepTimerDue,
   isVerseInRange,
-  type Repeat,
-  type SleepTimer,
 } from '../features/recitation/playbackPlan';
-import { IDLE_PLAYBACK, type PlaybackState } from '../features/recitation/playbackState';
+import { IDLE_PLAYBACK } from '../features/recitation/playbackState';
 import { getRecitationFailure } from '../features/recitation/RecitationError';
-import type { ReciterId } from '../features/recitation/reciters';
 import { createSeekFilter } from '../features/recitation/seekFilter';
 import {
   findVerseAtPosition,
@@ -20,37 +17,12 @@ import {
   getVerseStartMs,
 } from '../features/recitation/surahIndex';
 import { findRecitedWords } from '../features/recitation/wordTimings';
-import type { AudioPlayerEvents, AudioPlayerHandle, AudioSource } from './audioPlayer';
-import type { Clock, NetworkService } from './device';
+import type { AudioPlayerEvents } from './audioPlayer';
+import type { PlaybackController, PlaybackOptions } from './playback';
 import type { Track } from './recitationTrack';
 
-/** Without `last`, playback goes on from surah to surah. */
-export type PlaybackRequest = { first: VerseKey; last?: VerseKey };
-
-export type PlaybackController = {
-  store: StoreApi<PlaybackState>;
-  playerEvents: AudioPlayerEvents;
-  start: (request: PlaybackRequest) => void;
-  /** Also retries after a failure. */
-  resume: () => void;
-  pause: () => void;
-  stop: () => void;
-  skipVerse: (step: 1 | -1) => void;
-  seek: (positionMs: number) => void;
-  /** Restarts the current verse, with the reciter that `getReciterId` now returns. */
-  reload: () => void;
-  setRepeat: (repeat: Repeat) => void;
-  setSleepTimer: (sleepTimer: SleepTimer) => void;
-};
-
-export type PlaybackOptions = {
-  getPlayer: () => AudioPlayerHandle | null;
-  getReciterId: () => ReciterId;
-  loadTrack: (reciterId: ReciterId, surah: number) => Promise<Track>;
-  describeTrack: (track: Track) => Pick<AudioSource, 'title' | 'artist'>;
-  clock: Pick<Clock, 'now'>;
-  network: Pick<NetworkService, 'isOnline'>;
-};
+/** Android reports an empty buffer as a stop, followed within this time by a buffering event. */
+const STALL_REPORT_DELAY_MS = 250;
 
 /** Acts only on commands and player events: Android suspends timers in the background. */
 export function createPlaybackController(options: PlaybackOptions): PlaybackController {
@@ -60,7 +32,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   const seekFilter = createSeekFilter();
   let track: Track | null = null;
   let latestLoadId = 0;
-  let isPlayRequested = false;
+  let externalStopTime = -Infinity;
   let shouldResumeOnFocus = false;
 
   function publishPosition({ surah, index, timings }: Track, exactPositionMs: number): void {
@@ -77,8 +49,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
 
   /** Follows each seek and load, since the lock screen changes the player without its knowledge. */
   function applyIsPlaying(): void {
-    isPlayRequested = getState().isPlaying;
-    if (isPlayRequested) getPlayer()?.play();
+    if (getState().isPlaying) getPlayer()?.play();
     else getPlayer()?.pause();
   }
 
@@ -143,7 +114,6 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   }
 
   function pause(): void {
-    isPlayRequested = false;
     shouldResumeOnFocus = false;
     setState({ isPlaying: false });
     getPlayer()?.pause();
@@ -154,7 +124,6 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
     if (!verse) return;
     const hasExpired =
       sleepTimer !== 'endOfSurah' && isSleepTimerDue(sleepTimer, verse, clock.now());
-    isPlayRequested = true;
     setState({ isPlaying: true, sleepTimer: hasExpired ? null : sleepTimer });
     if (failure) void loadVerse(verse);
     else if (track) getPlayer()?.play();
@@ -194,13 +163,15 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
     },
     onPlayingChange: isPlaying => {
       if (!track || isPlaying === getState().isPlaying) return;
-      if (isPlaying) resume();
-      else if (!seekFilter.isSeeking()) setState({ isPlaying });
+      if (isPlaying) return resume();
+      if (seekFilter.isSeeking()) return;
+      externalStopTime = clock.now();
+      setState({ isPlaying });
     },
     onBufferingChange: isBuffering => {
       if (!track) return;
-      // Android reports an empty buffer as a stop, followed by this event.
-      setState(isBuffering && isPlayRequested ? { isBuffering, isPlaying: true } : { isBuffering });
+      const isStall = isBuffering && clock.now() - externalStopTime < STALL_REPORT_DELAY_MS;
+      setState({ isBuffering, isPlaying: isStall || getState().isPlaying });
     },
     onFocusChange: hasFocus => {
       if (hasFocus && shouldResumeOnFocus) {

@@ -239,9 +239,9 @@ export const recitation = defineCatalogue({
     downloadAll: 'تنزيل الكل',
     downloadAllTitle: 'تنزيل القرآن كاملًا؟',
     downloadAllMessage:
-      'حجم السور المتبقية {{size}}. استخدم شبكة Wi-Fi إن أمكن، وأبقِ التطبيق مفتوحًا.',
+      'حجم السور المتبقية {{size}}. استخدم شبكة واي فاي إن أمكن، وأبقِ التطبيق مفتوحًا.',
     downloadAllMessageWithoutSize:
-      'هذا تنزيل كبير. استخدم شبكة Wi-Fi إن أمكن، وأبقِ التطبيق مفتوحًا.',
+      'هذا تنزيل كبير. استخدم شبكة واي فاي إن أمكن، وأبقِ التطبيق مفتوحًا.',
     cancelPending: 'إلغاء التنزيلات ({{surahCount}})',
     offlineNotice: 'لا يوجد اتصال. تعمل السور المنزّلة، وتنتظر البقية عودة الاتصال.',
     sizesUnavailable: 'تعذّر تحميل أحجام السور.',

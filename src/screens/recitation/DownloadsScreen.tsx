@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
@@ -23,9 +23,9 @@ function ReciterSummaryRow({ reciterId }: { reciterId: ReciterId }): ReactElemen
   const navigation = useNavigation();
   const { doneSurahs, pendingSurahs, failedSurahs, storedBytes } = useDownloadSummary(reciterId);
   const hasDownloads = doneSurahs.length > 0;
-  const facts = [
-    hasDownloads && t('surahsOfCount', { doneCount: doneSurahs.length, surahCount: SURAH_COUNT }),
-    hasDownloads && formatSize(storedBytes),
+  const countText = t('surahsOfCount', { doneCount: doneSurahs.length, surahCount: SURAH_COUNT });
+  const lines = [
+    hasDownloads && `${countText} · ${formatSize(storedBytes)}`,
     pendingSurahs.length > 0 && t('pendingCount', { surahCount: pendingSurahs.length }),
     failedSurahs.length > 0 && t('failedCount', { surahCount: failedSurahs.length }),
   ].filter(Boolean);
@@ -33,13 +33,13 @@ function ReciterSummaryRow({ reciterId }: { reciterId: ReciterId }): ReactElemen
     <ListRow
       leading={
         <IconBadge
-          icon={MicVocal}
+          icon={AudioLines}
           fill={hasDownloads ? 'brandFill' : 'background'}
           color={hasDownloads ? 'onBrandFill' : 'brand'}
         />
       }
       title={getReciterName(reciterId)}
-      subtitle={facts.join(' · ') || t('notDownloaded')}
+      subtitle={lines.join('\n') || t('notDownloaded')}
       onPress={() => navigation.navigate('ReciterDownloads', { reciterId })}
     />
   );

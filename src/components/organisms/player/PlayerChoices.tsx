@@ -1,5 +1,5 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function ReciterRow({ surah }: { surah: number }): ReactElement {
     .map(download => download.reciterId);
   return (
     <ChoiceRow
-      icon={MicVocal}
+      icon={AudioLines}
       title={t('reciter')}
       options={RECITER_IDS.map(value => ({
         value,
