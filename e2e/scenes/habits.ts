@@ -21,6 +21,9 @@ export const runScene: Scene = async capture => {
   await capture(phone, 'plan-form');
   await phone.press('Start the plan');
   await capture(phone, 'streak');
+  await phone.setOffline(true);
+  await capture(phone, 'offline');
+  await phone.setOffline(false);
 
   await phone.press('I read from a printed mushaf');
   await phone.fill('Pages read', '700');

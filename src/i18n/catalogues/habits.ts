@@ -185,7 +185,7 @@ export const habits = defineCatalogue({
     stopPlanMessage: 'سيُحذف موعدها وموضعك فيها، وتبقى مداومتك وأوسمتك.',
   },
   de: {
-    title: 'Mein Lesen',
+    title: 'Meine Lesetage',
     streak: 'Serie',
     dayCount_one: '{{count}} Tag',
     dayCount_other: '{{count}} Tage',
@@ -207,7 +207,7 @@ export const habits = defineCatalogue({
     badgeProgress: '{{current}} von {{dayCount}}',
     firstGroupHint: 'Schließe eine Gruppe ab',
     newBadge: 'Neues Abzeichen',
-    celebration: 'Maschallah! Möge Allah dein Lesen annehmen.',
+    celebration: 'Maschallah! Möge Allah es von dir annehmen.',
     dismissCelebration: 'Alhamdulillah',
     calendar: 'Lesetage',
     previousMonth: 'Voriger Monat',
