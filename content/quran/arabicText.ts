@@ -53,8 +53,10 @@ function splitUthmaniVerse(text: string, verseKey: string): string[] {
   });
 }
 
+/** The source binds two of the pause marks to the next word; they belong to the previous one. */
 function splitSimpleVerse(text: string, verseKey: string): string[] {
   return text
+    .replace(/ ([\u06d8\u06d9])\u00a0/g, '\u00a0$1 ')
     .split(/(?<= )/)
     .flatMap((word, index) =>
       index + 1 === SIMPLE_SPLITS[verseKey] ? word.replace('\u00a0', ' ').split(/(?<= )/) : word,

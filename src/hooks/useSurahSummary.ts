@@ -8,5 +8,6 @@ export function useSurahSummary(surah: number): string {
   const { t } = useTranslation('quran');
   const { language } = useTheme();
   const description = getSurahMeaning(surah, language) ?? t(getRevelationPlace(surah));
-  return `${description} · ${t('verseCount', { count: getVerseCount(surah) })}`;
+  const verseCount = t('verseCount', { count: getVerseCount(surah) });
+  return `${description} · ${verseCount.replace(' ', '\u00a0')}`;
 }

@@ -8,6 +8,7 @@ import {
 } from '../../features/quran/quotation';
 import { formatVerseMarker } from '../../features/quran/quranFonts';
 import { getSurahName } from '../../features/quran/surahs';
+import { padPauseMarks } from '../../features/quran/verseText';
 import { useReaderSettingsStore } from '../../store/readerSettingsStore';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
@@ -31,7 +32,7 @@ export function QuotationText({ quotation, isOnHero }: Props): ReactElement {
       <QuranText fontId={fontId} fontSize={fontSize} color={roles.arabic} isCentered>
         {verses.map(({ verse, text }) => (
           <Text key={verse}>
-            {`${text}\u00a0`}
+            {`${padPauseMarks(text)}\u00a0`}
             <Text style={{ color: colors[roles.accent] }}>
               {formatVerseMarker(verse, fontId)}
             </Text>{' '}

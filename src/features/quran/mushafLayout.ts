@@ -8,8 +8,8 @@ import {
 import { isSameVerse, type VerseKey } from './verses';
 
 /**
- * Marks reach up to this many em beyond a word's width. Android clips a Text to its box, so pad each
- * word horizontally by this much and cancel the padding with a negative margin.
+ * Marks reach up to this many em beyond a word's width. Android clips a Text to its box, so each word
+ * is centred in a box that is this much wider on both sides.
  */
 export const MUSHAF_INK_OVERHANG = 1;
 

@@ -36,3 +36,11 @@ export function splitVerseWords({ encodedText }: Pick<QuranVerse, 'encodedText'>
         : { text: word, separator: '' },
     );
 }
+
+/**
+ * Adds a no-break space after each pause mark that ends a word. The mark overhangs its word, and
+ * Android cuts off whatever passes the end of a line, padding or not.
+ */
+export function padPauseMarks(text: string): string {
+  return text.replace(/[\u06d6-\u06dc](?= |$)/g, '$&\u00a0');
+}

@@ -5,16 +5,19 @@ import type { ReaderSettings } from './readerSettings';
 /** A row of text mode: one verse as a card, or a paragraph of flowing text. */
 export type VerseBlock = [QuranVerse, ...QuranVerse[]];
 
+/** `'opening'` is the surah's title and basmala. */
+export type TextRow = VerseBlock | 'opening';
+
 export function isFirstOnPage(verse: QuranVerse): boolean {
   return isSameVerse(verse, getPageVerseRange(getPageOfVerse(verse)).first);
 }
 
 /** A paragraph starts with each mushaf page, and at `openingVerse` so that the list can open there. */
-export function createVerseBlocks(
+export function createTextRows(
   verses: readonly QuranVerse[],
   layout: ReaderSettings['layout'],
   openingVerse: number,
-): VerseBlock[] {
+): TextRow[] {
   const blocks: VerseBlock[] = [];
   for (const verse of verses) {
     const block = blocks.at(-1);
@@ -24,11 +27,11 @@ export function createVerseBlocks(
       block.push(verse);
     }
   }
-  return blocks;
+  return ['opening', ...blocks];
 }
 
-export function findBlockIndex(blocks: readonly VerseBlock[], verse: number): number {
-  return blocks.findIndex(block => block.some(entry => entry.verse === verse));
+export function findRowIndex(rows: readonly TextRow[], verse: number): number {
+  return rows.findIndex(row => row !== 'opening' && row.some(entry => entry.verse === verse));
 }
 
 function countCharacters(parts: readonly { text: string }[]): number {

@@ -57,7 +57,6 @@ function SearchButton(): ReactElement {
 
 export function QuranScreen(): ReactElement {
   const { t } = useTranslation(['quran', 'common']);
-  const navigation = useNavigation();
   const [listName, setListName] = useState<ListName>('surahs');
   const bookmarks = useBookmarkStore();
   const lists = useMemo(
@@ -92,12 +91,7 @@ export function QuranScreen(): ReactElement {
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState
-            icon={Bookmark}
-            title={t('noBookmarksTitle')}
-            message={t('noBookmarks')}
-            action={{ label: t('openReader'), onPress: () => navigation.navigate('Reader') }}
-          />
+          <EmptyState icon={Bookmark} title={t('noBookmarksTitle')} message={t('noBookmarks')} />
         }
       />
     </Screen>

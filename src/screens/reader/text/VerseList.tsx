@@ -1,18 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ReaderSettings } from '../../../features/reader/readerSettings';
-import {
-  createVerseBlocks,
-  findBlockIndex,
-  type VerseBlock,
-} from '../../../features/reader/verseBlocks';
+import { createTextRows, findRowIndex, type TextRow } from '../../../features/reader/verseBlocks';
 import type { SurahContent } from '../../../services/surahContent';
 import { spacing } from '../../../theme/spacing';
 import type { ReaderCursor } from '../useReaderCursor';
 import type { VerseSelection } from '../verse/VerseSheet';
 import { SurahEnd } from './SurahEnd';
 import { SurahOpening } from './SurahOpening';
+import { useOpeningRow } from './useOpeningRow';
 import { useVerseScrolling } from './useVerseScrolling';
 import { VerseRow } from './VerseRow';
 
@@ -22,52 +19,58 @@ type Props = Pick<ReaderSettings, 'layout' | 'fontSize'> & {
   onSelect: (selection: VerseSelection) => void;
 };
 
-function getBlockKey(block: VerseBlock): string {
-  return String(block[0].verse);
+function getRowKey(row: TextRow): string {
+  return row === 'opening' ? row : String(row[0].verse);
+}
+
+function getRowType(row: TextRow): string {
+  return row === 'opening' ? row : 'verses';
 }
 
 /** Opens at the cursor and mounts only the rows near the viewport. Remount it to open it again. */
 export function VerseList({ content, layout, fontSize, cursor, onSelect }: Props): ReactElement {
-  const [{ blocks, initialIndex }] = useState(() => {
-    const initialBlocks = createVerseBlocks(content.verses, layout, cursor.verse.verse);
-    return {
-      blocks: initialBlocks,
-      initialIndex: findBlockIndex(initialBlocks, cursor.verse.verse),
-    };
-  });
-  const { listRef, onLoad, onScroll, onTextLayout } = useVerseScrolling(
-    blocks,
-    initialIndex,
-    cursor,
-  );
+  const [openingVerse] = useState(cursor.verse.verse);
+  const [allRows] = useState(() => createTextRows(content.verses, layout, openingVerse));
+  const listRef = useRef<FlashListRef<TextRow>>(null);
+  const openingIndex = openingVerse === 1 ? 0 : findRowIndex(allRows, openingVerse);
+  const { rows, isSettled, onLoad, markSettled } = useOpeningRow(listRef, allRows, openingIndex);
+  const { onScroll, onTextLayout } = useVerseScrolling(listRef, rows, cursor, isSettled);
+  const { dragHandlers, jumpToVerse } = cursor.controls;
   const renderItem = useCallback(
-    ({ item }: { item: VerseBlock }) => (
-      <VerseRow
-        block={item}
-        content={content}
-        layout={layout}
-        fontSize={fontSize}
-        onSelect={onSelect}
-        onTextLayout={onTextLayout}
-      />
-    ),
+    ({ item }: { item: TextRow }) =>
+      item === 'opening' ? (
+        <SurahOpening content={content} fontSize={fontSize} />
+      ) : (
+        <VerseRow
+          block={item}
+          content={content}
+          layout={layout}
+          fontSize={fontSize}
+          onSelect={onSelect}
+          onTextLayout={onTextLayout}
+        />
+      ),
     [content, layout, fontSize, onSelect, onTextLayout],
   );
 
   return (
     <FlashList
-      {...cursor.controls.dragHandlers}
       testID="verse-list"
       ref={listRef}
-      data={blocks}
-      keyExtractor={getBlockKey}
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
       renderItem={renderItem}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       onLoad={onLoad}
       onScroll={onScroll}
+      onScrollBeginDrag={event => {
+        markSettled();
+        dragHandlers.onScrollBeginDrag(event);
+      }}
+      onScrollEndDrag={dragHandlers.onScrollEndDrag}
+      aria-busy={!isSettled}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<SurahOpening content={content} fontSize={fontSize} />}
-      ListFooterComponent={<SurahEnd surah={content.surah} onOpen={cursor.controls.jumpToVerse} />}
+      ListFooterComponent={<SurahEnd surah={content.surah} onOpen={jumpToVerse} />}
     />
   );
 }

@@ -2,7 +2,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import { formatVerseMarker, type QuranFontId } from '../../../features/quran/quranFonts';
 import { isSameVerse } from '../../../features/quran/verses';
-import { splitVerseWords, type QuranVerse } from '../../../features/quran/verseText';
+import { padPauseMarks, splitVerseWords, type QuranVerse } from '../../../features/quran/verseText';
 import { isWordInRange, type Highlight } from '../../../features/reader/highlight';
 import { useHighlightStore } from '../../../store/highlightStore';
 import { HIGHLIGHT_COLORS } from '../../../theme/readerColors';
@@ -36,7 +36,7 @@ export function VerseWords(props: Props & { highlight: Highlight | null }): Reac
             onPress={() => selectWord(wordIndex)}
             style={isMarked(wordIndex) && { backgroundColor: fills.word }}
           >
-            {text}
+            {padPauseMarks(text)}
           </Text>
           {separator}
         </Fragment>
