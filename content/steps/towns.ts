@@ -1,6 +1,11 @@
 import { getName } from 'i18n-iso-countries';
-import { LANGUAGES } from '../../src/features/accounts/profile';
-import { COUNTRIES_PATH, getCountryPath, type Country } from '../../src/features/location/towns';
+import { LANGUAGES, type Language } from '../../src/features/accounts/profile';
+import {
+  COUNTRIES_PATH,
+  getCountryPath,
+  type Country,
+  type Region,
+} from '../../src/features/location/towns';
 import type { ContentStep, StepContext } from '../contentStep';
 import { readSharedTables, readSourceTables } from '../diyanet/sourceTables';
 import { readTowns, type SourceTown } from '../towns/geoNames';
@@ -9,9 +14,33 @@ import { encodeRegion, getBounds, groupByRegion } from '../towns/regions';
 import { buildSearchFiles, type IndexedTown } from '../towns/searchFiles';
 import { buildTurkishDistricts } from '../towns/turkishDistricts';
 
-function getCountryNames(code: string): Country['names'] {
-  const entries = LANGUAGES.map(language => [language, getName(code, language) ?? code]);
-  return Object.fromEntries(entries);
+const MAX_OFFICIAL_NAME_LENGTH = 22;
+const MAX_ABBREVIATION_LENGTH = 4;
+
+/** The first is the official name. */
+function listCountryNames(code: string, language: Language): string[] {
+  return getName(code, language, { select: 'all' }) ?? [code];
+}
+
+/** Prefers "China" to "People's Republic of China". */
+function getCountryName(code: string, language: Language): string {
+  const [official = code, ...others] = listCountryNames(code, language);
+  if (official.length <= MAX_OFFICIAL_NAME_LENGTH) return official;
+  const isShorter = (name: string): boolean =>
+    name.length > MAX_ABBREVIATION_LENGTH && name.length < official.length;
+  return others.find(isShorter) ?? official;
+}
+
+function describeCountry(code: string, towns: SourceTown[], regions: Region[]): Country {
+  const names = LANGUAGES.map(language => [language, getCountryName(code, language)]);
+  return {
+    code,
+    names: Object.fromEntries(names),
+    searchNames: [...new Set(LANGUAGES.flatMap(language => listCountryNames(code, language)))],
+    timeZones: [...new Set(regions.map(region => region.timeZone))],
+    bounds: getBounds(towns),
+    regionNames: regions.map(region => region.name),
+  };
 }
 
 /** Turkey is listed by district, as Diyanet's tables are. */
@@ -33,12 +62,7 @@ export const step: ContentStep = {
       const townsByRegion = groupByRegion(towns, code);
       const regions = townsByRegion.map(encodeRegion);
       context.writeContent(getCountryPath(code), JSON.stringify(regions));
-      countries.push({
-        code,
-        names: getCountryNames(code),
-        bounds: getBounds(towns),
-        regionNames: regions.map(region => region.name),
-      });
+      countries.push(describeCountry(code, towns, regions));
       townsByRegion.forEach((regionTowns, regionIndex) =>
         indexedTowns.push(...regionTowns.map(town => ({ ...town, regionIndex }))),
       );

@@ -4,9 +4,7 @@ import { createDistanceMeasure } from '../../src/features/location/nearestTown';
 import { getPackageFilePath, readPackageJson } from '../packageFiles';
 import { groupItems } from './groupItems';
 
-/** About 1 km, as a squared distance in degrees. */
-const SAME_TOWN_DISTANCE = 0.01 ** 2;
-/** About 20 km: a town's coordinates differ between the two packages' editions of GeoNames. */
+/** About 20 km, in squared degrees: the two packages hold different editions of GeoNames. */
 const SAME_NAME_DISTANCE = 0.2 ** 2;
 
 export type SourceTown = Coordinates & {
@@ -95,7 +93,10 @@ export function readTowns(): SourceTown[] {
     const neighbour = namesake ?? findNearest(position, rowsByCountry.get(countryCode));
     // Only the British Indian Ocean Territory has no time zone source.
     if (!neighbour) return [];
-    const sameTown = namesake ?? findNearest(position, [neighbour], SAME_TOWN_DISTANCE);
+    const isRenamed =
+      neighbour.alternateNames.includes(name) ||
+      (neighbour.latitude === position.latitude && neighbour.longitude === position.longitude);
+    const sameTown = namesake ?? (isRenamed ? neighbour : undefined);
     return {
       latitude: position.latitude,
       longitude: position.longitude,

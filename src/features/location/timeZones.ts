@@ -65,7 +65,12 @@ export function matchesPhoneClock(timestamp: number, timeZone: string): boolean 
   return getUtcOffset(timestamp, timeZone) === -new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
 }
 
-/** Returns when the date next changes in `timeZone`, assuming that its offset stays the same. */
+/** Returns when the date next changes in `timeZone`. */
 export function getNextMidnight(timestamp: number, timeZone: string): number {
-  return timestamp + DAY_MS - (toWallClock(timestamp, timeZone).getTime() % DAY_MS);
+  const today = toZonedDate(timestamp, timeZone);
+  const wallMidnight = Date.parse(today) + DAY_MS;
+  // If the clocks change first, the day is an hour shorter or longer.
+  const estimate = wallMidnight - getUtcOffset(timestamp, timeZone);
+  const corrected = wallMidnight - getUtcOffset(estimate, timeZone);
+  return toZonedDate(corrected, timeZone) > today ? corrected : estimate;
 }

@@ -5,6 +5,7 @@ import type { TownKey } from './towns';
 export const MAJOR_TOWNS_PATH = 'towns/search/major.txt';
 
 const FIELD_SEPARATOR = '|';
+const FIELDS_AFTER_LABEL = /\|.*/g;
 const NON_LATIN_SHARD_COUNT = 16;
 const IGNORED_IN_NAMES = /[ .,()/\u00a0\u2013\u30fb-]/g;
 const ARABIC_ARTICLE = /^ال/gm;
@@ -12,8 +13,8 @@ const ARABIC_ARTICLE = /^ال/gm;
 /** `label` is the town's name or one of its alternate names. */
 export type TownEntry = TownKey & { label: string };
 
-/** One line per entry, largest town first. `foldedLines[i]` is `lines[i]` after `foldTownName`. */
-export type TownIndex = { lines: string[]; foldedLines: string[] };
+/** One line per entry, largest town first. `foldedLabels[i]` is the folded label of `lines[i]`. */
+export type TownIndex = { lines: string[]; foldedLabels: string[] };
 
 /** Like `foldForSearch`, also without spaces, punctuation and the Arabic article. Keeps line breaks. */
 export function foldTownName(text: string): string {
@@ -47,11 +48,8 @@ export function parseTownEntry(line: string): TownEntry {
   return { label, countryCode, regionIndex: Number(regionIndex), townName };
 }
 
-export function getLabel(line: string): string {
-  return line.slice(0, line.indexOf(FIELD_SEPARATOR));
-}
-
 /** Folds the file in one pass, which is far faster than folding each name. */
 export function parseTownIndex(text: string): TownIndex {
-  return { lines: text.split('\n'), foldedLines: foldTownName(text).split('\n') };
+  const labels = text.replace(FIELDS_AFTER_LABEL, '');
+  return { lines: text.split('\n'), foldedLabels: foldTownName(labels).split('\n') };
 }

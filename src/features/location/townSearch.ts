@@ -1,8 +1,10 @@
 import { isWithinEditDistance } from '../text/isWithinEditDistance';
-import { getLabel, parseTownEntry, type TownEntry, type TownIndex } from './townIndex';
-import type { Country } from './towns';
+import { parseTownEntry, type TownEntry, type TownIndex } from './townIndex';
+import { formatTownKey, type Country } from './towns';
 
 const MAX_RESULT_COUNT = 40;
+/** One town can match by many of its names. */
+const MAX_MATCH_COUNT = 200;
 const MIN_INFIX_LENGTH = 3;
 /** A search with fewer results than this also looks for misspellings. */
 const ENOUGH_RESULT_COUNT = 5;
@@ -30,7 +32,7 @@ export function isInArea(
 ): boolean {
   const country = countries.get(countryCode);
   if (!country) return false;
-  return [country.regionNames[regionIndex] ?? '', ...Object.values(country.names)].some(isMatch);
+  return [country.regionNames[regionIndex] ?? '', ...country.searchNames].some(isMatch);
 }
 
 function getAllowedEditCount(foldedName: string): number {
@@ -49,27 +51,33 @@ export function searchTownIndexes(
 ): TownResult[] {
   const results = new Map<string, TownResult>();
 
-  function collect(isMatch: (foldedLabel: string) => boolean, keepsLabel: boolean): void {
-    for (const { lines, foldedLines } of indexes) {
-      for (let index = 0; index < lines.length && results.size < MAX_RESULT_COUNT; index++) {
-        if (!isMatch(getLabel(foldedLines[index] ?? ''))) continue;
+  /** With `showsLabel` false, a match on an alternate name comes after those on a town's own name. */
+  function collect(isMatch: (foldedLabel: string) => boolean, showsLabel: boolean): void {
+    const matches: TownEntry[] = [];
+    for (const { lines, foldedLabels } of indexes) {
+      for (let index = 0; index < lines.length && matches.length < MAX_MATCH_COUNT; index++) {
+        if (!isMatch(foldedLabels[index] ?? '')) continue;
         const entry = parseTownEntry(lines[index] ?? '');
-        const key = `${entry.countryCode}/${entry.regionIndex}/${entry.townName}`;
-        if (results.has(key) || !isAllowed(entry)) continue;
-        results.set(key, { ...entry, displayName: keepsLabel ? entry.label : entry.townName });
+        if (isAllowed(entry)) matches.push(entry);
       }
+    }
+    const ownNames = showsLabel ? [] : matches.filter(entry => entry.label === entry.townName);
+    for (const entry of [...ownNames, ...matches]) {
+      const key = formatTownKey(entry);
+      const displayName = showsLabel ? entry.label : entry.townName;
+      if (!results.has(key)) results.set(key, { ...entry, displayName });
     }
   }
 
   const isOtherScript = !LATIN_START.test(foldedName);
   collect(label => label === foldedName, true);
   collect(label => label.startsWith(foldedName), isOtherScript);
-  if (foldedName.length >= MIN_INFIX_LENGTH) {
+  if (results.size < MAX_RESULT_COUNT && foldedName.length >= MIN_INFIX_LENGTH) {
     collect(label => label.includes(foldedName), isOtherScript);
   }
   const editCount = getAllowedEditCount(foldedName);
   if (results.size < ENOUGH_RESULT_COUNT && editCount > 0) {
     collect(label => isWithinEditDistance(label, foldedName, editCount), isOtherScript);
   }
-  return [...results.values()];
+  return [...results.values()].slice(0, MAX_RESULT_COUNT);
 }

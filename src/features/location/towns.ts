@@ -8,6 +8,9 @@ export type Bounds = { south: number; north: number; west: number; east: number 
 export type Country = {
   code: string;
   names: Record<Language, string>;
+  /** Its names in every language, with their short and former forms. */
+  searchNames: string[];
+  timeZones: string[];
   /** Encloses all of its towns. */
   bounds: Bounds;
   /** In the order of the country's file. A name is empty if the source gives no region. */
@@ -30,6 +33,10 @@ export type Region = { name: string; timeZone: string; towns: Town[] };
 
 /** Identifies a town in the content files. */
 export type TownKey = { countryCode: string; regionIndex: number; townName: string };
+
+export function formatTownKey({ countryCode, regionIndex, townName }: TownKey): string {
+  return `${countryCode}/${regionIndex}/${townName}`;
+}
 
 /** The file holds the country's `Region[]`. */
 export function getCountryPath(countryCode: string): string {

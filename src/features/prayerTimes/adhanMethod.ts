@@ -1,12 +1,23 @@
 import * as adhan from 'adhan';
 import type { Coordinates } from '../location/location';
-import { DAY_MS } from '../location/timeZones';
+import { DAY_MS, MINUTE_MS } from '../location/timeZones';
 import { ADHAN_METHODS, type AdhanMethodId } from './methods';
 import { mapDailyTimes, type DailyTimes } from './prayerDay';
 import { usesHighLatitudeRule, type AsrSchool, type HighLatitudeRule } from './prayerSettings';
-import { getHourAngle, getSunPosition, HORIZON_ALTITUDE, MINUTES_PER_DAY } from './sun';
+import {
+  getAsrHourAngle,
+  getHourAngle,
+  getNoonAltitude,
+  getSunPosition,
+  HORIZON_ALTITUDE,
+  MINUTES_PER_DAY,
+  type SunPosition,
+} from './sun';
 
 const UMM_AL_QURA_RAMADAN_ISHA_INTERVAL = 120;
+
+/** With a lower noon sun, the Asr of `adhan` diverges by up to an hour and can precede Dhuhr. */
+const MIN_NOON_ALTITUDE = 5;
 
 const ADHAN_RULES = {
   twilightAngle: adhan.HighLatitudeRule.TwilightAngle,
@@ -36,11 +47,10 @@ function createParameters(input: AdhanInput): adhan.CalculationParameters {
 
 /** Whether twilight outlasts the rule's portion of the night, which `adhan` does not report. */
 function isTwilightLimited(
-  epochDay: number,
+  sun: SunPosition,
   latitude: number,
   parameters: adhan.CalculationParameters,
 ): boolean {
-  const sun = getSunPosition(epochDay);
   const halfDay = getHourAngle(sun, latitude, HORIZON_ALTITUDE);
   const nightLength = MINUTES_PER_DAY - 2 * halfDay;
   const fitsPortion = (angle: number, portion: number): boolean =>
@@ -67,8 +77,13 @@ export function calculateAdhanTimes(
   );
   const coordinates = new adhan.Coordinates(input.latitude, input.longitude);
   const times = new adhan.PrayerTimes(coordinates, phoneNoon, parameters);
-  return {
-    ...mapDailyTimes(name => times[name].getTime()),
-    isEstimated: isTwilightLimited(epochDay, input.latitude, parameters),
-  };
+  // `adhan` rounds the seconds of a time but leaves its milliseconds.
+  const rounded = mapDailyTimes(name => Math.floor(times[name].getTime() / MINUTE_MS) * MINUTE_MS);
+
+  const sun = getSunPosition(epochDay);
+  const asr =
+    getNoonAltitude(sun, input.latitude) < MIN_NOON_ALTITUDE
+      ? rounded.dhuhr + Math.ceil(getAsrHourAngle(sun, input.latitude, input.asrSchool)) * MINUTE_MS
+      : rounded.asr;
+  return { ...rounded, asr, isEstimated: isTwilightLimited(sun, input.latitude, parameters) };
 }

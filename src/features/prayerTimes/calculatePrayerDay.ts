@@ -49,15 +49,22 @@ function calculateOrderedTimes(
 ): UnadjustedDay {
   const epochDay = findTransitDay(request);
   const sun = getSunPosition(epochDay);
-  const isRamadan = isRamadanDate(request.date, hijriOffset);
   for (let distance = 0; distance <= Math.abs(request.latitude); distance += LATITUDE_STEP) {
     const latitude = request.latitude - Math.sign(request.latitude) * distance;
     if (Number.isNaN(getHourAngle(sun, latitude, HORIZON_ALTITUDE))) continue;
     const input = { latitude, longitude: request.longitude, asrSchool };
     const times = isDiyanetMethod(method)
       ? calculateDiyanetTimes(epochDay, { ...input, method })
-      : calculateAdhanTimes(epochDay, { ...input, method, highLatitudeRule, isRamadan });
-    if (areInOrder(times)) return { ...times, isEstimated: times.isEstimated || distance > 0 };
+      : calculateAdhanTimes(epochDay, {
+          ...input,
+          method,
+          highLatitudeRule,
+          isRamadan: isRamadanDate(request.date, hijriOffset),
+        });
+    const isFajrAfterLastMaghrib = times.maghrib - times.fajr < DAY_MS;
+    if (areInOrder(times) && isFajrAfterLastMaghrib) {
+      return { ...times, isEstimated: times.isEstimated || distance > 0 };
+    }
   }
   throw new Error(`Method "${method}" gives no ordered times on ${request.date}.`);
 }

@@ -1,14 +1,12 @@
-import type { CalendarDate } from '../dates/calendarDate';
 import { DAILY_TIMES, type DailyTime, type TimetableDay } from './prayerDay';
 
-/** `date` is that of the timetable day, which `time` can precede or follow. */
-export type PrayerEvent = { name: DailyTime; time: number; date: CalendarDate };
+export type PrayerEvent = { name: DailyTime; time: number };
 
 export type SurroundingEvents = { current?: PrayerEvent; next?: PrayerEvent };
 
 function listEvents(days: readonly TimetableDay[]): PrayerEvent[] {
   return days
-    .flatMap(day => DAILY_TIMES.map(name => ({ name, time: day[name], date: day.date })))
+    .flatMap(day => DAILY_TIMES.map(name => ({ name, time: day[name] })))
     .sort((first, second) => first.time - second.time);
 }
 

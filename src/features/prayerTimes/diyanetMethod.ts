@@ -4,7 +4,13 @@ import { applySummerRule } from './diyanetSummerRule';
 import { DIYANET_FAJR_ANGLE, DIYANET_ISHA_ANGLES, type DiyanetMethodId } from './methods';
 import { mapDailyTimes, type DailyTimes } from './prayerDay';
 import { MIN_HIGH_LATITUDE, type AsrSchool } from './prayerSettings';
-import { getAsrAltitude, getHourAngle, getMeanNoon, getSunPosition, HORIZON_ALTITUDE } from './sun';
+import {
+  getAsrHourAngle,
+  getHourAngle,
+  getMeanNoon,
+  getSunPosition,
+  HORIZON_ALTITUDE,
+} from './sun';
 
 /** Diyanet's margins in minutes, plus seconds that were fitted to its tables. */
 const MARGINS: DailyTimes = {
@@ -15,8 +21,6 @@ const MARGINS: DailyTimes = {
   maghrib: 7 + 2 / 60,
   isha: 0 + 2 / 60,
 };
-
-const SHADOW_FACTORS: Record<AsrSchool, number> = { standard: 1, hanafi: 2 };
 
 type DiyanetInput = Coordinates & { method: DiyanetMethodId; asrSchool: AsrSchool };
 
@@ -29,12 +33,11 @@ function calculateMinutes(epochDay: number, input: DiyanetInput): DailyTimes {
   const sun = getSunPosition(epochDay);
   const transit = getMeanNoon(longitude) - sun.equationOfTime;
   const halfDay = getHourAngle(sun, latitude, HORIZON_ALTITUDE);
-  const asrAltitude = getAsrAltitude(sun, latitude, SHADOW_FACTORS[asrSchool]);
   return {
     fajr: transit - getHourAngle(sun, latitude, -DIYANET_FAJR_ANGLE) + MARGINS.fajr,
     sunrise: transit - halfDay + MARGINS.sunrise,
     dhuhr: transit + MARGINS.dhuhr,
-    asr: transit + getHourAngle(sun, latitude, asrAltitude) + MARGINS.asr,
+    asr: transit + getAsrHourAngle(sun, latitude, asrSchool) + MARGINS.asr,
     maghrib: transit + halfDay + MARGINS.maghrib,
     isha: transit + getHourAngle(sun, latitude, -DIYANET_ISHA_ANGLES[method]) + MARGINS.isha,
   };

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../location/timeZones';
+import type { AsrSchool } from './prayerSettings';
 
 /** The sun's centre at sunrise and sunset, in degrees: refraction plus the disc's radius. */
 export const HORIZON_ALTITUDE = -0.833;
@@ -7,6 +8,7 @@ export const MINUTES_PER_DAY = 1440;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const MINUTES_PER_DEGREE = 4;
 const J2000_EPOCH_DAY = Date.UTC(2000, 0, 1, 12) / DAY_MS;
+const SHADOW_FACTORS: Record<AsrSchool, number> = { standard: 1, hanafi: 2 };
 
 /** `declination` is in radians and `equationOfTime` in minutes. */
 export type SunPosition = { declination: number; equationOfTime: number };
@@ -48,12 +50,14 @@ export function getHourAngle(
   return (Math.acos(cosine) / RADIANS_PER_DEGREE) * MINUTES_PER_DEGREE;
 }
 
-/** Degrees at which a shadow is `shadowFactor` object heights longer than at noon. */
-export function getAsrAltitude(
-  { declination }: SunPosition,
-  latitude: number,
-  shadowFactor: number,
-): number {
-  const noonShadow = Math.tan(Math.abs(latitude * RADIANS_PER_DEGREE - declination));
-  return Math.atan(1 / (shadowFactor + noonShadow)) / RADIANS_PER_DEGREE;
+/** Degrees above the horizon at transit. */
+export function getNoonAltitude({ declination }: SunPosition, latitude: number): number {
+  return 90 - Math.abs(latitude - declination / RADIANS_PER_DEGREE);
+}
+
+/** Minutes after transit at which a shadow has grown by the school's number of object heights. */
+export function getAsrHourAngle(sun: SunPosition, latitude: number, asrSchool: AsrSchool): number {
+  const noonShadow = 1 / Math.tan(getNoonAltitude(sun, latitude) * RADIANS_PER_DEGREE);
+  const altitude = Math.atan(1 / (SHADOW_FACTORS[asrSchool] + noonShadow)) / RADIANS_PER_DEGREE;
+  return getHourAngle(sun, latitude, altitude);
 }

@@ -1,7 +1,7 @@
 import type { TimetableDay } from '../prayerTimes/prayerDay';
 
 /** 'imsak' ends suhur, and 'maghrib' is iftar. */
-export type FastingEvent = { name: 'imsak' | 'maghrib'; time: number };
+export type FastingEvent = { name: 'imsak' | 'maghrib'; time: number; day: TimetableDay };
 
 /** Returns the first start or end of a fast after `now`; undefined after the last iftar of `days`. */
 export function findNextFastingEvent(
@@ -10,8 +10,8 @@ export function findNextFastingEvent(
 ): FastingEvent | undefined {
   return days
     .flatMap((day): FastingEvent[] => [
-      { name: 'imsak', time: day.imsak },
-      { name: 'maghrib', time: day.maghrib },
+      { name: 'imsak', time: day.imsak, day },
+      { name: 'maghrib', time: day.maghrib, day },
     ])
     .find(event => event.time > now);
 }

@@ -12,7 +12,7 @@ export const ramadan = defineCatalogue({
     maghribIn: 'Iftar in',
     firstFast: 'First day of fasting',
     laylatAlQadr: 'Laylat al-Qadr',
-    laylatAlQadrDate: 'The evening of {{date}} (27th night)',
+    laylatAlQadrDate: 'The evening of {{date}} (27th\u00a0night)',
     eid: 'Eid al-Fitr',
     moonNotice:
       'The dates follow the Umm al-Qura calendar. Where the new moon is sighted, they can differ by a day.',

@@ -5,6 +5,8 @@ import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { Screen } from '../../components/organisms/Screen';
 import { filterByName } from '../../features/location/filterByName';
+import { sortCountries } from '../../features/location/sortCountries';
+import { useServices } from '../../hooks/useServices';
 import { useCountries, useTownSearch } from '../../hooks/useTowns';
 import { usePrayerStore } from '../../store/prayerStore';
 import { useTheme } from '../../theme/useTheme';
@@ -19,29 +21,26 @@ export function LocationPickerScreen(): ReactElement {
   const { t } = useTranslation('prayer');
   const navigation = useNavigation();
   const { language } = useTheme();
+  const { clock } = useServices();
   const currentName = usePrayerStore(state => state.location?.name);
   const [searchText, setSearchText] = useState('');
   const countriesQuery = useCountries();
   const search = useTownSearch(searchText);
 
-  const countries = useMemo(() => {
-    const collator = new Intl.Collator(language);
-    return [...(countriesQuery.data ?? [])].sort((first, second) =>
-      collator.compare(first.names[language], second.names[language]),
-    );
-  }, [countriesQuery.data, language]);
+  const countries = useMemo(
+    () => sortCountries(countriesQuery.data ?? [], language, clock.getTimeZone()),
+    [countriesQuery.data, language, clock],
+  );
 
   const townOptions = useTownOptions(search.data ?? [], countries, 'country');
-  const countryOptions = filterByName(
-    countries,
-    ({ names }) => Object.values(names),
-    searchText,
-  ).map(({ code, names }): PickerOption => ({
-    key: code,
-    title: names[language],
-    isTown: false,
-    onPress: () => navigation.navigate('RegionPicker', { countryCode: code }),
-  }));
+  const countryOptions = filterByName(countries, country => country.searchNames, searchText).map(
+    ({ code, names }): PickerOption => ({
+      key: code,
+      title: names[language],
+      isTown: false,
+      onPress: () => navigation.navigate('RegionPicker', { countryCode: code }),
+    }),
+  );
   const isSearching = searchText.trim() !== '';
 
   return (

@@ -1,4 +1,4 @@
-import type { Country } from '../../features/location/towns';
+import { formatTownKey, type Country } from '../../features/location/towns';
 import type { TownResult } from '../../features/location/townSearch';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useServices } from '../../hooks/useServices';
@@ -19,11 +19,16 @@ export function useTownOptions(
   const showError = useErrorToast();
 
   return results.map(result => {
-    const { displayName, townName, countryCode, regionIndex } = result;
+    const { displayName, label, townName, countryCode, regionIndex } = result;
     const country = countries.find(({ code }) => code === countryCode);
-    const names = new Set([townName, country?.regionNames[regionIndex], country?.names[language]]);
+    const names = new Set([
+      label,
+      townName,
+      country?.regionNames[regionIndex],
+      country?.names[language],
+    ]);
     return {
-      key: `${countryCode}/${regionIndex}/${townName}`,
+      key: formatTownKey(result),
       title: displayName,
       subtitle: [...names].filter(name => name && name !== displayName).join(' · '),
       isTown: true,

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +22,7 @@ export function PrayerScreen(): ReactElement {
   const { t } = useTranslation('prayer');
   const navigation = useNavigation();
   const { language } = useTheme();
-  const hasLocation = usePrayerStore(state => state.location !== null);
+  const location = usePrayerStore(state => state.location);
   const query = useUpcomingTimetable();
   const today = useLocationToday();
   const hijriDate = useHijriDate(today);
@@ -30,16 +32,27 @@ export function PrayerScreen(): ReactElement {
         title={t('title')}
         subtitle={`${formatDate(today, 'weekdayDayMonth', language)} · ${hijriDate}`}
       />
-      {hasLocation ? (
+      {location ? (
         <>
           <QueryView query={query} skeletonHeights={TODAY_SKELETON_HEIGHTS}>
             {timetable => <TodayTimes timetable={timetable} today={today} />}
           </QueryView>
           <ListSection>
             <ListRow
+              icon={BellRing}
+              title={t('alerts')}
+              onPress={() => navigation.navigate('AlertSettings')}
+            />
+            <ListRow
               icon={SlidersHorizontal}
               title={t('settingsTitle')}
               onPress={() => navigation.navigate('PrayerSettings')}
+            />
+            <ListRow
+              icon={MapPin}
+              title={t('locationTitle')}
+              subtitle={location.name}
+              onPress={() => navigation.navigate('LocationPicker')}
             />
           </ListSection>
         </>

@@ -19,6 +19,7 @@ import type { DailyTime, VoluntaryPrayer } from '../../features/prayerTimes/pray
 import { radius } from '../../theme/radius';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
+import { AlertButton } from '../alerts/AlertButton';
 import { usePrayerText } from './usePrayerText';
 
 const ICONS: Record<DailyTime | VoluntaryPrayer, LucideIcon> = {
@@ -65,7 +66,11 @@ export function TimeRow({ name, timeText, note, isCurrent }: Props): ReactElemen
           {timeText}
         </AppText>
       </View>
-      <View style={styles.alert} />
+      <View style={styles.alert}>
+        {name !== 'sunrise' && (
+          <AlertButton prayer={name} color={isCurrent ? 'onBrandFill' : undefined} />
+        )}
+      </View>
     </Row>
   );
 }

@@ -16,6 +16,7 @@ import type { Timetable } from '../../features/prayerTimes/timetable';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { formatZonedTime } from '../../i18n/formatZonedTime';
 import { spacing } from '../../theme/spacing';
+import { AlertPermissionBanner } from '../alerts/AlertPermissionBanner';
 import { CountdownHero } from './CountdownHero';
 import { OtherClockBanner } from './OtherClockBanner';
 import { TimeRow } from './TimeRow';
@@ -49,6 +50,7 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
         <TravelPrompt location={location} />
         <CountdownHero next={next} />
       </Column>
+      <AlertPermissionBanner />
       <OtherClockBanner location={location} timestamp={next.time} />
       <Column gap="xs">
         {DAILY_TIMES.map(name => (
@@ -56,7 +58,7 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
             key={name}
             name={name}
             timeText={formatTime(day[name])}
-            isCurrent={current?.time === day[name]}
+            isCurrent={name !== 'sunrise' && current?.time === day[name]}
           />
         ))}
       </Column>

@@ -1,7 +1,11 @@
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
+import { Chip } from '../../components/atoms/Chip';
 import { Column } from '../../components/atoms/Column';
+import { Row } from '../../components/atoms/Row';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import type { Timetable } from '../../features/prayerTimes/timetable';
 import { findNextFastingEvent } from '../../features/ramadan/fastingEvents';
@@ -19,16 +23,27 @@ function FastingCountdown({ timetable }: { timetable: Timetable }): ReactElement
   const now = useClockTime(time => findNextFastingEvent(timetable.days, time)?.time);
   const event = findNextFastingEvent(timetable.days, now);
   if (!event) return null;
-  const eventName = t(event.name === 'imsak' ? 'suhurEnds' : 'iftar');
+  const formatTime = (time: number): string => formatZonedTime(time, timeFormat);
   return (
     <Column>
       <AppText variant="label" color="heroAccent">
         {t(`${event.name}In`)}
       </AppText>
       <Countdown targetTime={event.time} variant="figure" color="onHero" />
-      <AppText color="onHeroMuted">
-        {`${eventName} ${formatZonedTime(event.time, timeFormat)} · ${timetable.location.name}`}
-      </AppText>
+      <Row gap="xs" isWrapping>
+        <Chip
+          icon={MoonStar}
+          fill="heroOverlay"
+          color="onHero"
+          label={`${t('suhurEnds')} ${formatTime(event.day.imsak)}`}
+        />
+        <Chip
+          icon={Sunset}
+          fill="heroOverlay"
+          color="onHero"
+          label={`${t('iftar')} ${formatTime(event.day.maghrib)}`}
+        />
+      </Row>
     </Column>
   );
 }

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/molecules/Banner';
+import { ListSection } from '../../components/molecules/ListSection';
 import { QueryView } from '../../components/molecules/QueryView';
 import { Screen } from '../../components/organisms/Screen';
 import { findRamadan } from '../../features/ramadan/ramadan';
 import { useLocationToday } from '../../hooks/useLocationToday';
 import { useTimetable } from '../../hooks/useTimetable';
 import { usePrayerStore } from '../../store/prayerStore';
+import { SuhurAlarmRow } from '../alerts/SuhurAlarmRow';
 import { LocationInvitation } from '../prayer/LocationInvitation';
 import { FastingTable } from './FastingTable';
 import { RamadanDates } from './RamadanDates';
@@ -24,6 +26,11 @@ export function RamadanScreen(): ReactElement {
     <Screen header={{ title: t('title') }}>
       <RamadanHero ramadan={ramadan} timetable={query.data} />
       <RamadanDates ramadan={ramadan} />
+      {location && (
+        <ListSection>
+          <SuhurAlarmRow />
+        </ListSection>
+      )}
       {location ? (
         <QueryView query={query} skeletonHeights={[48, 48, 48, 48, 48]}>
           {timetable => <FastingTable ramadan={ramadan} timetable={timetable} today={today} />}
