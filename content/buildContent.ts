@@ -19,7 +19,7 @@ export type BuildOptions = {
   log?: (message: string) => void;
 };
 
-function createDefaultResolver(): SourceResolver {
+export function createDefaultResolver(): SourceResolver {
   return createSourceResolver({
     cacheDirectory: SOURCE_CACHE_DIRECTORY,
     mirrorDirectory: process.env.CONTENT_MIRROR_DIRECTORY,
