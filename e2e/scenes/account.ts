@@ -33,7 +33,6 @@ export const runScene: Scene = async capture => {
 
   await phone.signIn(user);
   await phone.press('More', 'tab');
-  await capture(phone, 'more');
   await phone.press(/^Theme/);
   await capture(phone, 'theme');
   await phone.press('Close');

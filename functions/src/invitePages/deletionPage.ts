@@ -33,15 +33,16 @@ function renderEmailFields(language: Language, email: string): Html {
 }
 
 function renderCodeFields(language: Language, email: string): Html {
-  return html`<h2><bdi>${email}</bdi></h2>
-    <p>${settings[language].deleteMessage}</p>
+  return html`<h2>${emailCode[language].enterTitle}</h2>
+    <p>${emailCode[language].enterSubtitle.replace('{{email}}', () => email)}</p>
     <input name="email" type="hidden" value="${email}" />
     <label>
       ${emailCode[language].code}
       <input name="code" inputmode="numeric" autocomplete="one-time-code" dir="ltr" required />
     </label>
+    <p>${settings[language].deleteMessage}</p>
     <button class="button danger">${settings[language].deleteConfirm}</button>
-    <a class="button" href="?lang=${language}">${emailCode[language].resend}</a>`;
+    <a class="button plain" href="?lang=${language}">${emailCode[language].resend}</a>`;
 }
 
 export function renderDeletionPage(

@@ -44,6 +44,7 @@ svg { width: 96px; fill: none; stroke: var(--heroAccent); }
   font: inherit; font-weight: 700; text-decoration: none; cursor: pointer;
 }
 .button:active { opacity: 0.72; }
+.plain { background: none; color: var(--brand); }
 .accent { background: var(--accentFill); color: var(--onAccentFill); }
 .danger, form [role='alert'] { background: var(--dangerSoft); color: var(--danger); }
 [role='alert'] { padding: 12px 16px; border-radius: 16px; }
@@ -55,6 +56,7 @@ input {
 footer { font-size: 0.9375rem; text-align: center; }
 nav { display: flex; flex-wrap: wrap; justify-content: center; margin-bottom: 8px; }
 footer a { display: inline-block; padding: 10px; border-radius: 22px; }
+.languages { display: grid; grid-template-columns: repeat(3, 1fr); }
 .languages a { text-decoration: none; }
 .languages [aria-current='true'] { background: var(--section); font-weight: 700; }
 `;

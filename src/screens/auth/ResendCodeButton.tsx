@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { ErrorBanner } from '../../components/molecules/ErrorBanner';
 import { EMAIL_CODE_INTERVAL_MS } from '../../features/accounts/emailCode';
@@ -34,12 +35,18 @@ export function ResendCodeButton({ email, isJustSent, onSent }: Props): ReactEle
     return () => clearInterval(timer);
   }, [isWaiting, clock]);
 
+  if (isWaiting) {
+    return (
+      <AppText color="textMuted" isCentered isTabular>
+        {t('resendIn', { seconds })}
+      </AppText>
+    );
+  }
   return (
     <>
       <Button
         variant="plain"
-        label={isWaiting ? t('resendIn', { seconds }) : t('resend')}
-        isDisabled={isWaiting}
+        label={t('resend')}
         isBusy={request.isPending}
         onPress={request.mutate}
       />

@@ -5,16 +5,14 @@ import { ListSection } from '../../components/molecules/ListSection';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import type { NamedUser } from '../../features/discover/blockedUsers';
 import { useBlockedUsers } from '../../hooks/useBlockedUsers';
-import { useTheme } from '../../theme/useTheme';
 
 export function BlockUserRow({ user }: { user: NamedUser }): ReactElement {
   const { t } = useTranslation('discover');
-  const { isLargeText } = useTheme();
   const { userIds, blockUser, unblockUser } = useBlockedUsers();
   return (
     <ListSection>
       <SwitchRow
-        icon={isLargeText ? undefined : Ban}
+        icon={Ban}
         title={t('block', { name: user.displayName })}
         subtitle={t('blockHint')}
         isOn={userIds.includes(user.userId)}

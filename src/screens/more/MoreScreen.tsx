@@ -31,7 +31,7 @@ export function MoreScreen(): ReactElement {
     'settings',
     'common',
     'discover',
-    'jawshan',
+    'groups',
     'habits',
     'ramadan',
     'alerts',
@@ -46,7 +46,7 @@ export function MoreScreen(): ReactElement {
       <Row gap="xs" isWrapping>
         <FeatureTile
           icon={ScrollText}
-          title={t('jawshan:title')}
+          title={t('groups:jawshanType')}
           onPress={() => navigate('Jawshan')}
         />
         <FeatureTile icon={Flame} title={t('habits:title')} onPress={() => navigate('Habits')} />
