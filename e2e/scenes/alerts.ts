@@ -14,6 +14,10 @@ export const runScene: Scene = async capture => {
   await phone.press('Back');
   await capture(phone, 'settings');
 
+  await phone.press(/^Tahajjud/);
+  await capture(phone, 'prayer-alert-off');
+  await phone.press('Back');
+
   await phone.press(/^Suhur alarm/, 'switch');
   await phone.press(/^Daily reading/, 'switch');
   await phone.getByRole('switch', /^Due dates/).scrollIntoViewIfNeeded();
@@ -44,6 +48,4 @@ export const runScene: Scene = async capture => {
   await newPhone.openLink('halqa://alerts');
   await newPhone.waitForText('No alert is coming up');
   await capture(newPhone, 'settings-no-location');
-  await newPhone.press(/^Tahajjud/);
-  await capture(newPhone, 'prayer-alert-off');
 };

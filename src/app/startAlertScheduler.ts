@@ -28,8 +28,8 @@ export function startAlertScheduler(services: SchedulerServices): Unsubscribe {
   let isRefreshQueued = false;
 
   async function runRefresh(): Promise<void> {
-    // The tap that changed a setting renders first.
-    await new Promise(resolve => setTimeout(resolve, 0));
+    // The tap that changed a setting renders first. In the background, Android can pause timers.
+    if (AppState.currentState === 'active') await new Promise(resolve => setTimeout(resolve, 0));
     // Loading changes the stores, which must not queue a second refresh.
     await loadDeviceStores(services.storage);
     isRefreshQueued = false;

@@ -3,24 +3,22 @@ import { NOTIFICATION_SIGNAL } from '../features/alerts/alertSignal';
 const ASR_TIME = Date.parse('2027-01-11T15:40+03:00');
 
 let createI18n;
-let describeAlert;
+let describePlan;
 
 // Hermes has no Intl.PluralRules.
 beforeAll(async () => {
   delete Intl.PluralRules;
   ({ createI18n } = await import('./createI18n'));
-  ({ describeAlert } = await import('./describeAlert'));
+  ({ describePlan } = await import('./describeAlert'));
 });
 
 function describeSubject(subject, language = 'en') {
-  return describeAlert(
-    { id: 'id', timestamp: 0, signal: NOTIFICATION_SIGNAL, subject },
-    {
-      t: createI18n(language).getFixedT(language, ['alerts', 'prayer']),
-      locationName: 'İstanbul',
-      timeFormat: { language, timeZone: 'Europe/Istanbul', uses24HourClock: true },
-    },
-  );
+  const [alert] = describePlan([{ id: 'id', timestamp: 0, signal: NOTIFICATION_SIGNAL, subject }], {
+    t: createI18n(language).getFixedT(language, ['alerts', 'prayer']),
+    locationName: 'İstanbul',
+    timeFormat: { language, timeZone: 'Europe/Istanbul', uses24HourClock: true },
+  });
+  return alert;
 }
 
 const createAsr = minutesBefore => ({

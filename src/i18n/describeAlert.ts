@@ -64,8 +64,7 @@ function toScheduledAlert(
   return { id, timestamp, signal, title, snoozedTitle, body, url: buildAppUrl(path), labels };
 }
 
-/** Adds the text and the link to a planned alert. */
-export function describeAlert(alert: PlannedAlert, context: AlertTextContext): ScheduledAlert {
+function describeAlert(alert: PlannedAlert, context: AlertTextContext): ScheduledAlert {
   return toScheduledAlert(alert, describeSubject(alert.subject, context), context.t);
 }
 
@@ -79,6 +78,7 @@ function memoizeTranslator(t: AlertTranslator): AlertTranslator {
   }) as AlertTranslator;
 }
 
+/** Adds the text and the link to each planned alert. */
 export function describePlan(plan: PlannedAlert[], context: AlertTextContext): ScheduledAlert[] {
   const memoizedContext = { ...context, t: memoizeTranslator(context.t) };
   return plan.map(alert => describeAlert(alert, memoizedContext));

@@ -48,7 +48,7 @@ export const alerts = defineCatalogue({
     iosRefillNote:
       'An iPhone holds only a few days of alerts. Open Halqa every few days, and after travelling; it reminds you before they run out.',
     suhurAlarm: 'Suhur alarm',
-    suhurAlarmHint: 'Every night of Ramadan',
+    androidSuhurHint: 'Every night of Ramadan',
     suhurOffset: 'Minutes before imsak',
     readingReminder: 'Daily reading',
     readingReminderHint: 'Only on days you have not read yet',
@@ -101,6 +101,8 @@ export const alerts = defineCatalogue({
     testTitle: 'Test alert',
     testBody: 'This is only a test, not a prayer time.',
     chooseLocation: 'Choose location',
+    phoneClock: 'By your phone’s clock, not the local time in {{location}}',
+    iosSuhurHint: 'Every night of Ramadan. An iPhone rings once, and not in silent mode.',
   },
   tr: {
     title: 'Uyarılar',
@@ -149,7 +151,7 @@ export const alerts = defineCatalogue({
     iosRefillNote:
       'iPhone yalnızca birkaç günlük uyarıyı saklar. Halqa’yı birkaç günde bir ve yolculuktan sonra açın; uyarılar bitmeden size hatırlatır.',
     suhurAlarm: 'Sahur alarmı',
-    suhurAlarmHint: 'Ramazan’ın her gecesi',
+    androidSuhurHint: 'Ramazan’ın her gecesi',
     suhurOffset: 'İmsaktan kaç dakika önce',
     readingReminder: 'Günlük okuma',
     readingReminderHint: 'Yalnızca henüz okumadığınız günlerde',
@@ -203,6 +205,8 @@ export const alerts = defineCatalogue({
     testTitle: 'Deneme uyarısı',
     testBody: 'Bu yalnızca bir denemedir, namaz vakti değildir.',
     chooseLocation: 'Konum seç',
+    phoneClock: 'Telefonunuzun saatiyle; {{location}} yerel saati farklıdır',
+    iosSuhurHint: 'Ramazan’ın her gecesi. iPhone bir kez çalar, sessiz modda çalmaz.',
   },
   ar: {
     title: 'التنبيهات',
@@ -254,7 +258,7 @@ export const alerts = defineCatalogue({
     iosRefillNote:
       'يحتفظ iPhone بتنبيهات بضعة أيام فقط. افتح حلقة كل بضعة أيام وبعد السفر، وسنذكّرك قبل نفادها.',
     suhurAlarm: 'منبّه السحور',
-    suhurAlarmHint: 'كل ليلة من رمضان',
+    androidSuhurHint: 'كل ليلة من رمضان',
     suhurOffset: 'الدقائق قبل الإمساك',
     readingReminder: 'الورد اليومي',
     readingReminderHint: 'في الأيام التي لم تقرأ فيها بعد فقط',
@@ -325,6 +329,8 @@ export const alerts = defineCatalogue({
     testTitle: 'تنبيه تجريبي',
     testBody: 'هذه تجربة فقط، وليست وقت صلاة.',
     chooseLocation: 'اختر الموقع',
+    phoneClock: 'بتوقيت هاتفك، لا بالتوقيت المحلي في {{location}}',
+    iosSuhurHint: 'كل ليلة من رمضان. يرنّ iPhone مرة واحدة، ولا يرنّ في الوضع الصامت.',
   },
   de: {
     title: 'Erinnerungen',
@@ -373,7 +379,7 @@ export const alerts = defineCatalogue({
     iosRefillNote:
       'Ein iPhone speichert Erinnerungen nur für wenige Tage. Öffne Halqa alle paar Tage und nach Reisen; die App meldet sich, bevor sie ausgehen.',
     suhurAlarm: 'Sahur-Wecker',
-    suhurAlarmHint: 'Jede Nacht im Ramadan',
+    androidSuhurHint: 'Jede Nacht im Ramadan',
     suhurOffset: 'Minuten vor Imsak',
     readingReminder: 'Tägliches Lesen',
     readingReminderHint: 'Nur wenn du noch nicht gelesen hast',
@@ -429,6 +435,8 @@ export const alerts = defineCatalogue({
     testTitle: 'Test',
     testBody: 'Das ist nur ein Test, keine Gebetszeit.',
     chooseLocation: 'Ort wählen',
+    phoneClock: 'Nach der Uhr deines Handys, nicht nach der Ortszeit in {{location}}',
+    iosSuhurHint: 'Jede Nacht im Ramadan. Ein iPhone klingelt einmal und nicht im Stummmodus.',
   },
   es: {
     title: 'Avisos',
@@ -477,7 +485,7 @@ export const alerts = defineCatalogue({
     iosRefillNote:
       'Un iPhone solo guarda los avisos de unos días. Abre Halqa cada pocos días y después de viajar; te lo recordará antes de que se acaben.',
     suhurAlarm: 'Alarma de suhur',
-    suhurAlarmHint: 'Cada noche de Ramadán',
+    androidSuhurHint: 'Cada noche de Ramadán',
     suhurOffset: 'Minutos antes del imsak',
     readingReminder: 'Lectura diaria',
     readingReminderHint: 'Solo los días en que aún no has leído',
@@ -532,6 +540,8 @@ export const alerts = defineCatalogue({
     testTitle: 'Aviso de prueba',
     testBody: 'Es solo una prueba, no una hora de oración.',
     chooseLocation: 'Elegir ubicación',
+    phoneClock: 'Según el reloj de tu teléfono, no la hora local de {{location}}',
+    iosSuhurHint: 'Cada noche de Ramadán. Un iPhone suena una vez, y no en modo silencio.',
   },
   ja: {
     title: 'アラート',
@@ -579,7 +589,7 @@ export const alerts = defineCatalogue({
     iosRefillNote:
       'iPhoneが保持できるアラートは数日分です。数日おき、また移動の後にHalqaを開いてください。なくなる前にお知らせします。',
     suhurAlarm: 'スフールのアラーム',
-    suhurAlarmHint: 'ラマダーン中の毎晩',
+    androidSuhurHint: 'ラマダーン中の毎晩',
     suhurOffset: 'イムサークの何分前',
     readingReminder: '毎日の読誦',
     readingReminderHint: 'まだ読んでいない日だけ',
@@ -627,5 +637,7 @@ export const alerts = defineCatalogue({
     testTitle: 'テスト',
     testBody: 'これはテストです。礼拝の時刻ではありません。',
     chooseLocation: '場所を選ぶ',
+    phoneClock: '{{location}}の現地時刻ではなく、端末の時刻です',
+    iosSuhurHint: 'ラマダーン中の毎晩。iPhoneでは1回だけ鳴り、消音モードでは鳴りません。',
   },
 });

@@ -10,6 +10,7 @@ import { HeroBackground } from '../../components/atoms/HeroBackground';
 import { IconBadge } from '../../components/atoms/IconBadge';
 import { SegmentRing } from '../../components/atoms/SegmentRing';
 import { Banner } from '../../components/molecules/Banner';
+import { SNOOZE_MINUTES } from '../../features/alerts/scheduledAlert';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
@@ -59,13 +60,13 @@ export function AlarmScreen(): ReactElement {
             <Button
               variant="onHero"
               size="large"
-              label={alarm.labels.snooze}
+              label={t('snooze', { count: SNOOZE_MINUTES })}
               onPress={() => alerts.snoozeAlarm(alarm).catch(showFailure)}
             />
             <Button
               variant="accent"
               size="large"
-              label={alarm.labels.stop}
+              label={t('stop')}
               onPress={() => alerts.stopAlarm(alarm).catch(showFailure)}
             />
           </Column>

@@ -22,6 +22,7 @@ export function AlertSettingsScreen(): ReactElement {
   const isDueReminderEnabled = useAlertSettingsStore(state => state.isDueReminderEnabled);
   return (
     <Screen header={{ title: t('title') }}>
+      <LocationBanner />
       <NextAlertHero>
         <Button
           variant="accent"
@@ -30,7 +31,6 @@ export function AlertSettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('AlertStatus')}
         />
       </NextAlertHero>
-      <LocationBanner />
       <AlertPermissionBanner />
       <ListSection title={t('prayers')}>
         {PRAYERS.map(prayer => (

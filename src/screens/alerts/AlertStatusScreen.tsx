@@ -53,14 +53,14 @@ export function AlertStatusScreen(): ReactElement {
       <BlockerList />
       {upcomingAlerts.length > 0 && (
         <ListSection title={t('upcoming')}>
-          {upcomingAlerts.map(({ id, signal, title, day, time }) => {
+          {upcomingAlerts.map(({ id, signal, name, timeText }) => {
             const mode = getAlertMode(signal);
             return (
               <ListRow
                 key={id}
                 icon={MODE_ICONS[mode]}
-                title={title}
-                subtitle={`${day} ${time} · ${t(mode)}`}
+                title={name}
+                subtitle={`${timeText} · ${t(mode)}`}
               />
             );
           })}

@@ -21,9 +21,9 @@ export function NextAlertHero({ children }: PropsWithChildren): ReactElement {
           {t('nextAlert')}
         </AppText>
         <AppText variant={alert ? 'headline' : 'title'} color="onHero">
-          {alert ? `${alert.day} ${alert.time}` : t('noAlert')}
+          {alert ? alert.timeText : t('noAlert')}
         </AppText>
-        {alert && <AppText color="onHeroMuted">{alert.title}</AppText>}
+        {alert && <AppText color="onHeroMuted">{alert.name}</AppText>}
       </Column>
       {children}
     </HeroCard>

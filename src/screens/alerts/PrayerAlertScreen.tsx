@@ -13,6 +13,7 @@ import { updatePrayerAlert, useAlertSettingsStore } from '../../store/alertStore
 import { getAlertIcon } from './alertIcons';
 import { AlertPermissionBanner } from './AlertPermissionBanner';
 import { LocationBanner } from './LocationBanner';
+import { PrayerTimeHero } from './PrayerTimeHero';
 import { SoundChoice } from './SoundChoice';
 import { useAlertSummary } from './useAlertSummary';
 import { usePermittedAction } from './usePermittedAction';
@@ -30,6 +31,8 @@ export function PrayerAlertScreen({
 
   return (
     <Screen header={{ title: t('prayerAlert', { prayer: t(`prayer:${prayer}`) }) }}>
+      <LocationBanner />
+      <PrayerTimeHero prayer={prayer} />
       <ListSection>
         <SwitchRow
           icon={getAlertIcon(setting)}
@@ -44,6 +47,7 @@ export function PrayerAlertScreen({
       </ListSection>
       {setting.isEnabled && (
         <>
+          <AlertPermissionBanner />
           <SoundChoice
             prayer={prayer}
             value={setting.mode}
@@ -65,8 +69,6 @@ export function PrayerAlertScreen({
               />
             )}
           </ListSection>
-          <LocationBanner />
-          <AlertPermissionBanner />
           {prayer === 'maghrib' && isEarly && setting.mode !== 'notification' && (
             <Banner icon={MoonStar} message={t('earlyMaghribNote')} />
           )}

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Stepper } from '../../components/molecules/Stepper';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { SUHUR_OFFSET_MINUTES } from '../../features/alerts/alertSettings';
+import { useServices } from '../../hooks/useServices';
 import { useAlertSettingsStore } from '../../store/alertStore';
 import { usePermittedAction } from './usePermittedAction';
 
 /** Rows for a ListSection: the suhur alarm's switch and, while it is on, its minutes. */
 export function SuhurAlarmRow(): ReactElement {
   const { t } = useTranslation('alerts');
+  const { platform } = useServices().alerts;
   const suhur = useAlertSettingsStore(state => state.suhur);
   const requestPermission = usePermittedAction();
   return (
@@ -17,7 +19,7 @@ export function SuhurAlarmRow(): ReactElement {
       <SwitchRow
         icon={AlarmClock}
         title={t('suhurAlarm')}
-        subtitle={t('suhurAlarmHint')}
+        subtitle={t(`${platform}SuhurHint`)}
         isOn={suhur.isEnabled}
         onChange={isEnabled => {
           useAlertSettingsStore.setState({ suhur: { ...suhur, isEnabled } });

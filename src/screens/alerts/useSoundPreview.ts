@@ -36,10 +36,12 @@ export function useSoundPreview(name: AlertName): SoundPreview {
   useEffect(() => {
     if (!playingMode) return;
     const timer = setTimeout(() => setPlayingMode(null), PREVIEW_DURATIONS_MS[playingMode]);
-    void playPreview(playingMode);
+    const started = playPreview(playingMode);
     return () => {
       clearTimeout(timer);
-      alerts.stopPreview().catch(error => console.warn('Stopping the preview failed.', error));
+      started
+        .then(alerts.stopPreview)
+        .catch(error => console.warn('Stopping the preview failed.', error));
     };
   }, [alerts, playingMode]);
 

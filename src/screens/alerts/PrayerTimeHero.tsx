@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/atoms/AppText';
+import { Column } from '../../components/atoms/Column';
+import { HeroCard } from '../../components/molecules/HeroCard';
+import type { AlertName } from '../../features/alerts/alertSettings';
+import { haveSameClock, MINUTE_MS } from '../../features/location/timeZones';
+import { useClockTime } from '../../hooks/useClockTime';
+import { useServices } from '../../hooks/useServices';
+import { useUpcomingTimetable } from '../../hooks/useTimetable';
+import { useAlertSettingsStore } from '../../store/alertStore';
+import { useDayTimeFormatter } from './useDayTimeFormatter';
+
+/** The prayer's next time and when its alert next rings; nothing without a location. */
+export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement | null {
+  const { t } = useTranslation(['alerts', 'prayer']);
+  const { isEnabled, minutesBefore, isRepeatedOnTime } = useAlertSettingsStore(
+    state => state.prayers[prayer],
+  );
+  const formatDayTime = useDayTimeFormatter();
+  const { clock } = useServices();
+  const timetable = useUpcomingTimetable().data;
+  const prayerTimes = timetable?.days.map(day => day[prayer]) ?? [];
+  const earlyTimes = prayerTimes.map(time => time - minutesBefore * MINUTE_MS);
+  const allTimes = [...earlyTimes, ...prayerTimes].sort((a, b) => a - b);
+  const now = useClockTime(checkedAt => allTimes.find(time => time > checkedAt));
+
+  const prayerTime = prayerTimes.find(time => time > now);
+  const alertTime = (isRepeatedOnTime ? allTimes : earlyTimes).find(time => time > now);
+  if (!timetable || !prayerTime || !alertTime) return null;
+  const { name: location, timeZone } = timetable.location;
+  return (
+    <HeroCard>
+      <Column gap="xxs">
+        <AppText variant="label" color="heroAccent">
+          {t(`prayer:${prayer}`)}
+        </AppText>
+        <AppText variant="headline" color="onHero">
+          {formatDayTime(prayerTime)}
+        </AppText>
+        <AppText color="onHeroMuted">{`${t('nextAlert')}: ${isEnabled ? formatDayTime(alertTime) : t('off')}`}</AppText>
+        {!haveSameClock(prayerTime, timeZone, clock.getTimeZone()) && (
+          <AppText variant="caption" color="onHeroMuted">
+            {t('phoneClock', { location })}
+          </AppText>
+        )}
+      </Column>
+    </HeroCard>
+  );
+}
