@@ -37,25 +37,25 @@ test('two members complete a Jawshan group from the reader', async () => {
   });
   const elifPhone = await openPhone({ user: elif });
   await elifPhone.openLink(`halqa://groups/${groupId}`);
-  for (const section of [2, 3]) {
-    await elifPhone.press(`Section ${section}, Free`);
-    await elifPhone.press(/^Take/);
-    await elifPhone.waitForControl('Release');
-    await elifPhone.press('Back');
-  }
+  await elifPhone.press('Section 2, Free');
+  await elifPhone.press('Take this and the next sections');
+  await elifPhone.press('Take sections 2–3');
+  await elifPhone.waitForControl('Release');
+  await elifPhone.press('Back');
 
   const aysePhone = await openJawshan(ayse);
   await aysePhone.press('Section 1, Your part · Family Jawshan');
   await aysePhone.press('Mark as read');
   await elifPhone.waitForControl(/^Section 1, Done/);
-  await elifPhone.openLink('halqa://jawshan');
-  await elifPhone.press('Section 2, Your part · Family Jawshan');
+  await elifPhone.press('Continue: Section 2');
   await elifPhone.press('Mark as read');
   await elifPhone.press('Next section');
   await elifPhone.press('Mark as read');
   await elifPhone.press('Yes, I have read it');
 
   await elifPhone.waitForText('It is yours, Elif');
+  await elifPhone.press('Read the closing prayer');
+  await elifPhone.waitForText(/^Allāhumma rabbanā/);
   expect(await readGroup(groupId)).toMatchObject({ status: 'completed', pagesRead: 100 });
 });
 
