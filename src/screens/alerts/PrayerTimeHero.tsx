@@ -4,9 +4,8 @@ import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import type { AlertName } from '../../features/alerts/alertSettings';
-import { haveSameClock, MINUTE_MS } from '../../features/location/timeZones';
+import { matchesPhoneClock, MINUTE_MS } from '../../features/location/timeZones';
 import { useClockTime } from '../../hooks/useClockTime';
-import { useServices } from '../../hooks/useServices';
 import { useUpcomingTimetable } from '../../hooks/useTimetable';
 import { useAlertSettingsStore } from '../../store/alertStore';
 import { useDayTimeFormatter } from './useDayTimeFormatter';
@@ -18,7 +17,6 @@ export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement 
     state => state.prayers[prayer],
   );
   const formatDayTime = useDayTimeFormatter();
-  const { clock } = useServices();
   const timetable = useUpcomingTimetable().data;
   const prayerTimes = timetable?.days.map(day => day[prayer]) ?? [];
   const earlyTimes = prayerTimes.map(time => time - minutesBefore * MINUTE_MS);
@@ -39,7 +37,7 @@ export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement 
           {formatDayTime(prayerTime)}
         </AppText>
         <AppText color="onHeroMuted">{`${t('nextAlert')}: ${isEnabled ? formatDayTime(alertTime) : t('off')}`}</AppText>
-        {!haveSameClock(prayerTime, timeZone, clock.getTimeZone()) && (
+        {!matchesPhoneClock(prayerTime, timeZone) && (
           <AppText variant="caption" color="onHeroMuted">
             {t('phoneClock', { location })}
           </AppText>
