@@ -12,7 +12,7 @@ export const runScene: Scene = async capture => {
   await phone.waitForText('No recitations yet');
   await capture(phone, 'downloads-empty');
   await openSampleDownloads(phone);
-  await phone.waitForText(/^0 MB of/);
+  await phone.waitForText(/^0\sMB of/);
   await capture(phone, 'reciter-empty');
   await phone.press('Download all');
   await capture(phone, 'download-all');
