@@ -342,7 +342,7 @@ export const habits = defineCatalogue({
     planRemaining: '残り{{pages}}',
     planFinished: 'クルアーンを読了しました',
     chooseNewDate: '新しい期限を選ぶ',
-    readPage: '{{page}}ページを読む',
+    readPage: '{{page}}ページ目を読む',
     logPlanPages: 'ページを記録',
     finishIn: '読了までの期間',
     dailyPages: '1日{{pages}}',
