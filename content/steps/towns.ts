@@ -31,15 +31,15 @@ function getCountryName(code: string, language: Language): string {
   return others.find(isShorter) ?? official;
 }
 
-function describeCountry(code: string, towns: SourceTown[], regions: Region[]): Country {
+function describeCountry(code: string, townsByRegion: SourceTown[][], regions: Region[]): Country {
   const names = LANGUAGES.map(language => [language, getCountryName(code, language)]);
   return {
     code,
     names: Object.fromEntries(names),
     searchNames: [...new Set(LANGUAGES.flatMap(language => listCountryNames(code, language)))],
     timeZones: [...new Set(regions.map(region => region.timeZone))],
-    bounds: getBounds(towns),
     regionNames: regions.map(region => region.name),
+    regionBounds: townsByRegion.map(getBounds),
   };
 }
 
@@ -62,7 +62,7 @@ export const step: ContentStep = {
       const townsByRegion = groupByRegion(towns, code);
       const regions = townsByRegion.map(encodeRegion);
       context.writeContent(getCountryPath(code), JSON.stringify(regions));
-      countries.push(describeCountry(code, towns, regions));
+      countries.push(describeCountry(code, townsByRegion, regions));
       townsByRegion.forEach((regionTowns, regionIndex) =>
         indexedTowns.push(...regionTowns.map(town => ({ ...town, regionIndex }))),
       );

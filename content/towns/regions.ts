@@ -63,10 +63,7 @@ export function getBounds(towns: SourceTown[]): Bounds {
   const points = towns.flatMap(town => [town, ...(town.villages ?? [])]);
   const latitudes = points.map(point => roundDegrees(point.latitude));
   const longitudes = points.map(point => roundDegrees(point.longitude));
-  return {
-    south: Math.min(...latitudes),
-    north: Math.max(...latitudes),
-    west: Math.min(...longitudes),
-    east: Math.max(...longitudes),
-  };
+  const roundDown = (values: number[]): number => Math.floor(Math.min(...values) * 10) / 10;
+  const roundUp = (values: number[]): number => Math.ceil(Math.max(...values) * 10) / 10;
+  return [roundDown(latitudes), roundUp(latitudes), roundDown(longitudes), roundUp(longitudes)];
 }

@@ -1,6 +1,6 @@
 import { AppError } from '../features/errors/AppError';
 import type { Coordinates, PrayerLocation } from '../features/location/location';
-import { findNearestTown, measureToBounds } from '../features/location/nearestTown';
+import { findNearestTown, listRegionCandidates } from '../features/location/nearestTown';
 import {
   foldTownName,
   getShardPath,
@@ -50,16 +50,17 @@ export async function locateNearestTown(
   content: ContentService,
   position: Coordinates,
 ): Promise<PrayerLocation> {
-  const candidates = (await loadCountries(content))
-    .map(({ code, bounds }) => ({ code, minDistance: measureToBounds(position, bounds) }))
-    .sort((first, second) => first.minDistance - second.minDistance);
+  const candidates = listRegionCandidates(position, await loadCountries(content));
+  const regionsByCountry = new Map<string, Region[]>();
 
   let best: { location: PrayerLocation; distance: number } | undefined;
-  for (const { code, minDistance } of candidates) {
+  for (const { countryCode, regionIndex, minDistance } of candidates) {
     if (best && best.distance <= minDistance) break;
-    const nearest = findNearestTown(position, await loadRegions(content, code));
+    const regions = regionsByCountry.get(countryCode) ?? (await loadRegions(content, countryCode));
+    regionsByCountry.set(countryCode, regions);
+    const nearest = findNearestTown(position, regions.slice(regionIndex, regionIndex + 1));
     if (nearest && (!best || nearest.distance < best.distance)) {
-      const location = toLocation(code, nearest.region, nearest.town);
+      const location = toLocation(countryCode, nearest.region, nearest.town);
       best = { location, distance: nearest.distance };
     }
   }

@@ -1,5 +1,6 @@
 import { gregorianToHijri, hijriToGregorian } from '@tabby_ai/hijri-converter';
-import { addDays, type CalendarDate } from '../dates/calendarDate';
+import type { CalendarDate } from '../dates/calendarDate';
+import { DAY_MS } from '../location/timeZones';
 
 /** A date of the Umm al-Qura calendar. `month` is 1 to 12. */
 export type HijriDate = { year: number; month: number; day: number };
@@ -19,7 +20,7 @@ export function hasHijriDate(date: CalendarDate): boolean {
  * so each month begins one day later.
  */
 export function toHijriDate(date: CalendarDate, hijriOffset: number): HijriDate {
-  const shifted = new Date(addDays(date, hijriOffset));
+  const shifted = new Date(Date.parse(date) + hijriOffset * DAY_MS);
   return gregorianToHijri({
     year: shifted.getUTCFullYear(),
     month: shifted.getUTCMonth() + 1,

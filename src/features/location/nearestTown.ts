@@ -1,5 +1,5 @@
 import type { Coordinates } from './location';
-import type { Bounds, Region, Town } from './towns';
+import type { Bounds, Country, Region, Town } from './towns';
 
 /** Returns a squared distance in degrees of latitude. It serves only to compare distances. */
 export type DistanceMeasure = (latitude: number, longitude: number) => number;
@@ -17,13 +17,27 @@ export function createDistanceMeasure(origin: Coordinates): DistanceMeasure {
   };
 }
 
-/** Returns the least distance from `origin` to a point within `bounds`. */
-export function measureToBounds(origin: Coordinates, { south, north, west, east }: Bounds): number {
+/** A region, and the least distance that one of its towns can have. */
+export type RegionCandidate = { countryCode: string; regionIndex: number; minDistance: number };
+
+/** Returns every region, in the order of the distance from `origin` to its bounds. */
+export function listRegionCandidates(origin: Coordinates, countries: Country[]): RegionCandidate[] {
   const measure = createDistanceMeasure(origin);
-  const latitude = Math.min(Math.max(origin.latitude, south), north);
-  return origin.longitude >= west && origin.longitude <= east
-    ? measure(latitude, origin.longitude)
-    : Math.min(measure(latitude, west), measure(latitude, east));
+  function measureToBounds([south, north, west, east]: Bounds): number {
+    const latitude = Math.min(Math.max(origin.latitude, south), north);
+    return origin.longitude >= west && origin.longitude <= east
+      ? measure(latitude, origin.longitude)
+      : Math.min(measure(latitude, west), measure(latitude, east));
+  }
+  return countries
+    .flatMap(({ code, regionBounds }) =>
+      regionBounds.map((bounds, regionIndex) => ({
+        countryCode: code,
+        regionIndex,
+        minDistance: measureToBounds(bounds),
+      })),
+    )
+    .sort((first, second) => first.minDistance - second.minDistance);
 }
 
 export function findNearestTown(origin: Coordinates, regions: Region[]): NearestTown | undefined {

@@ -3,7 +3,7 @@ import type { DiyanetTableKey, PrayerLocation } from './location';
 
 export const COUNTRIES_PATH = 'towns/countries.json';
 
-export type Bounds = { south: number; north: number; west: number; east: number };
+export type Bounds = [south: number, north: number, west: number, east: number];
 
 export type Country = {
   code: string;
@@ -11,10 +11,10 @@ export type Country = {
   /** Its names in every language, with their short and former forms. */
   searchNames: string[];
   timeZones: string[];
-  /** Encloses all of its towns. */
-  bounds: Bounds;
   /** In the order of the country's file. A name is empty if the source gives no region. */
   regionNames: string[];
+  /** In the same order. Each encloses the region's towns. */
+  regionBounds: Bounds[];
 };
 
 export type TownDetails = {

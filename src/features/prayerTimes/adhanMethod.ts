@@ -29,7 +29,8 @@ type AdhanInput = Coordinates & {
   method: AdhanMethodId;
   asrSchool: AsrSchool;
   highLatitudeRule: HighLatitudeRule;
-  isRamadan: boolean;
+  /** Umm al-Qura delays Isha in Ramadan. */
+  hasRamadanIsha: boolean;
 };
 
 function createParameters(input: AdhanInput): adhan.CalculationParameters {
@@ -39,7 +40,7 @@ function createParameters(input: AdhanInput): adhan.CalculationParameters {
   // `adhan` applies its rule at every latitude. The middle of the night never overrides a true time.
   const hasRule = usesHighLatitudeRule(input.method, input.latitude);
   parameters.highLatitudeRule = ADHAN_RULES[hasRule ? input.highLatitudeRule : 'middleOfNight'];
-  if (input.method === 'ummAlQura' && input.isRamadan) {
+  if (input.hasRamadanIsha) {
     parameters.ishaInterval = UMM_AL_QURA_RAMADAN_ISHA_INTERVAL;
   }
   return parameters;

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Coordinates } from '../location/location';
-import { DAY_MS, getUtcOffset, HOUR_MS, MINUTE_MS, toZonedDate } from '../location/timeZones';
+import { DAY_MS, getUtcOffset, HOUR_MS, MINUTE_MS } from '../location/timeZones';
 import { isRamadanDate } from '../ramadan/ramadan';
 import { calculateAdhanTimes } from './adhanMethod';
 import { getImsakMinutesBeforeFajr } from './countryDefaults';
@@ -49,6 +49,7 @@ function calculateOrderedTimes(
 ): UnadjustedDay {
   const epochDay = findTransitDay(request);
   const sun = getSunPosition(epochDay);
+  const hasRamadanIsha = method === 'ummAlQura' && isRamadanDate(request.date, hijriOffset);
   for (let distance = 0; distance <= Math.abs(request.latitude); distance += LATITUDE_STEP) {
     const latitude = request.latitude - Math.sign(request.latitude) * distance;
     if (Number.isNaN(getHourAngle(sun, latitude, HORIZON_ALTITUDE))) continue;
@@ -59,7 +60,7 @@ function calculateOrderedTimes(
           ...input,
           method,
           highLatitudeRule,
-          isRamadan: isRamadanDate(request.date, hijriOffset),
+          hasRamadanIsha,
         });
     const isFajrAfterLastMaghrib = times.maghrib - times.fajr < DAY_MS;
     if (areInOrder(times) && isFajrAfterLastMaghrib) {
@@ -86,9 +87,11 @@ export function adjustPrayerDay(
 
 /** Changes a day only if `timeZone` is about 12 hours off its longitude, so that noon is at midnight. */
 function moveDhuhrOntoDate(day: PrayerDay, { date, timeZone }: PrayerDayRequest): PrayerDay {
+  const midnight = Date.parse(date);
+  const getTimeOfDay = (time: number): number => time + getUtcOffset(time, timeZone) - midnight;
   let shift = 0;
-  while (toZonedDate(day.dhuhr + shift, timeZone) < date) shift += HOUR_MS;
-  while (toZonedDate(day.dhuhr + shift, timeZone) > date) shift -= HOUR_MS;
+  while (getTimeOfDay(day.dhuhr + shift) < 0) shift += HOUR_MS;
+  while (getTimeOfDay(day.dhuhr + shift) >= DAY_MS) shift -= HOUR_MS;
   if (shift === 0) return day;
   return {
     ...mapDailyTimes(name => day[name] + shift),
