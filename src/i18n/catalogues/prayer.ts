@@ -372,7 +372,7 @@ export const prayer = defineCatalogue({
     ishraq: 'Ischrak',
     duha: 'Duha',
     awwabin: 'Awwabin',
-    hijriDate: '{{day}}. {{month}} {{year}}',
+    hijriDate: '{{day}}.\u00a0{{month}} {{year}}',
     hijriMonth1: 'Muharram',
     hijriMonth2: 'Safar',
     hijriMonth3: 'Rabi al-Awwal',
@@ -445,7 +445,7 @@ export const prayer = defineCatalogue({
     hanafi: 'Später',
     hanafiHint: 'Hanafitisch: doppelte Schattenlänge',
     highLatitudeRule: 'Kurze Sommernächte',
-    twilightAngle: 'Nach Dämmerungswinkel',
+    twilightAngle: 'Nach dem Winkel',
     twilightAngleHint:
       'Fadschr und Ischa erhalten einen Anteil der Nacht nach dem Winkel der Methode',
     seventhOfNight: 'Ein Siebtel der Nacht',

@@ -22,6 +22,7 @@ export const ramadan = defineCatalogue({
     timetable: 'Suhur and iftar',
     suhurEnds: 'Suhur ends',
     iftar: 'Iftar',
+    shortDate: '{{weekday}} {{date}}',
   },
   tr: {
     title: 'Ramazan',
@@ -44,6 +45,7 @@ export const ramadan = defineCatalogue({
     timetable: 'İmsakiye',
     suhurEnds: 'İmsak',
     iftar: 'İftar',
+    shortDate: '{{date}} {{weekday}}',
   },
   ar: {
     title: 'رمضان',
@@ -68,6 +70,7 @@ export const ramadan = defineCatalogue({
     timetable: 'الإمساكية',
     suhurEnds: 'الإمساك',
     iftar: 'الإفطار',
+    shortDate: '{{weekday}} {{date}}',
   },
   de: {
     title: 'Ramadan',
@@ -90,6 +93,7 @@ export const ramadan = defineCatalogue({
     timetable: 'Suhur und Iftar',
     suhurEnds: 'Suhur bis',
     iftar: 'Iftar',
+    shortDate: '{{weekday}} {{date}}',
   },
   es: {
     title: 'Ramadán',
@@ -111,6 +115,7 @@ export const ramadan = defineCatalogue({
     timetable: 'Suhur e iftar',
     suhurEnds: 'Fin del suhur',
     iftar: 'Iftar',
+    shortDate: '{{weekday}} {{date}}',
   },
   ja: {
     title: 'ラマダーン',
@@ -128,7 +133,8 @@ export const ramadan = defineCatalogue({
     adjustDates: '日付を調整',
     confirmNotice: 'この時刻は計算値です。断食の前に、お近くのモスクでご確認ください。',
     timetable: 'スフールとイフタール',
-    suhurEnds: 'スフール終了',
+    suhurEnds: 'イムサーク',
     iftar: 'イフタール',
+    shortDate: '{{date}}（{{weekday}}）',
   },
 });

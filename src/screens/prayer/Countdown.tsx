@@ -6,7 +6,7 @@ import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 
 const SECOND_MS = 1000;
 
-type Props = Pick<AppTextProps, 'variant' | 'color' | 'style'> & {
+type Props = Pick<AppTextProps, 'variant' | 'color' | 'maxScale' | 'style'> & {
   targetTime: number;
   /** Puts the figure into a phrase. */
   getText?: (countdown: string) => string;

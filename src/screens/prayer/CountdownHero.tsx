@@ -18,7 +18,7 @@ export function CountdownHero({ next }: { next: PrayerEvent }): ReactElement {
             ? t('sunriseIn')
             : t('beginsIn', { name: getTimeName(next.name) })}
         </AppText>
-        <Countdown targetTime={next.time} variant="figure" color="onHero" />
+        <Countdown targetTime={next.time} variant="figure" maxScale={1} color="onHero" />
       </Column>
     </HeroCard>
   );

@@ -98,7 +98,8 @@ export function MonthRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   headings: { paddingHorizontal: SCREEN_PADDING + spacing.xs, paddingBottom: spacing.xs },
-  heading: { flex: 1 },
+  // A long name may reach into the gap beside its column.
+  heading: { flex: 1, marginHorizontal: -spacing.xxs },
   card: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs,

@@ -26,11 +26,12 @@ export const HERO_SKELETON_HEIGHTS = [181];
 
 /** A longer name does not fit a narrow phone in the largest type. */
 const MAX_FIGURE_NAME_LENGTH = 7;
+const MAX_JAPANESE_FIGURE_NAME_LENGTH = 4;
 
 export function NextPrayerHero({ timetable }: { timetable: Timetable }): ReactElement {
   const { t } = useTranslation('prayer');
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, language } = useTheme();
   const { getTimeName } = usePrayerText();
   const { name: town, timeZone } = timetable.location;
   const timeFormat = useTimeFormat(timeZone);
@@ -38,6 +39,7 @@ export function NextPrayerHero({ timetable }: { timetable: Timetable }): ReactEl
   if (!next) return <Skeleton heights={HERO_SKELETON_HEIGHTS} />;
 
   const name = getTimeName(next.name);
+  const maxLength = language === 'ja' ? MAX_JAPANESE_FIGURE_NAME_LENGTH : MAX_FIGURE_NAME_LENGTH;
   return (
     <Tappable onPress={() => navigation.navigate('Tabs', { screen: 'PrayerTab' })}>
       <HeroCard>
@@ -46,10 +48,7 @@ export function NextPrayerHero({ timetable }: { timetable: Timetable }): ReactEl
             {t(next.name === 'sunrise' ? 'fajrEnds' : 'nextPrayer')}
           </AppText>
           <Row isWrapping style={styles.summary}>
-            <AppText
-              variant={name.length > MAX_FIGURE_NAME_LENGTH ? 'headline' : 'figure'}
-              color="onHero"
-            >
+            <AppText variant={name.length > maxLength ? 'headline' : 'figure'} color="onHero">
               {name}
             </AppText>
             <Column style={styles.details}>

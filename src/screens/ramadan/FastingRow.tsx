@@ -59,7 +59,10 @@ export function FastingRow(props: Props): ReactElement {
   const notes = isLaylatAlQadrEve ? [...dayNotes, t('laylatAlQadr')] : dayNotes;
   const color = isToday ? 'onBrandFill' : 'text';
   const accentColor = isToday ? 'heroAccent' : 'accent';
-  const dateText = `${formatDate(day.date, 'shortWeekday', language)} ${formatDate(day.date, 'shortDayMonth', language)}`;
+  const dateText = t('shortDate', {
+    weekday: formatDate(day.date, 'shortWeekday', language),
+    date: formatDate(day.date, 'shortDayMonth', language),
+  });
   const imsakText = formatShortZonedTime(day.imsak, timeFormat);
   const iftarText = formatShortZonedTime(day.maghrib, timeFormat);
   const spokenTimes = [`${t('suhurEnds')} ${imsakText}`, `${t('iftar')} ${iftarText}`];

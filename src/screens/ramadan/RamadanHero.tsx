@@ -29,7 +29,7 @@ function FastingCountdown({ timetable }: { timetable: Timetable }): ReactElement
       <AppText variant="label" color="heroAccent">
         {t(`${event.name}In`)}
       </AppText>
-      <Countdown targetTime={event.time} variant="figure" color="onHero" />
+      <Countdown targetTime={event.time} variant="figure" maxScale={1} color="onHero" />
       <Row gap="xs" isWrapping>
         <Chip
           icon={MoonStar}
