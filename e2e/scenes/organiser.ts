@@ -56,7 +56,7 @@ async function captureMemberTools(phone: Phone, capture: Capture): Promise<void>
   await phone.press(/Elif/);
   await capture(phone, 'member-menu');
   await phone.press('Close');
-  await phone.press(/Hasan/);
+  await phone.press(/Mehmet Kaya/);
   await phone.press('Remove from the group');
   await capture(phone, 'remove');
   await phone.press('Remove, keep what is finished');

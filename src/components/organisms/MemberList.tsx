@@ -7,6 +7,7 @@ import { foldForSearch } from '../../features/text/foldForSearch';
 import { useMembers } from '../../hooks/useGroups';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { Avatar } from '../atoms/Avatar';
 import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
@@ -30,6 +31,7 @@ const FIRST_PAGE_SIZE = 50;
 export function MemberList({ groupId, header, getRowProps }: Props): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const { userId } = useSession();
+  const { isLargeText } = useTheme();
   const [searchText, setSearchText] = useState('');
   const [memberLimit, setMemberLimit] = useState(FIRST_PAGE_SIZE);
   const query = useMembers(groupId, memberLimit);
@@ -46,7 +48,7 @@ export function MemberList({ groupId, header, getRowProps }: Props): ReactElemen
     return (
       <Card fill="section" style={styles.card}>
         <ListRow
-          leading={<Avatar name={member.displayName} />}
+          leading={!isLargeText && <Avatar name={member.displayName} />}
           title={member.displayName}
           subtitle={roles.filter(Boolean).join(' · ')}
           {...getRowProps?.(member)}

@@ -321,7 +321,7 @@ export const groupTools = defineCatalogue({
     openRound: 'افتح الختمة رقم {{number}}',
   },
   de: {
-    menu: 'Gruppenoptionen',
+    menu: 'Optionen der Gruppe',
     partMenu: 'Optionen: {{part}}',
     round: 'Runde {{number}}',
     completedRounds_one: 'bisher {{count}} vollendet',

@@ -28,8 +28,7 @@ export function FreePartMenu({ group, unit, onTakeSome }: Props): ReactElement {
   const splitSheet = useDisclosure();
   const isCreator = group.creatorId === useSession().userId;
   const partName = useGroupText().getPartName(group.type, unit);
-  const openAssign = (): void =>
-    navigation.navigate('Assign', { groupId: group.id, unitId: unit.id, partName });
+  const openAssign = (): void => navigation.navigate('Assign', { type: group.type, unit });
 
   return (
     <>

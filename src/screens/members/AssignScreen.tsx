@@ -1,15 +1,18 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UnitReference } from '../../features/groups/groupRequests';
+import type { GroupType, Unit } from '../../features/groups/group';
+import { useGroupText } from '../../hooks/useGroupText';
 import { useServices } from '../../hooks/useServices';
 import { useUnitAction } from '../../hooks/useUnitAction';
 import { MemberPicker } from './MemberPicker';
 
-type Props = StaticScreenProps<UnitReference & { partName: string }>;
+type Props = StaticScreenProps<{ type: GroupType; unit: Unit }>;
 
 export function AssignScreen({ route }: Props): ReactElement {
-  const { groupId, unitId, partName } = route.params;
+  const { type, unit } = route.params;
+  const { groupId, id: unitId } = unit;
+  const { getPartName } = useGroupText();
   const { t } = useTranslation('groupTools');
   const navigation = useNavigation();
   const { groups } = useServices();
@@ -18,7 +21,7 @@ export function AssignScreen({ route }: Props): ReactElement {
     <MemberPicker
       groupId={groupId}
       title={t('assignTitle')}
-      subtitle={partName}
+      subtitle={getPartName(type, unit)}
       action={assignment}
       getConfirmLabel={name => t('assignTo', { name })}
       onConfirm={userId =>

@@ -8,19 +8,19 @@ import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Column';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Row } from '../../components/atoms/Row';
-import type { GroupType } from '../../features/groups/group';
+import type { GroupType, Unit } from '../../features/groups/group';
 import { getReaderName } from '../../features/groups/indexProgress';
 import type { BehindReader } from '../../features/groups/pace';
 import { countPages } from '../../features/groups/unitProgress';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useSession } from '../../hooks/useSession';
 import { useTheme } from '../../theme/useTheme';
-import { ReleaseButton } from '../juz/ReleaseButton';
 import { useReminder } from './useReminder';
 
-type Props = { type: GroupType; reader: BehindReader };
+type Props = { type: GroupType; reader: BehindReader; onRelease: (unit: Unit) => void };
 
-export function BehindReaderCard({ type, reader: { units, idleDayCount } }: Props): ReactElement {
+export function BehindReaderCard({ type, reader, onRelease }: Props): ReactElement {
+  const { units, idleDayCount } = reader;
   const { t } = useTranslation(['groupTools', 'groups']);
   const { userId } = useSession();
   const { isLargeText } = useTheme();
@@ -47,12 +47,15 @@ export function BehindReaderCard({ type, reader: { units, idleDayCount } }: Prop
             <AppText variant="caption">
               {getPartName(type, unit)}
               {type === 'quran' &&
-                ` · ${t('groups:pageProgress', { pagesRead: unit.pagesRead, count: countPages(unit) })}`}
+                `\n${t('groups:pageProgress', { pagesRead: unit.pagesRead, count: countPages(unit) })}`}
             </AppText>
             <ProgressBar fraction={unit.pagesRead / countPages(unit)} />
           </Column>
-          <ReleaseButton
-            unit={unit}
+          <Button
+            variant="plain"
+            size="small"
+            label={t('groups:release')}
+            onPress={() => onRelease(unit)}
             accessibleName={`${t('groups:release')}: ${getPartName(type, unit)}`}
           />
         </PartLayout>
