@@ -35,6 +35,9 @@ export const browserNotifications: LocalNotificationService = {
     usePhoneState.setState(state => ({ notifications: [...state.notifications, notification] }));
     if (!navigator.webdriver) showBanner(notification);
   },
+  dismissAll: async () => {
+    usePhoneState.setState({ notifications: [] });
+  },
   getInitialUrl: async () => null,
   subscribeToPresses: () => () => undefined,
 };

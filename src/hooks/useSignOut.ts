@@ -7,7 +7,7 @@ const PUSH_TOKEN_TIMEOUT_MS = 2_000;
 
 /** Signs out, also offline, and erases the account's data from this phone. */
 export function useSignOut(): UseMutationResult<void, unknown, void> {
-  const { auth, profiles } = useServices();
+  const { auth, profiles, notifications } = useServices();
   const { userId, storage } = useSession();
   return useMutation({
     mutationFn: async () => {
@@ -18,7 +18,7 @@ export function useSignOut(): UseMutationResult<void, unknown, void> {
         new Promise(resolve => setTimeout(resolve, PUSH_TOKEN_TIMEOUT_MS)),
       ]);
       await auth.signOut();
-      await storage.erase();
+      await Promise.all([storage.erase(), notifications.dismissAll()]);
     },
     onError: useErrorToast(),
   });

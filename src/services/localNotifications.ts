@@ -15,6 +15,8 @@ export type LocalNotificationService = {
   requestPermission: () => Promise<boolean>;
   hasPermission: () => Promise<boolean>;
   display: (notification: LocalNotification) => Promise<void>;
+  /** Removes the app's notifications from the system tray. */
+  dismissAll: () => Promise<void>;
   /** The link of the notification whose press started the app. */
   getInitialUrl: () => Promise<string | null>;
   subscribeToPresses: (listener: (url: string) => void) => Unsubscribe;

@@ -5,7 +5,7 @@ import { auth, collections, ports } from '../../../dev/testing/admin';
 import { callFunction } from '../../../dev/testing/callFunction';
 import { createTestUser, createUniqueEmail } from '../../../dev/testing/createTestUser';
 import { createWrongCode, readEmailCode } from '../../../dev/testing/readEmailCode';
-import { signInClient } from '../../../bench/support/signInClient';
+import { signInClient } from '../../../dev/testing/signInClient';
 import { getAddressId } from './emailCodeDocument';
 import { redeemEmailCode } from './redeemEmailCode';
 

@@ -20,7 +20,7 @@ import { useTheme } from '../../theme/useTheme';
 export function DeletingAccountScreen({ profile }: { profile: Profile | null }): ReactElement {
   const { t } = useTranslation(['settings', 'auth', 'common', 'errors']);
   const { colors } = useTheme();
-  const { auth, profiles } = useServices();
+  const { auth, profiles, notifications } = useServices();
   const { userId, storage, pageLogQueue } = useSession();
   const showError = useErrorToast();
   const { mutate, error, isSuccess } = useServerAction(profiles.deleteAccount);
@@ -31,7 +31,7 @@ export function DeletingAccountScreen({ profile }: { profile: Profile | null }):
   const erasePhoneCopy = useEffectEvent(() => {
     pageLogQueue.stop();
     useSignUpStore.setState(useSignUpStore.getInitialState());
-    storage.erase().catch(showError);
+    Promise.all([storage.erase(), notifications.dismissAll()]).catch(showError);
   });
 
   const leaveAccount = useEffectEvent(() => {

@@ -3,7 +3,7 @@ import { deleteApp, getApps } from 'firebase/app';
 import { collections } from '../../../dev/testing/admin';
 import { createTestGroup } from '../../../dev/testing/createTestGroup';
 import { createTestUser } from '../../../dev/testing/createTestUser';
-import { signInClient } from '../../../bench/support/signInClient';
+import { signInClient } from '../../../dev/testing/signInClient';
 import { DISCOVER_PAGE_SIZE } from '../discover';
 
 let creator, discover, tag;

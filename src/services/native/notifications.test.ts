@@ -101,3 +101,9 @@ test('returns no link after an ordinary start', async () => {
   notifee.getInitialNotification.mockResolvedValueOnce(null);
   expect(await service.getInitialUrl()).toBeNull();
 });
+
+test('dismissAll clears the tray and keeps the scheduled alerts', async () => {
+  await service.dismissAll();
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith();
+  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+});

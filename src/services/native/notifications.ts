@@ -69,6 +69,7 @@ export function createNotificationService(): LocalNotificationService {
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
     hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
     display: displayNotification,
+    dismissAll: () => notifee.cancelDisplayedNotifications(),
     getInitialUrl,
     subscribeToPresses: listener =>
       subscribeToNotifeeEvents(({ type, detail }) => {

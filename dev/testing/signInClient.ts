@@ -1,9 +1,9 @@
 import { inMemoryPersistence } from 'firebase/auth';
-import { createMemoryStorage } from '../../dev/fakes/storage';
-import { LOOPBACK_HOST } from '../../dev/ports';
-import { createDevSettings } from '../../dev/settings';
-import { ports } from '../../dev/testing/admin';
-import type { TestUser } from '../../dev/testing/createTestUser';
+import { createMemoryStorage } from '../fakes/storage';
+import { LOOPBACK_HOST } from '../ports';
+import { createDevSettings } from '../settings';
+import { ports } from './admin';
+import type { TestUser } from './createTestUser';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices';
 import type { BackendServices } from '../../src/services/services';
 
