@@ -37,7 +37,7 @@ async function capturePages(capture: Capture): Promise<void> {
 
 async function capturePart(capture: Capture): Promise<void> {
   const phone = await openGroupAs((await createFamilyWithJuz5(12)).member);
-  await phone.press('Read page 94');
+  await phone.press(/page 94$/);
   await waitForMushafPage(phone, 94);
   await setHighlight(phone, { surah: 4, verse: 96, words: { first: 6, endExclusive: 7 } });
   await capture(phone, 'part');
@@ -60,7 +60,7 @@ async function captureClosingPrayer(capture: Capture): Promise<void> {
   }));
   const phone = await openPhone({ user: member });
   await phone.openLink(`halqa://groups/${groupId}`);
-  await phone.press('Read page 604');
+  await phone.press(/page 604$/);
   await phone.press('Page read');
   await phone.press('Yes, I have read it');
   await phone.press('Read the verses of supplication');

@@ -1,4 +1,4 @@
-import { getPageOfVerse, getPageVerseRange, isSameVerse } from '../quran/verses';
+import { getPageOfVerse, getPageVerseRange, isSameVerse, type VerseKey } from '../quran/verses';
 import { splitVerseWords, type QuranVerse } from '../quran/verseText';
 import type { ReaderSettings } from './readerSettings';
 
@@ -18,11 +18,15 @@ export function createTextRows(
   layout: ReaderSettings['layout'],
   openingVerse: number,
 ): TextRow[] {
+  if (layout === 'cards') return ['opening', ...verses.map((verse): VerseBlock => [verse])];
   const blocks: VerseBlock[] = [];
+  let pageEnd: VerseKey | undefined;
   for (const verse of verses) {
     const block = blocks.at(-1);
-    if (!block || layout === 'cards' || verse.verse === openingVerse || isFirstOnPage(verse)) {
+    const isPastPageEnd = pageEnd?.surah === verse.surah && verse.verse > pageEnd.verse;
+    if (!block || isPastPageEnd || verse.verse === openingVerse) {
       blocks.push([verse]);
+      pageEnd = getPageVerseRange(getPageOfVerse(verse)).last;
     } else {
       block.push(verse);
     }
