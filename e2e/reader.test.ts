@@ -149,7 +149,9 @@ test('a verse of the mushaf opens its translation and commentary, and can be cop
   await phone.waitForText('Copied');
 
   const { clipboardText, isKeptAwake } = await phone.getState();
-  expect(clipboardText).toMatch(/^\p{Script=Arabic}.*\n\nAllah, the Eternal Refuge\.\n\nAl-Ikhlas .112:2/u);
+  expect(clipboardText).toMatch(
+    /^\p{Script=Arabic}.*\n\nAllah, the Eternal Refuge\.\n\nAl-Ikhlas .112:2/u,
+  );
   expect(isKeptAwake).toBe(true);
 });
 

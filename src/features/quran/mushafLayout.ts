@@ -16,6 +16,9 @@ export const MUSHAF_INK_OVERHANG = 1;
 /** In em: the font's highest mark (1.22) plus its lowest (0.62), so that lines never touch. */
 export const MUSHAF_MIN_LINE_HEIGHT = 1.85;
 
+/** In points, on both sides of the lines. */
+export const MUSHAF_PAGE_MARGIN = 16;
+
 const MAX_LINE_HEIGHT = 2.4;
 /** In em. About five lines in six fit; the others get a smaller font. */
 const NOMINAL_LINE_WIDTH = 17;

@@ -10,6 +10,8 @@ test('a short text is kept whole, with its match marked', () => {
 
 test('a long text is shortened between words on both sides of the match', () => {
   const text = `${'before '.repeat(50)}match${' after'.repeat(50)}`;
-  const excerpt = createExcerpt(text, [{ start: 350, end: 355 }]).map(part => part.text).join('');
+  const excerpt = createExcerpt(text, [{ start: 350, end: 355 }])
+    .map(part => part.text)
+    .join('');
   expect(excerpt).toMatch(/^… (before ){13}match( after){15} …$/);
 });

@@ -2,7 +2,9 @@ import { DEFAULT_READER_SETTINGS, selectTranslation, snapZoom } from './readerSe
 
 test('the translation follows the language until the user chooses one', () => {
   expect(selectTranslation(DEFAULT_READER_SETTINGS, 'tr')).toEqual({ id: 'vakfi', isShown: true });
-  expect(selectTranslation({ ...DEFAULT_READER_SETTINGS, translationId: 'yazir' }, 'de').id).toBe('yazir');
+  expect(selectTranslation({ ...DEFAULT_READER_SETTINGS, translationId: 'yazir' }, 'de').id).toBe(
+    'yazir',
+  );
 });
 
 test('readers of Arabic see no translation by default', () => {

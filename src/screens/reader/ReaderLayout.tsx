@@ -7,6 +7,7 @@ import { Column } from '../../components/atoms/Column';
 import { IconButton } from '../../components/atoms/IconButton';
 import { MiniPlayer } from '../../components/organisms/MiniPlayer';
 import { Screen } from '../../components/organisms/Screen';
+import { getJuzOfPage } from '../../features/quran/juzPages';
 import { getSurahName } from '../../features/quran/surahs';
 import type { ReaderMode } from '../../features/reader/position';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -34,7 +35,7 @@ export function ReaderLayout(props: Props): ReactElement {
   const { cursor, mode, onModeChange, isDwellCounted, partBar } = props;
   const { t } = useTranslation('quran');
   const { language } = useTheme();
-  const { getPageLocation, getPageName } = useQuranNames();
+  const { getJuzName, getPageName } = useQuranNames();
   const startPlayback = useStartPlayback();
   const settingsSheet = useDisclosure();
   const { isOpen, open, close } = useDisclosure();
@@ -51,9 +52,10 @@ export function ReaderLayout(props: Props): ReactElement {
 
   const header = {
     title: getSurahName(cursor.verse.surah, language),
+    // The more precise number comes first, because a narrow screen cuts off the end.
     subtitle:
       mode === 'mushaf'
-        ? getPageLocation(cursor.page)
+        ? `${getPageName(cursor.page)} · ${getJuzName(getJuzOfPage(cursor.page))}`
         : `${t('verseName', { verse: cursor.verse.verse })} · ${getPageName(cursor.page)}`,
     actions: (
       <>

@@ -13,9 +13,13 @@ import { RecitedVerseWords, VerseWords } from './verse/VerseWords';
 
 const content = createFileContentService();
 const onSelect = () => undefined;
-const createHighlight = (verse, first) => ({ surah: 1, verse, words: { first, endExclusive: first + 1 } });
+const createHighlight = (verse, first) => ({
+  surah: 1,
+  verse,
+  words: { first, endExclusive: first + 1 },
+});
 const getText = node =>
-  typeof node === 'string' ? node : [node.props.children].flat().map(getText).join('');
+  typeof node === 'string' ? node : [node.props.children].flat(2).map(getText).join('');
 
 beforeEach(() => setHighlight(null));
 
@@ -44,7 +48,9 @@ test('a highlight step renders no mushaf line, even for a verse of three lines',
   render(<MushafTextBlock layout={layout} selectedVerse={null} onSelect={onSelect} />);
   // A rendered element gets a new style array.
   const listStyles = () =>
-    screen.getAllByTestId('mushaf-word', { includeHiddenElements: true }).map(word => word.props.style);
+    screen
+      .getAllByTestId('mushaf-word', { includeHiddenElements: true })
+      .map(word => word.props.style);
   const stylesBefore = listStyles();
 
   act(() => setHighlight({ surah: 1, verse: 7, words: null }));
@@ -67,5 +73,7 @@ test('the rows of text mode show the source text of all 6,236 verses, in order',
 
   const normalizeSpaces = text => text.replace(/\s+/g, ' ');
   const removeMarker = text => text.replace(/\s+[٠-٩]+ $/, '');
-  expect(shownTexts.map(removeMarker).map(normalizeSpaces)).toEqual(readSourceText('hafs').map(normalizeSpaces));
+  expect(shownTexts.map(removeMarker).map(normalizeSpaces)).toEqual(
+    readSourceText('hafs').map(normalizeSpaces),
+  );
 });

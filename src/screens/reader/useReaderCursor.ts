@@ -29,6 +29,8 @@ export type ReaderCursor = {
 };
 
 const SCROLL_GRACE_MS = 5_000;
+/** A drag that a pinch cancels, or whose list is unmounted, reports no end. */
+const MAX_DRAG_MS = 30_000;
 
 /** The verse in view, which both modes share. */
 export function useReaderCursor(initialVerse: VerseKey): ReaderCursor {
@@ -55,7 +57,7 @@ export function useReaderCursor(initialVerse: VerseKey): ReaderCursor {
       jumpToPage: page => jumpToVerse(getPageVerseRange(page).first),
       dragHandlers: {
         onScrollBeginDrag: () => {
-          scrollEndTime = Infinity;
+          scrollEndTime = clock.now() + MAX_DRAG_MS;
         },
         onScrollEndDrag: startGracePeriod,
       },

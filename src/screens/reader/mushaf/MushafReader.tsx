@@ -1,10 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DirectionView } from '../../../components/atoms/DirectionView';
-import { getMushafMetrics, scaleMushafMetrics } from '../../../features/quran/mushafLayout';
+import {
+  getMushafMetrics,
+  MUSHAF_PAGE_MARGIN,
+  scaleMushafMetrics,
+} from '../../../features/quran/mushafLayout';
 import { snapZoom, ZOOM } from '../../../features/reader/readerSettings';
 import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
-import { spacing } from '../../../theme/spacing';
 import { usePageDwell } from '../usePageDwell';
 import type { ReaderCursor } from '../useReaderCursor';
 import { useRecitationFollower } from '../useRecitationFollower';
@@ -22,8 +25,6 @@ type Props = MushafSelectionProps & {
   isToolbarOptional: boolean;
 };
 
-const PAGE_MARGIN = spacing.md;
-
 function setZoom(zoom: number): void {
   useReaderSettingsStore.setState({ zoom: snapZoom(zoom) });
 }
@@ -39,7 +40,7 @@ export function MushafReader(props: Props): ReactElement {
   const zoom = useReaderSettingsStore(settings => settings.zoom);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const metrics = useMemo(
-    () => scaleMushafMetrics(getMushafMetrics(width - 2 * PAGE_MARGIN, height), zoom),
+    () => scaleMushafMetrics(getMushafMetrics(width - 2 * MUSHAF_PAGE_MARGIN, height), zoom),
     [width, height, zoom],
   );
   const isZoomed = zoom > ZOOM.min;
