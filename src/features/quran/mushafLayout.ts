@@ -19,6 +19,8 @@ export const MUSHAF_MIN_LINE_HEIGHT = 1.85;
 /** In points, on both sides of the lines. */
 export const MUSHAF_PAGE_MARGIN = 16;
 
+/** In points. A high pause mark on the first line can pass the top of the line. */
+const VERTICAL_MARGIN = 4;
 const MAX_LINE_HEIGHT = 2.4;
 /** In em. About five lines in six fit; the others get a smaller font. */
 const NOMINAL_LINE_WIDTH = 17;
@@ -33,7 +35,7 @@ export type MushafLineFit = { fontSize: number; wordGap: number; contentWidth: n
 
 /** Fits 15 lines into a box. Pass `Infinity` as `height` for a page that scrolls or is zoomed. */
 export function getMushafMetrics(width: number, height: number): MushafMetrics {
-  const availableLineHeight = height / MUSHAF_LINE_COUNT;
+  const availableLineHeight = (height - 2 * VERTICAL_MARGIN) / MUSHAF_LINE_COUNT;
   const fontSize = Math.min(
     width / NOMINAL_LINE_WIDTH,
     availableLineHeight / MUSHAF_MIN_LINE_HEIGHT,
