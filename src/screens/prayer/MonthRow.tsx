@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Row } from '../../components/atoms/Row';
-import {
-  DAILY_TIMES,
-  type DailyTime,
-  type TimetableDay,
-} from '../../features/prayerTimes/prayerDay';
+import { DAILY_TIMES, type TimetableDay } from '../../features/prayerTimes/prayerDay';
 import { useHijriDate } from '../../hooks/useHijriDate';
 import { formatDate } from '../../i18n/formatDate';
 import { formatShortZonedTime, type TimeFormat } from '../../i18n/formatZonedTime';
@@ -17,20 +12,14 @@ import { useTheme } from '../../theme/useTheme';
 import { useDayNotes } from './useDayNotes';
 import { usePrayerText } from './usePrayerText';
 
-function useColumnName(): (name: DailyTime) => string {
-  const { t } = useTranslation('prayer');
-  const { getTimeName } = usePrayerText();
-  return name => (name === 'sunrise' ? t('sunriseColumn') : getTimeName(name));
-}
-
 /** Stays above the list when each day has one line of six times. */
 export function MonthColumnHeadings(): ReactElement {
-  const getColumnName = useColumnName();
+  const { getTimeName } = usePrayerText();
   return (
     <View aria-hidden style={[styles.cells, styles.headings]}>
       {DAILY_TIMES.map(name => (
         <AppText key={name} variant="tiny" color="accent" isCentered style={styles.heading}>
-          {getColumnName(name)}
+          {getTimeName(name)}
         </AppText>
       ))}
     </View>
@@ -49,14 +38,14 @@ type Props = {
 export function MonthRow(props: Props): ReactElement {
   const { day, listSource, isToday, timeFormat, columnCount } = props;
   const { colors, language } = useTheme();
-  const getColumnName = useColumnName();
+  const { getTimeName } = usePrayerText();
   const hijriDate = useHijriDate(day.date);
   const notes = useDayNotes(day, listSource, isToday);
   const color = isToday ? 'onBrandFill' : 'text';
   const mutedColor = isToday ? 'onHeroMuted' : 'textMuted';
   const dateText = [formatDate(day.date, 'weekdayDayMonth', language), ...notes].join(' · ');
   const cells = DAILY_TIMES.map(name => ({
-    label: getColumnName(name),
+    label: getTimeName(name),
     time: formatShortZonedTime(day[name], timeFormat),
   }));
   return (
