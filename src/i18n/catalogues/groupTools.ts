@@ -363,7 +363,7 @@ export const groupTools = defineCatalogue({
     shareList: 'Liste teilen',
     qrCode: 'QR-Code des Einladungslinks',
     resetCode: 'Code erneuern',
-    resetCodeTitle: 'Einladungscode erneuern?',
+    resetCodeTitle: 'Code erneuern?',
     resetCodeMessage: 'Der alte Code, Link und QR-Code gelten nicht mehr. Die Mitglieder bleiben.',
     edit: 'Gruppe bearbeiten',
     codeWillChange: 'Die Gruppe bekommt einen neuen Code, und der alte Link gilt nicht mehr.',
@@ -381,7 +381,7 @@ export const groupTools = defineCatalogue({
     delete: 'Gruppe löschen',
     deleteTitle: 'Diese Gruppe löschen?',
     deleteMessage:
-      '„{{title}}“ und der Fortschritt ({{percent}} %) werden für alle gelöscht. Das lässt sich nicht rückgängig machen.',
+      '„{{title}}“ und der Fortschritt ({{percent}}\u00a0%) werden für alle gelöscht. Das lässt sich nicht rückgängig machen.',
     deleteOneRound: 'Andere Runden bleiben.',
     remove: 'Aus der Gruppe entfernen',
     removeTitle: '{{name}} entfernen?',
@@ -478,7 +478,7 @@ export const groupTools = defineCatalogue({
     delete: 'Eliminar el grupo',
     deleteTitle: '¿Eliminar este grupo?',
     deleteMessage:
-      '«{{title}}» y su progreso ({{percent}} %) se eliminarán para todos. No se puede deshacer.',
+      '«{{title}}» y su progreso ({{percent}}\u00a0%) se eliminarán para todos. No se puede deshacer.',
     deleteOneRound: 'Las demás rondas se conservan.',
     remove: 'Quitar del grupo',
     removeTitle: '¿Quitar a {{name}}?',

@@ -10,12 +10,14 @@ import { Row } from '../../components/atoms/Row';
 import type { Group } from '../../features/groups/group';
 import { FINAL_PRAYER_SECTION } from '../../features/jawshan/jawshanText';
 import { useSession } from '../../hooks/useSession';
+import { useTheme } from '../../theme/useTheme';
 import { ClosingPrayerButton } from '../closingPrayer/ClosingPrayerButton';
 
 export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation(['groups', 'groupTools']);
   const navigation = useNavigation();
   const { userId } = useSession();
+  const { isLargeText } = useTheme();
   const name = group.closingHolderName ?? t('formerMember');
   const isHolder = group.closingHolderId === userId;
   const canHandOver = (isHolder || group.creatorId === userId) && group.memberCount > 1;
@@ -23,7 +25,7 @@ export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
   return (
     <Card fill="heroOverlay">
       <Row>
-        <Avatar name={name} size={48} />
+        {!isLargeText && <Avatar name={name} size={48} />}
         <Column isFlexible>
           <AppText variant="label" color="heroAccent">
             {t('closingPrayer')}
