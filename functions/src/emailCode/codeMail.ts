@@ -15,12 +15,12 @@ const TEXTS: Record<Language, MailTexts> = {
   },
   ar: {
     subject: 'رمزك في حلقة',
-    instruction: 'أدخل هذا الرمز في حلقة. يصلح لمرة واحدة خلال 10 دقائق.',
+    instruction: 'أدخل هذا الرمز في تطبيق حلقة. يصلح لمرة واحدة خلال 10 دقائق.',
     warning: 'لا تعطه لأحد. إن لم تطلبه فتجاهل هذه الرسالة.',
   },
   de: {
     subject: 'Dein Halqa-Code',
-    instruction: 'Gib diesen Code in Halqa ein. Er gilt einmal und 10 Minuten lang.',
+    instruction: 'Gib diesen Code in Halqa ein. Er gilt 10 Minuten und nur ein einziges Mal.',
     warning: 'Gib ihn nicht weiter. Wenn du ihn nicht angefordert hast, ignoriere diese E-Mail.',
   },
   es: {

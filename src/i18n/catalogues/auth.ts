@@ -58,7 +58,8 @@ export const auth = defineCatalogue({
     resetSubtitle: 'Yeni şifre belirlemeniz için size bir bağlantı göndereceğiz.',
     sendResetLink: 'Bağlantıyı gönder',
     resetSentTitle: 'E-postanızı kontrol edin',
-    resetSent: '{{email}} adresine ait bir hesap varsa bağlantı yolda. Gereksiz kutusuna da bakın.',
+    resetSent:
+      '{{email}} adresine ait bir hesap varsa bağlantı yolda. Gereksiz (spam) klasörüne da bakın.',
     backToSignIn: 'Girişe dön',
     nameTitle: 'Size nasıl hitap edelim?',
     useAnotherAccount: 'Başka hesap kullan',
@@ -67,7 +68,7 @@ export const auth = defineCatalogue({
   },
   ar: {
     appName: 'حلقة',
-    tagline: 'اختموا القرآن معًا، مع أهلك أو أهل مسجدك.',
+    tagline: 'اختم القرآن مع أهلك أو جماعة مسجدك.',
     chooseLanguage: 'اختر لغتك',
     inviteWaiting: 'لديك دعوة إلى ختمة. سجّل الدخول أو أنشئ حسابًا للانضمام.',
     signUp: 'إنشاء حساب',
@@ -100,7 +101,7 @@ export const auth = defineCatalogue({
   },
   de: {
     appName: 'Halqa',
-    tagline: 'Lest den Koran gemeinsam, mit Familie oder Moschee.',
+    tagline: 'Lies den Koran gemeinsam mit Familie oder Gemeinde.',
     chooseLanguage: 'Wähle deine Sprache',
     inviteWaiting:
       'Du wurdest in eine Gruppe eingeladen. Melde dich an oder erstelle ein Konto, um beizutreten.',
@@ -134,7 +135,7 @@ export const auth = defineCatalogue({
   },
   es: {
     appName: 'Halqa',
-    tagline: 'Completad el Corán juntos, en familia o con tu mezquita.',
+    tagline: 'Completa el Corán junto a tu familia o tu mezquita.',
     chooseLanguage: 'Elige tu idioma',
     inviteWaiting: 'Te han invitado a un grupo. Inicia sesión o crea una cuenta para unirte.',
     signUp: 'Crear cuenta',

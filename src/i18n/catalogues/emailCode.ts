@@ -31,7 +31,7 @@ export const emailCode = defineCatalogue({
     haveCode: 'Kodum var',
     enterTitle: 'Kodunuzu girin',
     enterSubtitle:
-      '{{email}} adresine gönderdiğimiz e-postaya bakın; istenmeyen klasörüne de göz atın.',
+      '{{email}} adresine gönderdiğimiz e-postaya bakın; gereksiz (spam) klasörüne de göz atın.',
     code: '6 haneli kod',
     codeHint: '10 dakika geçerlidir.',
     resend: 'Yeni kod gönder',
@@ -51,7 +51,7 @@ export const emailCode = defineCatalogue({
     send: 'إرسال الرمز',
     haveCode: 'لديّ رمز',
     enterTitle: 'أدخل الرمز',
-    enterSubtitle: 'ابحث عن رسالتنا إلى {{email}}، وفي البريد غير المرغوب فيه أيضًا.',
+    enterSubtitle: 'أرسلنا رسالة إلى {{email}}. تفقّد الرسائل غير المرغوب فيها أيضًا.',
     code: 'الرمز (6 أرقام)',
     codeHint: 'صالح لمدة 10 دقائق.',
     resend: 'إرسال رمز جديد',
@@ -67,7 +67,8 @@ export const emailCode = defineCatalogue({
   de: {
     signInWithCode: 'Mit E-Mail-Code anmelden',
     title: 'Ohne Passwort',
-    subtitle: 'Wir senden dir einen 6-stelligen Code. Wenn du neu bist, entsteht dabei dein Konto.',
+    subtitle:
+      'Wir senden dir per E-Mail einen 6-stelligen Code. Bist du neu hier, wird dabei dein Konto erstellt.',
     send: 'Code senden',
     haveCode: 'Ich habe schon einen Code',
     enterTitle: 'Gib deinen Code ein',
@@ -88,11 +89,11 @@ export const emailCode = defineCatalogue({
     signInWithCode: 'Entrar con un código por correo',
     title: 'Sin contraseña',
     subtitle:
-      'Te enviaremos un código de 6 cifras. Si es tu primera vez, también se creará tu cuenta.',
+      'Te enviaremos por correo un código de 6 cifras. Si es tu primera vez, también se creará tu cuenta.',
     send: 'Enviar el código',
     haveCode: 'Ya tengo un código',
     enterTitle: 'Escribe tu código',
-    enterSubtitle: 'Busca nuestro correo a {{email}}, también en el spam.',
+    enterSubtitle: 'Busca el mensaje que enviamos a {{email}}, también en el correo no deseado.',
     code: 'Código de 6 cifras',
     codeHint: 'Vale durante 10 minutos.',
     resend: 'Enviar otro código',

@@ -100,7 +100,7 @@ export const errors = defineCatalogue({
     targetNotMember: 'Bu kişi artık grupta değil.',
     notCreator: 'Bunu yalnızca grubun kurucusu yapabilir.',
     banned: 'Bu gruptan çıkarıldınız. Yeniden katılmak için kurucudan izin isteyin.',
-    notClosingHolder: 'Dua artık başka bir üyede.',
+    notClosingHolder: 'Hatim duası artık başka bir üyede.',
     reminderLimit: 'Bu üyeye bugün zaten hatırlatıldı.',
     unitNotFound: 'Bu bölüm artık mevcut değil.',
     unitChanged: 'Bu bölüm az önce değişti. Lütfen tekrar bakın.',
@@ -109,7 +109,7 @@ export const errors = defineCatalogue({
     noFreeUnit: 'Bütün bölümler alınmış.',
     invalidRange: 'Sayfa aralıkları cüzü boşluksuz ve çakışmadan kapsamalı.',
     openUnitLimit:
-      'Bu grupta bir üyenin alabileceği bitmemiş bölüm sayısı sınırlı. Önce birini bitirin, bırakın veya daha az alın.',
+      'Bu grupta bir üyenin alabileceği bitmemiş bölüm sayısı sınırlı. Önce birini bitirin veya bırakın; ya da daha az alın.',
   },
   ar: {
     offline: 'يلزم الاتصال بالإنترنت. اتصل ثم حاول مجددًا.',
@@ -164,7 +164,7 @@ export const errors = defineCatalogue({
     noFreeUnit: 'جميع الأوراد محجوزة.',
     invalidRange: 'يجب أن تغطي الصفحات الجزء كاملًا دون فراغ أو تداخل.',
     openUnitLimit:
-      'تحدّ هذه المجموعة عدد الأوراد غير المكتملة لكل عضو. أتمّ وردًا أو اتركه أولًا، أو خذ عددًا أقل.',
+      'في هذه الختمة حدّ لعدد الأوراد غير المكتملة لكل عضو. أتمّ وردًا أو اتركه أولًا، أو خذ عددًا أقل.',
   },
   de: {
     offline: 'Dafür brauchst du Internet. Verbinde dich und versuche es erneut.',
@@ -221,7 +221,7 @@ export const errors = defineCatalogue({
     unitNotFound: 'Diesen Teil gibt es nicht mehr.',
     unitChanged: 'Dieser Teil hat sich gerade geändert. Bitte sieh noch einmal nach.',
     alreadyTaken: 'Schon vergeben. Jemand war etwas schneller; bitte wähle einen anderen Teil.',
-    notHolder: 'Dieser Teil gehört nicht mehr dir.',
+    notHolder: 'Dieser Teil ist nicht mehr deiner.',
     noFreeUnit: 'Alle Teile sind schon vergeben.',
     invalidRange:
       'Die Seitenbereiche müssen den Dschuz lückenlos und ohne Überschneidung abdecken.',
@@ -250,7 +250,7 @@ export const errors = defineCatalogue({
     nameRequired: 'Escribe un nombre.',
     nameTooLong: 'El nombre puede tener hasta 40 caracteres.',
     profileMissing: 'Esta cuenta ya no existe.',
-    emailCodeFormat: 'Escribe los 6 dígitos del correo.',
+    emailCodeFormat: 'Escribe las 6 cifras del correo.',
     emailCodeWrong: 'El código no es correcto. Revisa el correo y vuelve a intentarlo.',
     emailCodeExpired: 'El código ya no es válido. Pide uno nuevo.',
     emailCodeMinuteLimit: 'Puedes pedir un código por minuto. Espera un momento.',
@@ -274,7 +274,7 @@ export const errors = defineCatalogue({
     notCreator: 'Solo quien creó el grupo puede hacer esto.',
     banned: 'Te quitaron de este grupo. Pide a quien lo creó que te deje volver.',
     notClosingHolder: 'La súplica final la tiene ahora otra persona.',
-    reminderLimit: 'Hoy ya se le envió un recordatorio.',
+    reminderLimit: 'Este miembro ya ha recibido un recordatorio hoy.',
     unitNotFound: 'Esta parte ya no existe.',
     unitChanged: 'Esta parte acaba de cambiar. Vuelve a mirarla.',
     alreadyTaken: 'Ya está tomada. Alguien se te adelantó; elige otra parte.',
@@ -332,7 +332,7 @@ export const errors = defineCatalogue({
     notCreator: 'この操作はグループの作成者のみ行えます。',
     banned: 'このグループから外されています。再参加は作成者にご相談ください。',
     notClosingHolder: '締めくくりのドゥアーは別の人の担当になりました。',
-    reminderLimit: 'このメンバーには本日すでにリマインドしています。',
+    reminderLimit: 'このメンバーには本日すでにリマインダーを送っています。',
     unitNotFound: 'この担当範囲は存在しません。',
     unitChanged: 'この担当範囲は変更されました。もう一度ご確認ください。',
     alreadyTaken: 'すでに他の人が担当しています。別の範囲を選んでください。',

@@ -16,8 +16,8 @@ export const home = defineCatalogue({
   tr: {
     greeting: 'Selamün aleyküm, {{name}}',
     activeGroups: 'Devam eden gruplar',
-    moreParts_one: '{{count}} pay daha',
-    moreParts_other: '{{count}} pay daha',
+    moreParts_one: '{{count}} bölüm daha',
+    moreParts_other: '{{count}} bölüm daha',
     toRamadan: 'Ramazan’a kalan',
     ramadanDay: '{{day}}. gün',
     ramadan: 'Ramazan',
@@ -74,6 +74,6 @@ export const home = defineCatalogue({
     ramadan: 'ラマダーン',
     eidGreeting: 'イード・ムバーラク',
     eid: '断食明けの祭り',
-    jawshanCaption: '100節からなる祈り',
+    jawshanCaption: '100節のドゥアー',
   },
 });

@@ -84,10 +84,10 @@ export const ramadan = defineCatalogue({
     firstFast: 'Erster Fastentag',
     laylatAlQadr: 'Lailat al-Qadr',
     laylatAlQadrDate: 'Am Abend: {{date}} (27. Nacht)',
-    eid: 'Eid al-Fitr',
+    eid: 'Ramadanfest',
     moonNotice:
-      'Die Daten folgen dem Umm-al-Qura-Kalender. Je nach Mondsichtung können sie um einen Tag abweichen.',
-    adjustDates: 'Daten anpassen',
+      'Die Termine folgen dem Umm-al-Qura-Kalender. Je nach Mondsichtung können sie um einen Tag abweichen.',
+    adjustDates: 'Datum anpassen',
     confirmNotice:
       'Diese Zeiten sind berechnet. Bitte gleiche sie vor dem Fasten mit deiner Moschee ab.',
     timetable: 'Sahur und Iftar',
@@ -128,7 +128,7 @@ export const ramadan = defineCatalogue({
     firstFast: '断食の初日',
     laylatAlQadr: 'ライラトゥル・カドル',
     laylatAlQadrDate: '{{date}}の夕方から（第27夜）',
-    eid: 'イード・アル＝フィトル',
+    eid: '断食明けの祭り',
     moonNotice: '日付はウンム・アル＝クラー暦によります。新月の観測により1日ずれることがあります。',
     adjustDates: '日付を調整',
     confirmNotice: 'この時刻は計算値です。断食の前に、お近くのモスクでご確認ください。',

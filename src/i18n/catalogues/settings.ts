@@ -88,8 +88,8 @@ export const settings = defineCatalogue({
     deleteSubtitle: '{{email}} hesabı kalıcı olarak silinir.',
     deleteData: 'Verileriniz silinir',
     deleteDataHint:
-      'Adınız, adresiniz, seriniz, rozetleriniz ve yer imleriniz; bu telefondakiler de.',
-    deleteParts: 'Bitmemiş kısımlar boşa çıkar',
+      'Adınız, e-posta adresiniz, seriniz, rozetleriniz ve yer imleriniz; bu telefondakiler de.',
+    deleteParts: 'Bitmemiş bölümler boşa çıkar',
     deletePartsHint: 'Bitirdikleriniz, adınız olmadan sayılmaya devam eder.',
     deleteGroups: 'Gruplarınız devam eder',
     deleteGroupsHint: 'Kurduğunuz grup ilk katılan üyeye geçer. Üyesi yoksa silinir.',
@@ -115,17 +115,15 @@ export const settings = defineCatalogue({
     signOutTitle: 'تسجيل الخروج؟',
     signOutMessage: 'تبقى ختماتك وتقدّمك في حسابك، وتُحذف نسختها من هذا الهاتف.',
     signOutUnsynced_zero:
-      'صفحات سجّلتها ولم تُرسل بعد (عددها {{count}}) ستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
-    signOutUnsynced_one:
-      'صفحات سجّلتها ولم تُرسل بعد (عددها {{count}}) ستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
-    signOutUnsynced_two:
-      'صفحات سجّلتها ولم تُرسل بعد (عددها {{count}}) ستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
+      'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
+    signOutUnsynced_one: 'سجّلت صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
+    signOutUnsynced_two: 'سجّلت صفحتين لم تُرسلا بعد وستضيعان. اتصل بالإنترنت أولًا للاحتفاظ بهما.',
     signOutUnsynced_few:
-      'صفحات سجّلتها ولم تُرسل بعد (عددها {{count}}) ستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
+      'سجّلت {{count}} صفحات لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
     signOutUnsynced_many:
-      'صفحات سجّلتها ولم تُرسل بعد (عددها {{count}}) ستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
+      'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
     signOutUnsynced_other:
-      'صفحات سجّلتها ولم تُرسل بعد (عددها {{count}}) ستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
+      'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
     editName: 'تغيير اسمك',
     nameSaved: 'حُفظ اسمك.',
     help: 'المساعدة والملاحظات',
@@ -145,17 +143,17 @@ export const settings = defineCatalogue({
     deleteAccount: 'حذف الحساب',
     deleteSubtitle: 'سيُحذف حساب {{email}} نهائيًا.',
     deleteData: 'تُمحى بياناتك',
-    deleteDataHint: 'اسمك وبريدك وسلسلة أيامك وأوسمتك وعلاماتك، ومن هذا الهاتف أيضًا.',
-    deleteParts: 'تُتاح أجزاؤك غير المكتملة',
+    deleteDataHint: 'اسمك وبريدك ومداومتك وأوسمتك وعلاماتك، ومعها نسختها على هذا الهاتف.',
+    deleteParts: 'تُتاح أورادك غير المكتملة',
     deletePartsHint: 'ما أتممته يبقى محسوبًا دون اسمك.',
     deleteGroups: 'تستمر ختماتك',
     deleteGroupsHint: 'تنتقل الختمة التي أنشأتها إلى أقدم أعضائها، وتُحذف إن خلت من الأعضاء.',
     deleteTitle: 'هل تريد حذف حسابك؟',
-    deleteMessage: 'ستفقد سلسلة أيامك وأوسمتك وعضوياتك، ولا يمكن التراجع.',
+    deleteMessage: 'ستفقد سجلّ مداومتك وأوسمتك وعضوياتك، ولا يمكن التراجع.',
     deleteConfirm: 'حذف نهائي',
     keepAccount: 'الإبقاء على حسابي',
     deletingTitle: 'جارٍ حذف حسابك',
-    deleting: 'قد يستغرق هذا قليلًا. أبقِ حلقة مفتوحًا من فضلك.',
+    deleting: 'قد يستغرق هذا قليلًا. أبقِ التطبيق مفتوحًا من فضلك.',
     deletionStopped: 'لم يكتمل الحذف',
     deleted: 'حُذف حسابك.',
     replayTour: 'إعادة الجولة',
@@ -195,12 +193,13 @@ export const settings = defineCatalogue({
     deleteAccount: 'Konto löschen',
     deleteSubtitle: 'Das Konto von {{email}} wird endgültig gelöscht.',
     deleteData: 'Deine Daten werden gelöscht',
-    deleteDataHint: 'Name, Adresse, Serie, Abzeichen und Lesezeichen, auch auf diesem Handy.',
+    deleteDataHint:
+      'Name, E-Mail-Adresse, Serie, Abzeichen und Lesezeichen, auch auf diesem Handy.',
     deleteParts: 'Offene Teile werden frei',
     deletePartsHint: 'Fertige Teile zählen weiter, ohne deinen Namen.',
     deleteGroups: 'Deine Gruppen lesen weiter',
     deleteGroupsHint:
-      'Eine Gruppe von dir geht an das Mitglied, das zuerst beitrat. Ohne Mitglieder wird sie gelöscht.',
+      'Eine von dir erstellte Gruppe geht an das Mitglied, das zuerst beigetreten ist. Ohne Mitglieder wird sie gelöscht.',
     deleteTitle: 'Dein Konto löschen?',
     deleteMessage:
       'Serie, Abzeichen und Mitgliedschaften gehen verloren. Das lässt sich nicht rückgängig machen.',
@@ -254,7 +253,8 @@ export const settings = defineCatalogue({
     deleteGroupsHint:
       'Un grupo que creaste pasa al miembro más antiguo. Si no hay miembros, se elimina.',
     deleteTitle: '¿Eliminar tu cuenta?',
-    deleteMessage: 'Perderás tu racha, tus insignias y tus grupos. No se puede deshacer.',
+    deleteMessage:
+      'Perderás tu racha y tus insignias, y saldrás de tus grupos. No se puede deshacer.',
     deleteConfirm: 'Eliminar para siempre',
     keepAccount: 'Conservar mi cuenta',
     deletingTitle: 'Eliminando tu cuenta',
@@ -273,7 +273,7 @@ export const settings = defineCatalogue({
     account: 'アカウント',
     signOut: 'ログアウト',
     signOutTitle: 'ログアウトしますか？',
-    signOutMessage: 'グループと進捗はアカウントに残ります。この端末のデータは削除されます。',
+    signOutMessage: 'グループと進み具合はアカウントに残ります。この端末のデータは削除されます。',
     signOutUnsynced_other:
       '記録した{{count}}ページが未送信のため失われます。残すには先にインターネットに接続してください。',
     editName: '名前を変更',
@@ -295,7 +295,7 @@ export const settings = defineCatalogue({
     deleteAccount: 'アカウントを削除',
     deleteSubtitle: '{{email}} のアカウントを完全に削除します。',
     deleteData: 'データは消去されます',
-    deleteDataHint: '名前、アドレス、連続記録、バッジ、しおり。この端末からも消えます。',
+    deleteDataHint: '名前、メールアドレス、連続記録、バッジ、しおり。この端末からも消えます。',
     deleteParts: '未完了の担当は空きに戻ります',
     deletePartsHint: '読み終えた分は、名前なしで残ります。',
     deleteGroups: 'グループは続きます',

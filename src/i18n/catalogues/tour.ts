@@ -63,8 +63,8 @@ export const tour = defineCatalogue({
     position: 'Schritt {{step}} von {{stepCount}}',
     circleTitle: 'Den Koran gemeinsam lesen',
     circleText:
-      'Starte einen Hatim, schick den Link an Familie oder Moschee und teilt die 30 Dschuz auf.',
-    tapTitle: 'Ein Tipp pro Seite',
+      'Starte einen Hatim, schick den Link an Familie oder Gemeinde und verteile die 30 Dschuz.',
+    tapTitle: 'Einmal tippen je Seite',
     tapText:
       'Nimm einen Dschuz und tippe beim Lesen auf +1. Alle sehen den Fortschritt, und auch offline geht keine Seite verloren.',
     readTitle: 'Lesen und zuhören',
@@ -80,8 +80,8 @@ export const tour = defineCatalogue({
     next: 'Siguiente',
     finish: 'Empezar',
     position: 'Paso {{step}} de {{stepCount}}',
-    circleTitle: 'Completad el Corán juntos',
-    circleText: 'Empieza un jatm, envía el enlace a tu familia o mezquita y repartid los 30 yuz.',
+    circleTitle: 'Completa el Corán en grupo',
+    circleText: 'Empieza un jatm, envía el enlace a tu familia o mezquita y reparte los 30 yuz.',
     tapTitle: 'Un toque por página',
     tapText:
       'Toma un yuz y toca +1 al leer. Todos ven el avance y ninguna página se pierde sin conexión.',
@@ -105,7 +105,7 @@ export const tour = defineCatalogue({
     tapText:
       'ジュズを選び、読むたびに「+1」をタップ。進み具合は全員に伝わり、オフラインでも記録は失われません。',
     readTitle: '読む、聴く',
-    readText: 'ムスハフや翻訳を読み、朗誦を一語ずつ追いかけられます。',
+    readText: 'ムスハフや翻訳を読み、読誦を一語ずつ追いながら聴けます。',
     prayerTitle: '礼拝の時刻を逃さない',
     prayerText: 'お住まいの地域の礼拝時刻、アザーン、ラマダーンの時刻表をオフラインでも。',
     habitTitle: '毎日少しずつ',

@@ -12,7 +12,7 @@ export const german: PageTexts = {
   deletionHint:
     'Öffne in der App „Mehr“ und wähle „Konto löschen“. Es geht auch hier: Wir senden dir per E-Mail einen Code, der bestätigt, dass das Konto dir gehört.',
   deletedData:
-    'Name, Adresse, Leseverlauf, Abzeichen, Lesezeichen, Mitteilungen, Feedback und Meldungen werden sofort gelöscht.',
+    'Name, E-Mail-Adresse, Leseverlauf, Abzeichen, Lesezeichen, Mitteilungen, Feedback und Meldungen werden sofort gelöscht.',
   deletionDone:
     'Zu dieser Adresse gibt es kein Halqa-Konto mehr. Entferne die App von deinem Handy, um auch ihre Kopie zu löschen.',
   privacy: [
@@ -22,7 +22,7 @@ export const german: PageTexts = {
     },
     {
       heading: 'Was wir speichern',
-      text: 'Deine E-Mail-Adresse, deinen Namen, Sprache, Design und eine zufällige Kennung deiner Installation. Deine Gruppen, Teile, gelesenen Seiten, Lesetage, Abzeichen, Leseposition, Lesezeichen und deinen Plan. Deine Mitteilungen, blockierte Personen sowie dein Feedback und deine Meldungen. Wir nutzen das nur, um Halqa für dich zu betreiben und Missbrauch zu verhindern. Diese Angaben können auf deine Religion hinweisen; du machst sie freiwillig.',
+      text: 'Deine E-Mail-Adresse, deinen Namen, Sprache, Darstellung und eine zufällige Kennung deiner Installation. Deine Gruppen, Teile, gelesenen Seiten, Lesetage, Abzeichen, Leseposition, Lesezeichen und deinen Plan. Deine Mitteilungen, blockierte Personen sowie dein Feedback und deine Meldungen. Wir nutzen das nur, um Halqa für dich zu betreiben und Missbrauch zu verhindern. Diese Angaben können auf deine Religion hinweisen; du machst sie freiwillig.',
     },
     {
       heading: 'Was andere sehen',
@@ -38,7 +38,7 @@ export const german: PageTexts = {
     },
     {
       heading: 'Wie lange wir speichern',
-      text: 'Bis du dein Konto löschst. Fertig gelesene Teile bleiben danach ohne deinen Namen in ihren Gruppen. Technische Protokolle werden begrenzte Zeit aufbewahrt.',
+      text: 'Bis du dein Konto löschst. Fertig gelesene Teile bleiben danach ohne deinen Namen in ihren Gruppen. Technische Protokolle werden für begrenzte Zeit aufbewahrt.',
     },
     {
       heading: 'Deine Rechte',
@@ -56,7 +56,7 @@ export const german: PageTexts = {
     },
     {
       heading: 'Meldungen',
-      text: 'In der App kannst du eine Gruppe oder ein Mitglied melden und Personen blockieren. Eine öffentliche Gruppe, die drei Personen melden, erscheint bis zu unserer Prüfung nicht in Entdecken. Bei Verstößen können wir Inhalte entfernen und Konten schließen.',
+      text: 'In der App kannst du eine Gruppe oder ein Mitglied melden und Personen blockieren. Eine öffentliche Gruppe, die drei Personen melden, erscheint bis zu unserer Prüfung nicht unter „Entdecken“. Bei Verstößen können wir Inhalte entfernen und Konten schließen.',
     },
     {
       heading: 'Gebetszeiten und Texte',

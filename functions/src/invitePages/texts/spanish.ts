@@ -7,11 +7,11 @@ export const spanish: PageTexts = {
   installHint:
     'Instálala gratis. Después vuelve a abrir este enlace o elige «Usar un código» en Grupos.',
   notFound: 'Esta página no existe. Si abriste una invitación, pide el enlace otra vez.',
-  publisher: 'Editor',
+  publisher: 'Responsable',
   deletionHint:
     'En la aplicación, abre Más y elige «Eliminar la cuenta». También puedes hacerlo aquí: te enviaremos un código por correo para confirmar que la cuenta es tuya.',
   deletedData:
-    'Tu nombre, correo, historial de lectura, insignias, marcadores, avisos, opiniones y denuncias se borran de inmediato.',
+    'Tu nombre, correo, historial de lectura, insignias, marcadores, notificaciones, opiniones y denuncias se borran de inmediato.',
   deletionDone:
     'Ya no hay ninguna cuenta de Halqa con esta dirección. Desinstala la aplicación para borrar también su copia.',
   privacy: [
@@ -21,7 +21,7 @@ export const spanish: PageTexts = {
     },
     {
       heading: 'Qué guardamos',
-      text: 'Tu correo, nombre, idioma y tema, y un identificador aleatorio de tu instalación. Tus grupos, partes, páginas leídas, días de lectura, insignias, posición de lectura, marcadores y plan. Tus avisos, las personas que bloqueas y las opiniones y denuncias que envías. Solo los usamos para ofrecerte Halqa y evitar abusos. Pueden indicar tu religión y los das de forma voluntaria.',
+      text: 'Tu correo, nombre, idioma y tema, y un identificador aleatorio de tu instalación. Tus grupos, partes, páginas leídas, días de lectura, insignias, posición de lectura, marcadores y plan. Tus notificaciones, las personas que bloqueas y las opiniones y denuncias que envías. Solo los usamos para ofrecerte Halqa y evitar abusos. Pueden indicar tu religión y los das de forma voluntaria.',
     },
     {
       heading: 'Qué ven los demás',
@@ -29,7 +29,7 @@ export const spanish: PageTexts = {
     },
     {
       heading: 'Tu ubicación',
-      text: 'Las horas de oración se calculan en tu teléfono. Tu ubicación nunca se nos envía.',
+      text: 'Los horarios de oración se calculan en tu teléfono. Tu ubicación nunca se nos envía.',
     },
     {
       heading: 'Proveedores',
@@ -59,7 +59,7 @@ export const spanish: PageTexts = {
     },
     {
       heading: 'Horarios y textos',
-      text: 'Las horas de oración y las fechas de la hégira pueden diferir de las de tu mezquita; en caso de duda, sigue a tu mezquita. Las traducciones transmiten significados y no sustituyen al texto árabe. Las fuentes figuran en la aplicación.',
+      text: 'Los horarios de oración y las fechas de la hégira pueden diferir de los de tu mezquita; en caso de duda, sigue a tu mezquita. Las traducciones transmiten significados y no sustituyen al texto árabe. Las fuentes figuran en la aplicación.',
     },
     {
       heading: 'Disponibilidad',

@@ -5,13 +5,13 @@ export const turkish: PageTexts = {
   openApp: 'Halqa’da aç',
   installTitle: 'Halqa henüz yüklü değil mi?',
   installHint:
-    'Ücretsiz yükleyin. Sonra bu bağlantıyı yeniden açın veya Gruplar’da “Kod gir”i seçin.',
+    'Ücretsiz yükleyin. Sonra bu bağlantıyı yeniden açın veya Gruplar’da “Kod gir” düğmesine dokunun.',
   notFound: 'Böyle bir sayfa yok. Bir davet açtıysanız bağlantıyı yeniden isteyin.',
   publisher: 'Yayıncı',
   deletionHint:
     'Uygulamada Diğer’i açıp “Hesabı sil”i seçin. Buradan da silebilirsiniz: hesabın size ait olduğunu doğrulamak için e-postayla bir kod göndeririz.',
   deletedData:
-    'Adınız, adresiniz, okuma geçmişiniz, rozetleriniz, yer imleriniz, bildirimleriniz, geri bildirim ve şikâyetleriniz hemen silinir.',
+    'Adınız, e-posta adresiniz, okuma geçmişiniz, rozetleriniz, yer imleriniz, bildirimleriniz, geri bildirim ve şikâyetleriniz hemen silinir.',
   deletionDone:
     'Bu adresi kullanan bir Halqa hesabı artık yok. Telefonunuzdaki kopyayı da silmek için uygulamayı kaldırın.',
   privacy: [
@@ -21,11 +21,11 @@ export const turkish: PageTexts = {
     },
     {
       heading: 'Neleri saklıyoruz',
-      text: 'E-posta adresiniz, adınız, diliniz, temanız ve kurulumunuza ait rastgele bir kimlik. Gruplarınız, aldığınız kısımlar, okuduğunuz sayfalar ve günler, rozetleriniz, kaldığınız yer, yer imleriniz ve planınız. Bildirimleriniz, engellediğiniz kişiler, gönderdiğiniz geri bildirim ve şikâyetler. Bunları yalnızca Halqa’yı size sunmak ve kötüye kullanımı önlemek için kullanırız. Bu bilgiler inancınızı gösterebilir ve onları kendi isteğinizle verirsiniz.',
+      text: 'E-posta adresiniz, adınız, diliniz, temanız ve kurulumunuza ait rastgele bir kimlik. Gruplarınız, aldığınız bölümler, okuduğunuz sayfalar ve günler, rozetleriniz, kaldığınız yer, yer imleriniz ve planınız. Bildirimleriniz, engellediğiniz kişiler, gönderdiğiniz geri bildirim ve şikâyetler. Bunları yalnızca Halqa’yı size sunmak ve kötüye kullanımı önlemek için kullanırız. Bu bilgiler inancınızı gösterebilir ve onları kendi isteğinizle verirsiniz.',
     },
     {
       heading: 'Başkaları neyi görür',
-      text: 'Gruplarınızın üyeleri adınızı, kısımlarınızı ve ilerlemenizi görür; e-posta adresinizi asla görmez. Giriş yapan herkes açık bir grubun adını, açıklamasını, ilerlemesini ve kurucusunu görebilir ve gruba katılabilir.',
+      text: 'Gruplarınızın üyeleri adınızı, bölümlerinizi ve ilerlemenizi görür; e-posta adresinizi asla görmez. Giriş yapan herkes açık bir grubun adını, açıklamasını, ilerlemesini ve kurucusunu görebilir ve gruba katılabilir.',
     },
     {
       heading: 'Konumunuz',
@@ -36,8 +36,8 @@ export const turkish: PageTexts = {
       text: 'Hesaplar ve veriler Google Firebase’de tutulur ve ülkenizin dışında işlenebilir. Giriş kodlarını bir e-posta sağlayıcısı iletir. Bu sağlayıcılar ile tilavet dinlediğiniz veya indirdiğiniz sunucu IP adresinizi görür.',
     },
     {
-      heading: 'Ne kadar saklıyoruz',
-      text: 'Hesabınızı silene kadar. Bitirdiğiniz kısımlar bundan sonra adınız olmadan gruplarında kalır. Teknik kayıtlar sınırlı bir süre tutulur.',
+      heading: 'Ne kadar süre saklıyoruz',
+      text: 'Hesabınızı silene kadar. Bitirdiğiniz bölümler bundan sonra adınız olmadan gruplarında kalır. Teknik kayıtlar sınırlı bir süre tutulur.',
     },
     {
       heading: 'Haklarınız',
@@ -55,7 +55,7 @@ export const turkish: PageTexts = {
     },
     {
       heading: 'Şikâyetler',
-      text: 'Uygulamada bir grubu veya üyeyi bildirebilir, bir kişiyi engelleyebilirsiniz. Üç kullanıcının bildirdiği açık grup, biz inceleyene kadar Keşfet’te gizlenir. Bu koşullara aykırı içerikleri kaldırabilir ve hesapları kapatabiliriz.',
+      text: 'Uygulamada bir grubu veya üyeyi şikâyet edebilir, bir kişiyi engelleyebilirsiniz. Üç kullanıcının şikâyet ettiği açık grup, biz inceleyene kadar Keşfet’te gizlenir. Bu koşullara aykırı içerikleri kaldırabilir ve hesapları kapatabiliriz.',
     },
     {
       heading: 'Namaz vakitleri ve metinler',
