@@ -7,7 +7,7 @@ const ONE_PAGE = { unit: { groupId: 'g', unitId: 'u' }, pageCount: 1, pagesRead:
 
 async function openQueue({ isOnline = true, storage = createMemoryStorage() } = {}) {
   const network = createFakeNetwork(isOnline);
-  const logPages = jest.fn(async _input => ({ units: [] }));
+  const logPages = jest.fn(async () => ({ units: [] }));
   const onRefused = jest.fn();
   const queue = await openPageLogQueue({
     storage,
