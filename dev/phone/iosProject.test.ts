@@ -8,6 +8,20 @@ const readSource = path => readFileSync(`ios/Halqa/${path}`, 'utf8');
 const info = plist.parse(readSource('Info.plist'));
 const project = xcode.project('ios/Halqa.xcodeproj/project.pbxproj').parseSync();
 
+test('declares a scene delegate, without which an iOS 27 SDK build stops at launch', () => {
+  const [configuration] =
+    info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(configuration.UISceneDelegateClassName).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate');
+});
+
+test('compiles every Swift file', () => {
+  const swiftFileNames = readdirSync('ios/Halqa').filter(name => name.endsWith('.swift'));
+  const { files } = project.pbxSourcesBuildPhaseObj(project.getFirstTarget().uuid);
+  expect(files.map(({ comment }) => comment).sort()).toEqual(
+    swiftFileNames.map(name => `${name} in Sources`),
+  );
+});
+
 test('registers the halqa:// scheme', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['halqa']);
 });

@@ -83,6 +83,14 @@ test('stops reporting presses after unsubscribe', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+test('reports a press that preceded the subscription once', () => {
+  unsubscribe();
+  notifee.onForegroundEvent.mock.lastCall[0](createEvent(EventType.PRESS));
+  service.subscribeToPresses(listener)();
+  service.subscribeToPresses(listener)();
+  expect(listener.mock.calls).toEqual([[GROUP_URL]]);
+});
+
 test('returns the link of the notification that started the app', async () => {
   notifee.getInitialNotification.mockResolvedValueOnce(createEvent(EventType.PRESS).detail);
   expect(await service.getInitialUrl()).toBe(GROUP_URL);

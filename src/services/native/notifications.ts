@@ -64,6 +64,29 @@ async function getInitialUrl(): Promise<string | null> {
   return pressActionId === PRESS_ACTION.id ? getUrl(initial?.notification) : null;
 }
 
+/**
+ * Keeps a press until the app subscribes. On iOS, the press that launches the app is only an event,
+ * because notifee's initial notification needs launch options, which an app with scenes lacks.
+ */
+function createPressSubscription(): LocalNotificationService['subscribeToPresses'] {
+  const listeners = new Set<(url: string) => void>();
+  let unreportedUrl: string | null = null;
+
+  subscribeToNotifeeEvents(({ type, detail }) => {
+    const url = getUrl(detail.notification);
+    if (type !== EventType.PRESS || url === null) return;
+    if (listeners.size === 0) unreportedUrl = url;
+    listeners.forEach(listener => listener(url));
+  });
+
+  return listener => {
+    listeners.add(listener);
+    if (unreportedUrl !== null) listener(unreportedUrl);
+    unreportedUrl = null;
+    return () => listeners.delete(listener);
+  };
+}
+
 export function createNotificationService(): LocalNotificationService {
   return {
     requestPermission: async () => isAuthorized(await notifee.requestPermission()),
@@ -71,10 +94,6 @@ export function createNotificationService(): LocalNotificationService {
     display: displayNotification,
     dismissAll: () => notifee.cancelDisplayedNotifications(),
     getInitialUrl,
-    subscribeToPresses: listener =>
-      subscribeToNotifeeEvents(({ type, detail }) => {
-        const url = getUrl(detail.notification);
-        if (type === EventType.PRESS && url !== null) listener(url);
-      }),
+    subscribeToPresses: createPressSubscription(),
   };
 }
