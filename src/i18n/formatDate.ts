@@ -1,7 +1,11 @@
 import type { Language } from '../features/accounts/profile';
 import type { CalendarDate } from '../features/dates/calendarDate';
+import { toLatinDigits } from '../features/text/normalizeDigits';
 
-/** Arabic uses the Gregorian calendar and Latin digits, like every other figure in the app. */
+/**
+ * Arabic uses the Gregorian calendar and Latin digits, like every other figure in the app. Hermes on
+ * iOS discards the `nu` extension, so formatted text must also pass through `toLatinDigits`.
+ */
 export const LOCALES: Record<Language, string> = {
   en: 'en-GB',
   tr: 'tr-TR',
@@ -34,5 +38,5 @@ export function formatDate(date: CalendarDate, style: DateStyle, language: Langu
     formatters.get(key) ??
     new Intl.DateTimeFormat(LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' });
   formatters.set(key, formatter);
-  return formatter.format(Date.parse(date));
+  return toLatinDigits(formatter.format(Date.parse(date)));
 }

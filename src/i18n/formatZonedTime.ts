@@ -1,5 +1,6 @@
 import type { Language } from '../features/accounts/profile';
 import { toWallClock } from '../features/location/timeZones';
+import { toLatinDigits } from '../features/text/normalizeDigits';
 import { LOCALES } from './formatDate';
 
 export type TimeFormat = { timeZone: string; language: Language; uses24HourClock: boolean };
@@ -27,5 +28,5 @@ export function formatZonedTime(timestamp: number, format: TimeFormat): string {
       timeZone: 'UTC',
     });
   twelveHourFormatters.set(language, formatter);
-  return formatter.format(toWallClock(timestamp, timeZone));
+  return toLatinDigits(formatter.format(toWallClock(timestamp, timeZone)));
 }
