@@ -1,3 +1,4 @@
+import { disableNetwork, getFirestore } from 'firebase/firestore';
 import type { Services } from '../../src/services/services';
 import { useHighlightStore } from '../../src/store/highlightStore';
 import { useSettingsStore } from '../../src/store/settingsStore';
@@ -13,6 +14,7 @@ export type PreviewControls = {
   settings: typeof useSettingsStore;
   highlight: typeof useHighlightStore;
   openLink: (url: string) => void;
+  closeListeners: () => Promise<void>;
 };
 
 declare global {
@@ -29,5 +31,6 @@ export function exposeControls(services: Services): void {
     settings: useSettingsStore,
     highlight: useHighlightStore,
     openLink: deliverLink,
+    closeListeners: () => disableNetwork(getFirestore()),
   };
 }

@@ -6,6 +6,8 @@ import type { Credentials } from '../../src/features/accounts/credentials';
 
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${ports.preview}`;
 
+const TERMINATION_TIMEOUT_MS = 500;
+
 type Role = Parameters<Page['getByRole']>[0];
 
 /** One app installation in the preview, driven as a user drives it. Strings match exactly. */
@@ -55,7 +57,18 @@ export class Phone {
 
   /** Ends the app and starts it again with its stored data. */
   async restart(): Promise<void> {
+    await this.closeListeners();
     await this.page.reload();
+  }
+
+  /** The emulator keeps a closed page's listeners and evaluates them again on every write. */
+  async closeListeners(): Promise<void> {
+    const termination = this.page
+      .waitForResponse(/TYPE=terminate/, { timeout: TERMINATION_TIMEOUT_MS })
+      // A phone that is offline or signed out has no stream to terminate.
+      .catch(() => undefined);
+    await this.page.evaluate(() => window.halqa.closeListeners());
+    await termination;
   }
 
   /** Offline, the app's own files stay available, as they do on a phone. */

@@ -65,9 +65,11 @@ export async function openPhone(options: PhoneOptions = {}): Promise<Phone> {
 
 /** Closes every phone, and returns their console errors and the faults of their last screens. */
 export async function closePhones(): Promise<string[]> {
-  const problems = openPhones.splice(0).map(async ({ page, errors }) => {
+  const problems = openPhones.splice(0).map(async phone => {
+    const { page, errors } = phone;
     const faults = await auditPage(page);
     await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+    await phone.closeListeners();
     await page.context().close();
     return [...errors, ...faults];
   });

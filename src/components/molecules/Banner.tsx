@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import type { ColorName } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
@@ -29,6 +30,7 @@ type Props = {
 export function Banner({ message, tone = 'info', icon, action }: Props): ReactElement {
   const { isLargeText } = useTheme();
   const { fill, color, icon: toneIcon } = TONES[tone];
+  useErrorAnnouncement(tone === 'error' ? message : undefined);
   return (
     <Card fill={fill} style={styles.banner}>
       <Row>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import { getTextStyle } from '../../theme/typography';
@@ -26,6 +27,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   // A line height shifts the text of a single-line input on iOS.
   const { lineHeight, ...textStyle } = getTextStyle('body', language, fontScale);
   const idleBorderColor = isFocused ? colors.brand : colors.track;
+  useErrorAnnouncement(error);
 
   return (
     <Column gap="xs">
