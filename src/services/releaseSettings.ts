@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const baseUrlSchema = z.url().overwrite(url => url.replace(/\/+$/, ''));
+// z.url() relies on the URL class, and React Native's accepts almost any string.
+const urlSchema = z
+  .string()
+  .regex(/^https?:\/\/[\w.-]+(:\d+)?([/?]\S*)?$/, 'Expected an HTTP(S) URL');
+const baseUrlSchema = urlSchema.overwrite(url => url.replace(/\/+$/, ''));
 
 export const releaseSettingsSchema = z.object({
   firebaseApiKey: z.string().min(1),
@@ -10,7 +14,7 @@ export const releaseSettingsSchema = z.object({
   inviteBaseUrl: baseUrlSchema,
   recitationBaseUrl: baseUrlSchema,
   /** This platform's store page. */
-  storeUrl: z.url(),
+  storeUrl: urlSchema,
 });
 
 export type ReleaseSettings = z.infer<typeof releaseSettingsSchema>;
