@@ -16,6 +16,8 @@ const jestArguments = process.argv.slice(2);
 runCommand(async () => {
   for (const runArguments of jestArguments.length > 0 ? [jestArguments] : FULL_RUN) {
     await withBrowserStack('development', async () => {
+      // Vite's build sets NODE_ENV to production, in which React has no test support.
+      process.env.NODE_ENV = 'test';
       const exitCode = await runNodeScript(require.resolve('jest/bin/jest'), runArguments);
       if (exitCode !== 0) process.exitCode = exitCode;
     });
