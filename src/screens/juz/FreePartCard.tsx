@@ -1,5 +1,6 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
@@ -20,10 +21,20 @@ import { useTheme } from '../../theme/useTheme';
 import { FreePartMenu } from './FreePartMenu';
 import { TakeRangeSheet } from './TakeRangeSheet';
 
+/** `freeRange` is a new object on every render of the juz. */
+function isDeepEqual(previous: Props, next: Props): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
+
 type Props = MyPart & { freeRange: PageRange; isOnlyPart: boolean };
 
 /** A juz that is one free part makes Take the screen's main action. */
-export function FreePartCard({ group, unit, freeRange, isOnlyPart }: Props): ReactElement {
+export const FreePartCard = memo(function FreePartCard({
+  group,
+  unit,
+  freeRange,
+  isOnlyPart,
+}: Props): ReactElement {
   const { t } = useTranslation(['groups', 'groupTools']);
   const { groups } = useServices();
   const { isLargeText } = useTheme();
@@ -76,7 +87,7 @@ export function FreePartCard({ group, unit, freeRange, isOnlyPart }: Props): Rea
       <TakeRangeSheet group={group} freeRange={freeRange} sheet={rangeSheet} />
     </Card>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   button: { minWidth: 76 },

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
 import { Avatar } from '../../components/atoms/Avatar';
@@ -16,7 +16,7 @@ import { useSession } from '../../hooks/useSession';
 import { ReleaseButton } from './ReleaseButton';
 
 /** A part's reader and progress. The creator can release it until it is finished. */
-export function HeldPartCard({ group, unit }: MyPart): ReactElement {
+export const HeldPartCard = memo(function HeldPartCard({ group, unit }: MyPart): ReactElement {
   const { t } = useTranslation('groups');
   const { getPartName, getPagesName, getVersesName } = useGroupText();
   const canRelease = group.creatorId === useSession().userId && unit.status === 'taken';
@@ -50,4 +50,4 @@ export function HeldPartCard({ group, unit }: MyPart): ReactElement {
       )}
     </Card>
   );
-}
+});
