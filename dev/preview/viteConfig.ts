@@ -86,7 +86,7 @@ export function createViteConfig(ports: Ports, mode: PreviewMode): InlineConfig 
     preview: server,
     build: {
       outDir: path.join(cacheDirectory, 'output'),
-      assetsDir: 'bundle',
+      assetsDir: 'preview',
       emptyOutDir: true,
       copyPublicDir: false,
       minify: false,
