@@ -59,7 +59,12 @@ async function captureMemberTools(phone: Phone, capture: Capture): Promise<void>
   await phone.press(/Mehmet Kaya/);
   await phone.press('Remove from the group');
   await capture(phone, 'remove');
-  await phone.press('Remove, keep what is finished');
+  await phone.press('Cancel');
+  // Only a member with an account is listed after removal.
+  await phone.press(/Hasan/);
+  await phone.press('Remove from the group');
+  await phone.waitForText('Remove Hasan?');
+  await phone.press('Remove from the group');
   await phone.waitForControl('Removed members');
   await capture(phone, 'members');
   await phone.press('Removed members');

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DirectionView } from '../../components/atoms/DirectionView';
 import { useTheme } from '../../theme/useTheme';
@@ -27,8 +27,10 @@ export function TourPager({ stepIndex, onStepChange, ref }: Props): ReactElement
     scrollRef.current?.scrollTo({ x: slideIndex * width, animated });
   }
 
-  function reportOffset(offset: number): void {
-    const step = slides[Math.round(offset / width)];
+  function reportOffset({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    // An event from before a resize has an offset for another slide width.
+    if (Math.abs(layoutMeasurement.width - width) > 1) return;
+    const step = slides[Math.round(contentOffset.x / width)];
     if (step) onStepChange(TOUR_STEPS.indexOf(step));
   }
 
@@ -45,7 +47,7 @@ export function TourPager({ stepIndex, onStepChange, ref }: Props): ReactElement
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={16}
           onContentSizeChange={() => scrollToStep(stepIndex, false)}
-          onScroll={event => reportOffset(event.nativeEvent.contentOffset.x)}
+          onScroll={event => reportOffset(event.nativeEvent)}
         >
           {width > 0 &&
             slides.map(step => (
