@@ -1,5 +1,5 @@
 import { planUnits } from './planUnits';
-import { getFreeRange, mergeAdjacentUnits } from './unitRuns';
+import { getFreeRange, listFreeRun, mergeAdjacentUnits } from './unitRuns';
 
 const createUnits = (options, heldPage) =>
   planUnits(options).map(range => ({
@@ -24,4 +24,14 @@ test.each([
 ])('with section 10 taken, the free run from section %i ends at %i', (startPage, endPage) => {
   const units = createUnits({ type: 'jawshan', splitMode: 'juz' }, 10);
   expect(getFreeRange('jawshan', units, units[startPage - 1])).toEqual({ startPage, endPage });
+});
+
+test.each([
+  [6, [1, 6]],
+  [16, [16, 21]],
+  [27, [22, 27, 32, 37]],
+])('with pages 11–15 taken, the free run around page %i starts on pages %j', (page, expected) => {
+  const units = createUnits({ type: 'quran', splitMode: 'pageRange', pagesPerUnit: 5 }, 11);
+  const unit = units.find(({ startPage }) => startPage === page);
+  expect(listFreeRun(units, unit).map(({ startPage }) => startPage)).toEqual(expected);
 });

@@ -29,3 +29,15 @@ export function getFreeRange(type: GroupType, units: Unit[], unit: Unit): PageRa
   const nextHeldUnit = units.find(other => other.startPage > startPage && other.status !== 'free');
   return { startPage, endPage: nextHeldUnit ? nextHeldUnit.startPage - 1 : units.length };
 }
+
+/** Returns the free `unit` with the free units that adjoin it in its juz. `units` are in page order. */
+export function listFreeRun<T extends Pick<Unit, 'index' | 'startPage' | 'status'>>(
+  units: T[],
+  unit: T,
+): T[] {
+  const juzUnits = units.filter(other => other.index === unit.index);
+  const heldPages = juzUnits.filter(other => other.status !== 'free').map(held => held.startPage);
+  const lowerBound = Math.max(...heldPages.filter(page => page < unit.startPage));
+  const upperBound = Math.min(...heldPages.filter(page => page > unit.startPage));
+  return juzUnits.filter(other => other.startPage > lowerBound && other.startPage < upperBound);
+}
