@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DockedMiniPlayer } from '../components/organisms/MiniPlayer';
 import { TabDock } from '../components/organisms/TabDock';
@@ -14,39 +14,40 @@ import { MoreStack } from './moreRoutes';
 import { PrayerStack } from './prayerRoutes';
 import { QuranStack } from './quranRoutes';
 
-const TAB_BUTTONS = {
-  HomeTab: { icon: House, labelKey: 'tabHome' },
-  GroupsTab: { icon: Users, labelKey: 'tabGroups' },
-  QuranTab: { icon: BookOpen, labelKey: 'tabQuran' },
-  PrayerTab: { icon: MoonStar, labelKey: 'tabPrayer' },
-  MoreTab: { icon: LayoutGrid, labelKey: 'tabMore' },
-} as const;
+/** In the order of the navigator's screens. */
+const TAB_BUTTONS = [
+  { icon: House, labelKey: 'tabHome' },
+  { icon: Users, labelKey: 'tabGroups' },
+  { icon: BookOpen, labelKey: 'tabQuran' },
+  { icon: MoonStar, labelKey: 'tabPrayer' },
+  { icon: LayoutGrid, labelKey: 'tabMore' },
+] as const;
 
-function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+type TabBarProps = Pick<BottomTabBarProps, 'navigation'> & { activeIndex: number };
+
+const TabBar = memo(function TabBar({ navigation, activeIndex }: TabBarProps): ReactElement {
   const { t } = useTranslation();
-  const items = state.routes.map((route, index) => {
-    const { icon, labelKey } = TAB_BUTTONS[route.name as keyof typeof TAB_BUTTONS];
-    return {
-      icon,
-      label: t(labelKey),
-      isActive: index === state.index,
-      onPress: () => {
-        // The active tab's stack listens for this event and returns to its first screen.
-        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        navigation.navigate(route.name);
-      },
-    };
-  });
+  const items = TAB_BUTTONS.map(({ icon, labelKey }) => ({ icon, label: t(labelKey) }));
+  const selectTab = useCallback(
+    (index: number) => {
+      const route = navigation.getState().routes[index];
+      if (!route) return;
+      // The active tab's stack listens for this event and returns to its first screen.
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      navigation.navigate(route.name);
+    },
+    [navigation],
+  );
   return (
     <>
       <DockedMiniPlayer />
-      <TabDock items={items} />
+      <TabDock items={items} activeIndex={activeIndex} onSelect={selectTab} />
     </>
   );
-}
+});
 
 export const MainTabs = createBottomTabNavigator({
-  tabBar: props => <TabBar {...props} />,
+  tabBar: ({ navigation, state }) => <TabBar navigation={navigation} activeIndex={state.index} />,
   screenOptions: { headerShown: false },
   screens: {
     HomeTab: HomeStack,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { getTextStyle, type TextVariant } from '../../theme/typography';
@@ -15,7 +15,7 @@ export type AppTextProps = TextProps & {
 };
 
 /** All interface text. The `label` variant upper-cases by the rules of the current language. */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -44,7 +44,7 @@ export function AppText({
         : children}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getInitials } from '../../features/text/getInitials';
 import { radius } from '../../theme/radius';
@@ -12,7 +12,11 @@ type Props = ({ name: string } | { text: string }) & {
 };
 
 /** The initials of `name`, or a short `text`, on a circle. */
-export function Avatar({ size = MIN_TARGET_SIZE, style, ...content }: Props): ReactElement {
+export const Avatar = memo(function Avatar({
+  size = MIN_TARGET_SIZE,
+  style,
+  ...content
+}: Props): ReactElement {
   const { colors, language } = useTheme();
   return (
     <View
@@ -32,7 +36,7 @@ export function Avatar({ size = MIN_TARGET_SIZE, style, ...content }: Props): Re
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

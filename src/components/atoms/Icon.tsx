@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
@@ -12,7 +12,7 @@ type Props = {
   isDirectional?: boolean;
 };
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'brand',
   size = 22,
@@ -24,7 +24,7 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={size < 18 ? 2.2 : 1.8} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { radius } from '../../theme/radius';
@@ -16,7 +16,7 @@ export type IconBadgeProps = {
 };
 
 /** An icon on a circle. */
-export function IconBadge(props: IconBadgeProps): ReactElement {
+export const IconBadge = memo(function IconBadge(props: IconBadgeProps): ReactElement {
   const { fill = 'section', size = MIN_TARGET_SIZE, ...iconProps } = props;
   const { colors } = useTheme();
   return (
@@ -24,7 +24,7 @@ export function IconBadge(props: IconBadgeProps): ReactElement {
       <Icon {...iconProps} size={Math.round(size * 0.48)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,12 +12,15 @@ import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
 import { Tappable } from '../atoms/Tappable';
 
-export type DockItem = { label: string; icon: LucideIcon; isActive: boolean; onPress: () => void };
+type DockItem = { label: string; icon: LucideIcon };
+type Props = { items: DockItem[]; activeIndex: number; onSelect: (index: number) => void };
+type ButtonProps = DockItem & { index: number; isActive: boolean; onSelect: Props['onSelect'] };
 
 const CIRCLE_SIZE = 66;
 const ACTIVE_OFFSET = -12;
 
-function DockButton({ label, icon, isActive, onPress }: DockItem): ReactElement {
+const DockButton = memo(function DockButton(props: ButtonProps): ReactElement {
+  const { label, icon, index, isActive, onSelect } = props;
   const { colors } = useTheme();
   const color = isActive ? 'onBrand' : 'textMuted';
   const offset = useAnimatedStyle(() => ({
@@ -30,7 +33,7 @@ function DockButton({ label, icon, isActive, onPress }: DockItem): ReactElement 
       role="tab"
       aria-label={label}
       aria-selected={isActive}
-      onPress={onPress}
+      onPress={() => onSelect(index)}
       style={styles.item}
     >
       <Animated.View
@@ -47,9 +50,9 @@ function DockButton({ label, icon, isActive, onPress }: DockItem): ReactElement 
       </Animated.View>
     </Tappable>
   );
-}
+});
 
-export function TabDock({ items }: { items: DockItem[] }): ReactElement {
+export function TabDock({ items, activeIndex, onSelect }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -62,7 +65,13 @@ export function TabDock({ items }: { items: DockItem[] }): ReactElement {
       ]}
     >
       {items.map((item, index) => (
-        <DockButton key={index} {...item} />
+        <DockButton
+          key={index}
+          {...item}
+          index={index}
+          isActive={index === activeIndex}
+          onSelect={onSelect}
+        />
       ))}
     </View>
   );
