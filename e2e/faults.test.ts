@@ -4,16 +4,9 @@ import { readAll, readGroup } from '../dev/testing/readState';
 import { waitUntil } from '../dev/testing/waitUntil';
 import { createFamilyWithJuz5, openJuzAs } from './support/groupSteps';
 import { openPhone } from './support/openPhone';
+import { waitUntilSynced } from './support/queueSteps';
 
 const ADD_PAGE = 'Log one page: Juz 5';
-
-async function waitUntilSynced(phone) {
-  await phone.page.waitForFunction(() =>
-    Object.entries(sessionStorage).some(
-      ([key, text]) => key.endsWith('/pageLogQueue') && JSON.parse(text).value.length === 0,
-    ),
-  );
-}
 
 async function openHomeAs(user) {
   const phone = await openPhone({ user });
