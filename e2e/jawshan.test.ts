@@ -115,7 +115,7 @@ test('another phone continues after the last section read', async () => {
   const phone = await openJawshan(elif);
   await phone.press('Section 3');
   await phone.press('Mark as read');
-  await waitUntil(async () => (await preference.get()).get('readSections')?.length === 1);
+  await waitUntil(async () => (await preference.get()).get('entries.3') > 0);
 
   const otherPhone = await openJawshan(elif);
 

@@ -6,6 +6,7 @@ import {
   JAWSHAN_SECTIONS,
   type JawshanLine,
 } from '../../src/features/jawshan/jawshanText';
+import { changeMarks, EMPTY_MARK_SET } from '../../src/features/preferences/markSet';
 import { openPhone } from '../support/openPhone';
 import type { Scene } from '../support/scene';
 
@@ -13,9 +14,10 @@ import type { Scene } from '../support/scene';
 export const runScene: Scene = async capture => {
   const elif = await createTestUser({ displayName: 'Elif' });
   const setReadSections = (readSections: number[]): Promise<unknown> =>
-    firestore
-      .doc(`users/${elif.userId}/preferences/jawshan`)
-      .set({ readSections, lastSection: readSections.at(-1), updatedAt: Date.now() });
+    firestore.doc(`users/${elif.userId}/preferences/jawshan`).set({
+      ...changeMarks(EMPTY_MARK_SET, readSections, true, Date.now()),
+      lastSection: readSections.at(-1),
+    });
   await createTestGroup({
     title: 'Jawshan for Ramadan',
     type: 'jawshan',

@@ -1,6 +1,7 @@
 import { createFileContentService } from '../../dev/fakes/content';
 import { loadSample, SAMPLE_RECITER_ID } from '../../dev/recitation/samples';
 import { createTestUser } from '../../dev/testing/createTestUser';
+import { unpackIntegers } from '../../src/features/content/packedIntegers';
 import { TICK_MS } from '../../src/features/recitation/wordTimings';
 import { loadSurahTimings } from '../../src/services/recitationTrack';
 import { openPhone } from './openPhone';
@@ -32,7 +33,7 @@ export async function listWordStarts(surah: number): Promise<WordTime[]> {
   const timings = await loadSurahTimings(createFileContentService(), SAMPLE_RECITER_ID, surah);
   return index.verseOffsetsMs.flatMap((offsetMs, verseIndex) => {
     let positionMs = offsetMs;
-    return (timings[verseIndex] ?? []).map((tickCount, wordIndex) => {
+    return unpackIntegers(timings[verseIndex] ?? '').map((tickCount, wordIndex) => {
       positionMs += tickCount * TICK_MS;
       return { word: `${verseIndex + 1}:${wordIndex}`, positionMs };
     });

@@ -1,15 +1,20 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { jawshanProgressSchema, type JawshanProgress } from '../features/jawshan/jawshanProgress';
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  jawshanProgressSchema,
+  mergeProgress,
+  type JawshanProgress,
+} from '../features/jawshan/jawshanProgress';
 import type { JawshanLine } from '../features/jawshan/jawshanText';
 import { loadJawshanPreviews, loadJawshanSection } from '../services/jawshanContent';
 import { useJawshanProgressStore } from '../store/jawshanStore';
+import { useContentQuery } from './useContentQuery';
 import { usePreferenceSync, type SyncedPreference } from './usePreferenceSync';
-import { useServices } from './useServices';
 
 const JAWSHAN_PREFERENCE: SyncedPreference<JawshanProgress> = {
   name: 'jawshan',
   store: useJawshanProgressStore,
   schema: jawshanProgressSchema,
+  merge: mergeProgress,
 };
 
 export function useJawshanSync(): void {
@@ -17,19 +22,9 @@ export function useJawshanSync(): void {
 }
 
 export function useJawshanSection(section: number): UseQueryResult<JawshanLine[]> {
-  const { content } = useServices();
-  return useQuery({
-    queryKey: ['jawshan', section],
-    queryFn: () => loadJawshanSection(content, section),
-    staleTime: Infinity,
-  });
+  return useContentQuery(['jawshan', section], content => loadJawshanSection(content, section));
 }
 
 export function useJawshanPreviews(): UseQueryResult<JawshanLine[]> {
-  const { content } = useServices();
-  return useQuery({
-    queryKey: ['jawshan', 'previews'],
-    queryFn: () => loadJawshanPreviews(content),
-    staleTime: Infinity,
-  });
+  return useContentQuery(['jawshanPreviews'], loadJawshanPreviews);
 }

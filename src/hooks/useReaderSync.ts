@@ -1,4 +1,5 @@
-import { bookmarksSchema, mergeBookmarks, type Bookmarks } from '../features/reader/bookmarks';
+import { markSetSchema, mergeMarkSets } from '../features/preferences/markSet';
+import type { Bookmarks } from '../features/reader/bookmarks';
 import { positionSchema, type Position } from '../features/reader/position';
 import { useBookmarkStore } from '../store/bookmarkStore';
 import { usePositionStore } from '../store/positionStore';
@@ -13,8 +14,8 @@ const POSITION: SyncedPreference<Position> = {
 const BOOKMARKS: SyncedPreference<Bookmarks> = {
   name: 'bookmarks',
   store: useBookmarkStore,
-  schema: bookmarksSchema,
-  merge: mergeBookmarks,
+  schema: markSetSchema,
+  merge: mergeMarkSets,
 };
 
 /** Makes the reading position and the bookmarks follow the account. */

@@ -1,7 +1,7 @@
-import { bookmarksSchema, NO_BOOKMARKS } from '../features/reader/bookmarks';
+import { EMPTY_MARK_SET, markSetSchema } from '../features/preferences/markSet';
 import { createPersistedStore } from './createPersistedStore';
 
 export const useBookmarkStore = createPersistedStore(
-  { key: 'bookmarks', version: 1, schema: bookmarksSchema },
-  NO_BOOKMARKS,
+  { key: 'bookmarks', version: 1, schema: markSetSchema },
+  EMPTY_MARK_SET,
 );

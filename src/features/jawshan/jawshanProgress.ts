@@ -2,29 +2,23 @@ import { z } from 'zod';
 import type { Group } from '../groups/group';
 import { listMyParts, type MyPart } from '../groups/myParts';
 import type { DisplayedUnit } from '../pageLog/pendingProgress';
+import {
+  changeMarks,
+  EMPTY_MARK_SET,
+  hasMark,
+  markSetSchema,
+  mergeMarkSets,
+} from '../preferences/markSet';
 import { FINAL_PRAYER_SECTION, JAWSHAN_SECTIONS } from './jawshanText';
 
-const sectionSchema = z.int().min(1).max(FINAL_PRAYER_SECTION);
-
-/** The document `users/{uid}/preferences/jawshan`. */
-export const jawshanProgressSchema = z.object({
-  readSections: z.array(sectionSchema),
-  lastSection: sectionSchema.nullable(),
-  updatedAt: z.number(),
+/** The document `users/{uid}/preferences/jawshan`. The marked keys are the sections read. */
+export const jawshanProgressSchema = markSetSchema.extend({
+  lastSection: z.int().min(1).max(FINAL_PRAYER_SECTION).nullable(),
 });
 
 export type JawshanProgress = z.infer<typeof jawshanProgressSchema>;
 
-export const EMPTY_PROGRESS: JawshanProgress = {
-  readSections: [],
-  lastSection: null,
-  updatedAt: 0,
-};
-
-/** Exceeds the previous value even if the phone's clock is behind that of another phone. */
-function getUpdateTime(progress: JawshanProgress, now: number): number {
-  return Math.max(now, progress.updatedAt + 1);
-}
+export const EMPTY_PROGRESS: JawshanProgress = { ...EMPTY_MARK_SET, lastSection: null };
 
 export function setSectionRead(
   progress: JawshanProgress,
@@ -32,29 +26,35 @@ export function setSectionRead(
   isRead: boolean,
   now: number,
 ): JawshanProgress {
-  const readSections = JAWSHAN_SECTIONS.filter(other =>
-    other === section ? isRead : progress.readSections.includes(other),
-  );
-  return { ...progress, readSections, updatedAt: getUpdateTime(progress, now) };
+  return { ...progress, ...changeMarks(progress, [section], isRead, now) };
 }
 
-/**
- * The newer copy wins a sync. `updatedAt` advances by only 1 ms here, so that opening a section on
- * an offline phone does not overwrite the sections marked since on another phone.
- */
-export function setLastSection(progress: JawshanProgress, section: number): JawshanProgress {
+export function setLastSection(
+  progress: JawshanProgress,
+  section: number,
+  now: number,
+): JawshanProgress {
   if (progress.lastSection === section) return progress;
-  return { ...progress, lastSection: section, updatedAt: progress.updatedAt + 1 };
+  return { ...progress, lastSection: section, updatedAt: Math.max(now, progress.updatedAt + 1) };
 }
 
+/** Also clears the earlier marks that another phone has yet to sync. */
 export function resetProgress(progress: JawshanProgress, now: number): JawshanProgress {
-  return { ...EMPTY_PROGRESS, updatedAt: getUpdateTime(progress, now) };
+  return { ...changeMarks(progress, JAWSHAN_SECTIONS, false, now), lastSection: null };
+}
+
+/** Merges the marks section by section, and takes the position from the newer copy. */
+export function mergeProgress(left: JawshanProgress, right: JawshanProgress): JawshanProgress {
+  const order =
+    left.updatedAt - right.updatedAt || (left.lastSection ?? 0) - (right.lastSection ?? 0);
+  return { ...mergeMarkSets(left, right), lastSection: (order > 0 ? left : right).lastSection };
 }
 
 /** Returns the first unread section from `lastSection` on, wrapping around; null if all are read. */
-export function findNextSection({ readSections, lastSection }: JawshanProgress): number | null {
-  const unreadSections = JAWSHAN_SECTIONS.filter(section => !readSections.includes(section));
-  return unreadSections.find(section => section >= (lastSection ?? 1)) ?? unreadSections[0] ?? null;
+export function findNextSection(progress: JawshanProgress): number | null {
+  const unreadSections = JAWSHAN_SECTIONS.filter(section => !hasMark(progress, section));
+  const firstSection = progress.lastSection ?? 1;
+  return unreadSections.find(section => section >= firstSection) ?? unreadSections[0] ?? null;
 }
 
 /** Returns the unread sections that the user holds in active Jawshan groups. */

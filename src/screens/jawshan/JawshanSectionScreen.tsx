@@ -9,6 +9,7 @@ import { setLastSection } from '../../features/jawshan/jawshanProgress';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useJawshanSection } from '../../hooks/useJawshan';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useServices } from '../../hooks/useServices';
 import { useJawshanProgressStore } from '../../store/jawshanStore';
 import { DisplaySheet } from './DisplaySheet';
 import { SectionFooter } from './SectionFooter';
@@ -22,6 +23,7 @@ export function JawshanSectionScreen({ route }: Props): ReactElement {
   const { section, groupId } = route.params;
   const { t } = useTranslation('jawshan');
   const navigation = useNavigation();
+  const { clock } = useServices();
   const getSectionName = useSectionName();
   const query = useJawshanSection(section);
   const sheet = useDisclosure();
@@ -29,8 +31,9 @@ export function JawshanSectionScreen({ route }: Props): ReactElement {
 
   useEffect(() => {
     // Reading for a group leaves the position of the user's own reading where it is.
-    if (!groupId) useJawshanProgressStore.setState(state => setLastSection(state, section));
-  }, [section, groupId]);
+    if (groupId) return;
+    useJawshanProgressStore.setState(state => setLastSection(state, section, clock.now()));
+  }, [section, groupId, clock]);
 
   return (
     // The key resets the scroll offset and the footer's state for each section.

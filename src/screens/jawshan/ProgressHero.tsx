@@ -11,6 +11,7 @@ import { ConfirmSheet } from '../../components/organisms/ConfirmSheet';
 import { calculatePercent } from '../../features/groups/unitProgress';
 import { findNextSection, resetProgress } from '../../features/jawshan/jawshanProgress';
 import { FINAL_PRAYER_SECTION, JAWSHAN_SECTIONS } from '../../features/jawshan/jawshanText';
+import { hasMark, listMarks } from '../../features/preferences/markSet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
 import { useJawshanProgressStore } from '../../store/jawshanStore';
@@ -27,9 +28,9 @@ export function ProgressHero({ onOpen }: { onOpen: (section: number) => void }):
   const progress = useJawshanProgressStore();
   const sheet = useDisclosure();
   const nextSection = findNextSection(progress);
-  const hasReadSections = progress.readSections.length > 0;
+  const hasReadSections = listMarks(progress).length > 0;
   const segments = COUNTED_SECTIONS.map(section => ({
-    fraction: progress.readSections.includes(section) ? 1 : 0,
+    fraction: hasMark(progress, section) ? 1 : 0,
   }));
   const counts = {
     pagesRead: segments.filter(({ fraction }) => fraction === 1).length,

@@ -9,6 +9,7 @@ import { IconBadge } from '../../components/atoms/IconBadge';
 import { Tappable } from '../../components/atoms/Tappable';
 import type { UnitStatus } from '../../features/groups/group';
 import type { JawshanLine } from '../../features/jawshan/jawshanText';
+import { hasMark } from '../../features/preferences/markSet';
 import { useJawshanProgressStore } from '../../store/jawshanStore';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
@@ -29,7 +30,7 @@ export function SectionRow({ section, preview, groupTitle, onOpen }: Props): Rea
   const { t } = useTranslation(['jawshan', 'groups']);
   const { colors, language } = useTheme();
   const name = useSectionName()(section);
-  const isRead = useJawshanProgressStore(state => state.readSections.includes(section));
+  const isRead = useJawshanProgressStore(state => hasMark(state, section));
   const partNote = groupTitle && `${t('groups:yourPart')} · ${groupTitle}`;
   const ownStatus: UnitStatus = isRead ? 'done' : 'free';
   const status = groupTitle ? 'taken' : ownStatus;

@@ -7,6 +7,7 @@ import {
 } from '../../features/jawshan/jawshanProgress';
 import { createSoloLog } from '../../features/pageLog/pageLogEntries';
 import type { DisplayedUnit } from '../../features/pageLog/pendingProgress';
+import { hasMark } from '../../features/preferences/markSet';
 import { useMyGroups, useMyUnits } from '../../hooks/useGroups';
 import { usePageLogger, type FinishConfirmation } from '../../hooks/usePageLogger';
 import { useServices } from '../../hooks/useServices';
@@ -29,7 +30,7 @@ export function useSectionMark(section: number, groupId: string | undefined): Se
   const { pageLogQueue } = useSession();
   const groups = useMyGroups();
   const myUnits = useMyUnits();
-  const isStoredAsRead = useJawshanProgressStore(state => state.readSections.includes(section));
+  const isStoredAsRead = useJawshanProgressStore(state => hasMark(state, section));
   const hasSoloLog = useRef(false);
   // The visit stays on the unit that it logged, or a repeated tap would log another group's.
   const [loggedUnit, setLoggedUnit] = useState<DisplayedUnit | null>(null);
