@@ -1,6 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { createFileContentService } from '../../dev/fakes/content';
+import { unpackIntegers } from '../../src/features/content/packedIntegers';
 import { SURAH_NUMBERS, VERSE_COUNT } from '../../src/features/quran/verses';
 import { splitVerseWords } from '../../src/features/quran/verseText';
 import { RECITER_IDS } from '../../src/features/recitation/reciters';
@@ -17,7 +18,7 @@ function isEachWordReachable(timings, wordCount) {
   let startMs = 0;
   return (
     timings.length === wordCount &&
-    timings.every((tickCount, wordIndex) => {
+    unpackIntegers(timings).every((tickCount, wordIndex) => {
       startMs += tickCount * TICK_MS;
       const { first, endExclusive } = findWordsAtOffset(timings, startMs);
       return first <= wordIndex && wordIndex < endExclusive && endExclusive <= wordCount;

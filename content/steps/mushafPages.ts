@@ -1,3 +1,4 @@
+import { packIntegers } from '../../src/features/content/packedIntegers';
 import { getMushafPagePath } from '../../src/features/quran/contentPaths';
 import {
   type EncodedMushafLine,
@@ -69,15 +70,15 @@ export const step: ContentStep = {
       const page = pageIndex + 1;
       const lines = printLines.map(({ metaData, words }): EncodedMushafLine => {
         if (metaData.lineType === 'start_sura') {
-          return { type: 'surahHeader', surah: ++headerCount };
+          return ++headerCount;
         }
         if (metaData.lineType === 'besmellah') {
-          return { type: 'basmala', text: basmala };
+          return basmala;
         }
         const texts = words.map(getWordText);
         const widths = texts.map(measureWidth);
-        const isCentered = isLineCentered(page, words, widths);
-        return { type: 'words', isCentered, text: texts.join(WORD_DELIMITER), widths };
+        const line = [texts.join(WORD_DELIMITER), packIntegers(widths)] as const;
+        return isLineCentered(page, words, widths) ? [...line, true] : [...line];
       });
       writeContent(getMushafPagePath(page), JSON.stringify(lines));
     });

@@ -1,4 +1,3 @@
-import { QURAN_FONT_IDS } from '../../src/features/quran/quranFonts';
 import { VERSE_COUNT } from '../../src/features/quran/verses';
 import { WORD_DELIMITER } from '../../src/features/quran/verseText';
 import type { ContentStep } from '../contentStep';
@@ -21,9 +20,14 @@ function readWordsByVerse(): PrintWord[][] {
 /** The Arabic text for each font, and the word glosses. */
 export const step: ContentStep = {
   run(context) {
-    for (const fontId of QURAN_FONT_IDS) {
-      writeSurahFiles(context, `text/${fontId}`, readEncodedVerses(fontId));
-    }
+    const hafsVerses = readEncodedVerses('hafs');
+    // The two encodings agree in all but 200 verses, so the bold text stores only those.
+    const boldVerses = readEncodedVerses('hafsBold').map((text, index) =>
+      text === hafsVerses[index] ? '' : text,
+    );
+    writeSurahFiles(context, 'text/hafs', hafsVerses);
+    writeSurahFiles(context, 'text/hafsBold', boldVerses);
+    writeSurahFiles(context, 'text/simple', readEncodedVerses('simple'));
     const verses = readWordsByVerse();
     const encodeGlosses = (getText: (word: PrintWord) => string | null): string[] =>
       verses.map(words => words.map(getText).join(WORD_DELIMITER));

@@ -1,3 +1,4 @@
+import { packIntegers } from '../../src/features/content/packedIntegers';
 import { hasOpeningBasmala } from '../../src/features/quran/surahs';
 import { getVerseCount } from '../../src/features/quran/verses';
 import type { ReciterId } from '../../src/features/recitation/reciters';
@@ -34,7 +35,7 @@ export async function loadFakeTrack(reciterId: ReciterId, surah: number): Promis
     surah,
     uri: `${reciterId}/${surah}`,
     index: { version: 1, verseOffsetsMs, durationMs, bytes: 1, sha256: '' },
-    timings: verseOffsetsMs.map(() => [0, 100, 100, 100]),
+    timings: verseOffsetsMs.map(() => packIntegers([0, 100, 100, 100])),
   };
 }
 

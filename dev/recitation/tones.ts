@@ -1,5 +1,6 @@
 import { runFfmpeg } from '../../content/recitation/ffmpeg';
 import { hasOpeningBasmala } from '../../src/features/quran/surahs';
+import { unpackIntegers } from '../../src/features/content/packedIntegers';
 import { getVerseCount } from '../../src/features/quran/verses';
 import { TRAILING_SILENCE_MS, VERSE_GAP_MS } from '../../src/features/recitation/surahIndex';
 import { TICK_MS, type VerseTimings } from '../../src/features/recitation/wordTimings';
@@ -13,7 +14,7 @@ const FRAME_FORMAT =
 
 const BASMALA_MS = 2_000;
 const LAST_WORD_MS = 1_500;
-const UNTIMED_VERSE: VerseTimings = [0, 100, 100];
+const UNTIMED_VERSE = [0, 100, 100];
 
 export type ToneLayout = {
   verseOffsetsMs: number[];
@@ -42,7 +43,7 @@ export function layOutTones(surah: number, surahTimings: VerseTimings[]): ToneLa
   for (let verseIndex = 0; verseIndex < getVerseCount(surah); verseIndex++) {
     const timings = surahTimings[verseIndex];
     verseOffsetsMs.push(positionMs);
-    for (const tickCount of timings?.length ? timings : UNTIMED_VERSE) {
+    for (const tickCount of timings ? unpackIntegers(timings) : UNTIMED_VERSE) {
       positionMs += tickCount * TICK_MS;
       toneStartsMs.push(positionMs);
     }

@@ -14,7 +14,8 @@ import { getSurahName } from '../features/quran/surahs';
 import { loadQuotation } from '../services/quranQuotation';
 import { useReaderSettingsStore } from '../store/readerSettingsStore';
 import { useTheme } from '../theme/useTheme';
-import { useQuranQuery } from './useQuranQuery';
+import { useContentQuery } from './useContentQuery';
+import { useIsAfterFirstFrame } from './useIsAfterFirstFrame';
 import { useServices } from './useServices';
 import { useTranslationChoice } from './useTranslationChoice';
 
@@ -29,8 +30,12 @@ export function useQuotedTranslationId(): TranslationId | null {
 export function useQuotation(reference: PassageReference): UseQueryResult<Quotation> {
   const fontId = useReaderSettingsStore(settings => settings.fontId);
   const translationId = useQuotedTranslationId();
-  return useQuranQuery(['quotation', reference, fontId, translationId], content =>
-    loadQuotation(content, reference, fontId, translationId),
+  // Home quotes a verse on Fridays, and no Quran file may be read before the first screen.
+  const isEnabled = useIsAfterFirstFrame();
+  return useContentQuery(
+    ['quotation', reference, fontId, translationId],
+    content => loadQuotation(content, reference, fontId, translationId),
+    { isEnabled },
   );
 }
 

@@ -17,7 +17,7 @@ import {
   getMushafLineCount,
   type MushafPage,
 } from '../features/quran/mushafPage';
-import { decodePassages, findPassage, type Passage } from '../features/quran/passages';
+import { decodePassages, type Passage } from '../features/quran/passages';
 import type { QuranFontId } from '../features/quran/quranFonts';
 import { hasOpeningBasmala } from '../features/quran/surahs';
 import { getVerseCount, VERSE_COUNT, type VerseKey } from '../features/quran/verses';
@@ -27,7 +27,11 @@ import {
   WORD_DELIMITER,
   type WordGloss,
 } from '../features/quran/verseText';
-import type { SearchCorpus } from '../features/quranSearch/searchCorpus';
+import {
+  decodeCorpus,
+  type EncodedCorpus,
+  type SearchCorpus,
+} from '../features/quranSearch/searchCorpus';
 import type { ContentService } from './content';
 import { loadContentJson } from './contentFiles';
 
@@ -58,16 +62,20 @@ function requireValue<Value>(value: Value | undefined): Value {
 }
 
 function isMushafLine(line: EncodedMushafLine): boolean {
-  switch (line.type) {
-    case 'surahHeader':
-      return Number.isInteger(line.surah);
-    case 'basmala':
-      return typeof line.text === 'string';
-    case 'words':
-      return line.text.split(WORD_DELIMITER).length === line.widths.length;
-    default:
-      return false;
-  }
+  return !Array.isArray(line) || line[0].split(WORD_DELIMITER).length === line[1].length;
+}
+
+/** An empty verse of the bold text equals that of the regular text. */
+async function loadEncodedVerses(
+  content: ContentService,
+  surah: number,
+  fontId: QuranFontId,
+): Promise<string[]> {
+  const [texts, regularTexts] = await Promise.all([
+    loadSurahFile(content, `text/${fontId}`, surah),
+    fontId === 'hafsBold' ? loadSurahFile(content, 'text/hafs', surah) : null,
+  ]);
+  return regularTexts?.map((regularText, index) => texts[index] || regularText) ?? texts;
 }
 
 /** Draw the result only in `QURAN_FONT_FAMILIES[fontId]`. */
@@ -77,8 +85,8 @@ export async function loadSurahText(
   fontId: QuranFontId,
 ): Promise<SurahText> {
   const [encodedTexts, firstSurahTexts] = await Promise.all([
-    loadSurahFile(content, `text/${fontId}`, surah),
-    hasOpeningBasmala(surah) ? loadSurahFile(content, `text/${fontId}`, 1) : null,
+    loadEncodedVerses(content, surah, fontId),
+    hasOpeningBasmala(surah) ? loadEncodedVerses(content, 1, fontId) : null,
   ]);
   return {
     basmala: firstSurahTexts && decodeVerseText(requireValue(firstSurahTexts[0])),
@@ -95,7 +103,10 @@ export async function loadMushafPage(content: ContentService, page: number): Pro
   const encodedLines = await loadContentJson<EncodedMushafLine[]>(
     content,
     getMushafPagePath(page),
-    lines => lines.length === getMushafLineCount(page) && lines.every(isMushafLine),
+    lines =>
+      lines.length === getMushafLineCount(page) &&
+      lines.some(Array.isArray) &&
+      lines.every(isMushafLine),
   );
   return decodeMushafPage(page, encodedLines);
 }
@@ -143,28 +154,26 @@ export async function loadWordGlosses(
   }));
 }
 
-export function loadSearchCorpus(
+export async function loadSearchCorpus(
   content: ContentService,
   sourceId: SearchSourceId,
 ): Promise<SearchCorpus> {
-  return loadContentJson<SearchCorpus>(
+  const encodedCorpus = await loadContentJson<EncodedCorpus>(
     content,
     getSearchCorpusPath(sourceId),
     ({ words, verses }) =>
-      isStringArray(words) && isStringArray(verses) && verses.length === VERSE_COUNT,
+      typeof words === 'string' && isStringArray(verses) && verses.length === VERSE_COUNT,
   );
+  return decodeCorpus(encodedCorpus);
 }
 
-/** Returns the text to show for a search result. An Arabic `sourceId` is also its `QuranFontId`. */
-export async function loadSearchResultText(
+/** Returns a surah's texts to show as search results. An Arabic `sourceId` is also its `QuranFontId`. */
+export async function loadSearchPassages(
   content: ContentService,
   sourceId: SearchSourceId,
-  { surah, verse }: VerseKey,
-): Promise<Passage> {
-  if (sourceId === 'simple' || sourceId === 'hafs') {
-    const encodedTexts = await loadSurahFile(content, `text/${sourceId}`, surah);
-    const text = decodeVerseText(requireValue(encodedTexts[verse - 1]));
-    return { firstVerse: verse, lastVerse: verse, text };
-  }
-  return requireValue(findPassage(await loadTranslation(content, surah, sourceId), verse));
+  surah: number,
+): Promise<Passage[]> {
+  return sourceId === 'simple' || sourceId === 'hafs'
+    ? decodePassages((await loadEncodedVerses(content, surah, sourceId)).map(decodeVerseText))
+    : loadTranslation(content, surah, sourceId);
 }

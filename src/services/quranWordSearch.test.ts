@@ -2,8 +2,8 @@ import { createFileContentService } from '../../dev/fakes/content';
 import { TRANSLATION_IDS } from '../features/quran/editions';
 import { findPassage } from '../features/quran/passages';
 import { formatVerseKey, getVerseAtIndex } from '../features/quran/verses';
-import { findMatchRanges } from '../features/quranSearch/wordSearch';
-import { loadSearchResultText, loadSurahText, loadTranslation } from './quranContent';
+import { findMatchRanges } from '../features/quranSearch/matchRanges';
+import { loadSearchPassages, loadSurahText, loadTranslation } from './quranContent';
 import { createWordSearch } from './quranWordSearch';
 
 const content = createFileContentService();
@@ -39,7 +39,8 @@ test.each([
   const { sourceId, verseIndexes } = await searchWords(query, translationId);
   expect(verseIndexes).not.toEqual([]);
   for (const index of verseIndexes) {
-    const { text } = await loadSearchResultText(content, sourceId, getVerseAtIndex(index));
+    const { surah, verse } = getVerseAtIndex(index);
+    const { text } = findPassage(await loadSearchPassages(content, sourceId, surah), verse);
     expect(findMatchRanges(text, query)).not.toEqual([]);
   }
 });

@@ -5,7 +5,7 @@ import {
   type MushafWord,
   type MushafWordLine,
 } from './mushafPage';
-import { isSameVerse, type VerseKey } from './verses';
+import type { VerseKey } from './verses';
 
 /**
  * Marks reach up to this many em beyond a word's width. Android clips a Text to its box, so each word
@@ -63,7 +63,7 @@ export function fitMushafLine(line: MushafWordLine, metrics: MushafMetrics): Mus
 /** In points, from the top right corner of the text block. */
 export type Box = { top: number; right: number; width: number; height: number };
 
-export type PositionedWord = MushafWord & { box: Box };
+export type PositionedWord = Pick<MushafWord, 'wordIndex' | 'text'> & { box: Box };
 
 /** The words of one verse on one line. */
 export type VerseSegment = VerseKey & { words: PositionedWord[]; box: Box };
@@ -89,19 +89,21 @@ export function getWordsBox(words: readonly PositionedWord[]): Box | null {
   return first && last ? { ...first, width: last.right + last.width - first.right } : null;
 }
 
+// This runs for every word of a page, so it avoids object spread, which is slow without a JIT.
 function positionWords(line: MushafWordLine, lineBox: Box, fit: MushafLineFit): VerseSegment[] {
+  const { top, height } = lineBox;
   const segments: VerseSegment[] = [];
+  let segment: VerseSegment | undefined;
   let right = (lineBox.width - fit.contentWidth) / 2;
-  for (const word of line.words) {
-    const box = { ...lineBox, right, width: word.width * fit.fontSize };
-    const segment = segments.at(-1);
-    if (segment && isSameVerse(segment, word)) {
-      segment.words.push({ ...word, box });
-      segment.box = { ...segment.box, width: right + box.width - segment.box.right };
-    } else {
-      segments.push({ surah: word.surah, verse: word.verse, words: [{ ...word, box }], box });
+  for (const { surah, verse, wordIndex, text, width: widthEm } of line.words) {
+    const width = widthEm * fit.fontSize;
+    if (segment?.verse !== verse || segment.surah !== surah) {
+      segment = { surah, verse, words: [], box: { top, right, width, height } };
+      segments.push(segment);
     }
-    right += box.width + fit.wordGap;
+    segment.words.push({ wordIndex, text, box: { top, right, width, height } });
+    segment.box.width = right + width - segment.box.right;
+    right += width + fit.wordGap;
   }
   return segments;
 }

@@ -1,3 +1,4 @@
+import { getPackedInteger, type PackedIntegers } from '../content/packedIntegers';
 import { QURAN_FONT_FAMILIES } from './quranFonts';
 import { getPageVerseRange, getVerseCount, type VerseKey } from './verses';
 import { WORD_DELIMITER } from './verseText';
@@ -22,10 +23,11 @@ export type MushafLine =
 /** A surah header can be the last line, with its basmala on the next page. */
 export type MushafPage = { page: number; lines: MushafLine[] };
 
-/** A line in a page file. `text` joins the words with `WORD_DELIMITER`. */
-export type EncodedMushafLine =
-  | Exclude<MushafLine, MushafWordLine>
-  | { type: 'words'; isCentered: boolean; text: string; widths: number[] };
+/** `text` joins the words with `WORD_DELIMITER`. */
+export type EncodedWordLine = [text: string, widths: PackedIntegers, isCentered?: true];
+
+/** A line in a page file: a header's surah number, the basmala's text, or words. */
+export type EncodedMushafLine = number | string | EncodedWordLine;
 
 /** Encoded widths are integers in this fraction of an em. */
 export const WIDTH_UNITS_PER_EM = 100;
@@ -60,14 +62,14 @@ export function decodeMushafPage(page: number, encodedLines: EncodedMushafLine[]
   }
 
   const lines = encodedLines.map((line): MushafLine => {
-    if (line.type !== 'words') {
-      return line;
-    }
-    const words = line.text
+    if (typeof line === 'number') return { type: 'surahHeader', surah: line };
+    if (typeof line === 'string') return { type: 'basmala', text: line };
+    const [lineText, widths, isCentered = false] = line;
+    const words = lineText
       .split(WORD_DELIMITER)
-      .map((text, index) => decodeWord(text, (line.widths[index] ?? 0) / WIDTH_UNITS_PER_EM));
+      .map((text, index) => decodeWord(text, getPackedInteger(widths, index) / WIDTH_UNITS_PER_EM));
     const width = words.reduce((sum, word) => sum + word.width, 0);
-    return { type: 'words', isCentered: line.isCentered, width, words };
+    return { type: 'words', isCentered, width, words };
   });
   return { page, lines };
 }

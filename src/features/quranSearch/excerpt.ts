@@ -1,4 +1,4 @@
-import type { MatchRange } from './wordSearch';
+import type { MatchRange } from './matchRanges';
 
 export type ExcerptPart = { text: string; isMatch: boolean };
 

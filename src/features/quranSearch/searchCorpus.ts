@@ -1,50 +1,51 @@
-/**
- * A searchable text. `words` holds each distinct folded word between two spaces. `verses` holds one
- * code unit a word: its index in `words`, offset by `FIRST_CODE_UNIT`. This halves the size on disk,
- * and a search runs on it without decoding.
- */
-export type SearchCorpus = { words: string[]; verses: string[] };
+import { packIntegers, type PackedIntegers } from '../content/packedIntegers';
 
-/** Above the control characters and the quotation mark, which JSON escapes. */
-const FIRST_CODE_UNIT = 0x23;
-const FIRST_SURROGATE = 0xd800;
+/**
+ * A searchable text. `words` holds each distinct folded word, and each of `verses` the indexes of
+ * its words. A search runs on the packed indexes without decoding them.
+ */
+export type SearchCorpus = { words: string[]; verses: PackedIntegers[] };
+
+/** The file of a corpus. `words` are separated by spaces. */
+export type EncodedCorpus = { words: string; verses: PackedIntegers[] };
 
 /** `keys` are the results of `createSearchKey`, one a verse. */
-export function encodeCorpus(keys: readonly string[]): SearchCorpus {
+export function encodeCorpus(keys: readonly string[]): EncodedCorpus {
   const keyWords = keys.map(key => key.trim().split(' '));
   const counts = new Map<string, number>();
   for (const word of keyWords.flat()) {
     counts.set(word, (counts.get(word) ?? 0) + 1);
   }
-  if (FIRST_CODE_UNIT + counts.size > FIRST_SURROGATE) {
-    throw new RangeError(`The corpus has too many distinct words: ${counts.size}.`);
-  }
-  // Frequent words get the low code units, which are shortest in UTF-8.
+  // Frequent words get the low indexes, which are shortest in UTF-8.
   const words = [...counts].sort((left, right) => right[1] - left[1]).map(([word]) => word);
-  const codes = new Map(
-    words.map((word, index) => [word, String.fromCharCode(FIRST_CODE_UNIT + index)]),
-  );
+  const codeUnits = new Map(words.map((word, index) => [word, packIntegers([index])]));
   return {
-    words: words.map(word => ` ${word} `),
-    verses: keyWords.map(key => key.map(word => codes.get(word)).join('')),
+    words: words.join(' '),
+    verses: keyWords.map(key => key.map(word => codeUnits.get(word)).join('')),
   };
 }
 
-/** Returns a regular expression class of the code units of the words that contain `pattern`. */
-export function createWordClass({ words }: SearchCorpus, pattern: string): string {
-  let members = '';
-  words.forEach((word, index) => {
-    if (word.includes(pattern)) {
-      members += String.fromCharCode(FIRST_CODE_UNIT + index);
-    }
-  });
-  return `[${members.replace(/[\\\]^-]/g, '\\$&')}]`;
+export function decodeCorpus({ words, verses }: EncodedCorpus): SearchCorpus {
+  return { words: words.split(' '), verses };
+}
+
+/** Returns a regular expression class of the packed indexes of the words that pass `isMatch`. */
+export function createWordClass(
+  { words }: SearchCorpus,
+  isMatch: (word: string) => boolean,
+): string {
+  const indexes: number[] = [];
+  for (let index = 0; index < words.length; index++) {
+    if (isMatch(words[index] ?? '')) indexes.push(index);
+  }
+  return `[${packIntegers(indexes).replace(/[\\\]^-]/g, '\\$&')}]`;
 }
 
 /** Returns `phraseWords` as they appear in `verses`, or null if the corpus lacks one of them. */
-export function encodePhrase({ words }: SearchCorpus, phraseWords: string[]): string | null {
-  const indexes = phraseWords.map(word => words.indexOf(` ${word} `));
-  return indexes.includes(-1)
-    ? null
-    : String.fromCharCode(...indexes.map(index => FIRST_CODE_UNIT + index));
+export function encodePhrase(
+  { words }: SearchCorpus,
+  phraseWords: string[],
+): PackedIntegers | null {
+  const indexes = phraseWords.map(word => words.indexOf(word));
+  return indexes.includes(-1) ? null : packIntegers(indexes);
 }

@@ -1,5 +1,5 @@
 import { SURAH_NAMES } from '../quran/surahs';
-import { SURAH_NUMBERS, type VerseKey } from '../quran/verses';
+import { SURAH_COUNT, SURAH_NUMBERS, type VerseKey } from '../quran/verses';
 import { foldCharacters } from '../text/foldForSearch';
 import { NAMED_VERSES, SURAH_ALIASES } from './surahAliases';
 
@@ -12,24 +12,39 @@ const ARTICLE =
 /** Whitespace except newlines, punctuation, the kana length mark, and the suffix for "chapter". */
 const IGNORED_CHARACTERS = /[ \-.,"・ー章]/g;
 const MIN_SUBSTRING_LENGTH = 3;
+const SURAH_DELIMITER = '|';
+const SURAH_NAME_TABLES = Object.values(SURAH_NAMES);
 
-/** Applied in order. They merge the Latin spellings of one Arabic sound. */
-const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
-  [/dsch|dj|c(?!h)/g, 'j'],
-  [/sch|sh|th/g, 's'],
-  [/kh|ch/g, 'h'],
-  [/dh/g, 'z'],
-  [/gh/g, 'g'],
-  [/q/g, 'k'],
-  [/ee|y/g, 'i'],
-  [/[ovw]/g, 'u'],
-  [/e/g, 'a'],
-  [/([a-z])\1+/g, '$1'],
-  [/ah$/gm, 'a'],
+/** Each sound with its Latin spellings, replaced in this order. Plain strings outrun patterns. */
+const SPELLINGS: readonly (readonly [sound: string, spellings: string[]])[] = [
+  ['j', ['dsch', 'dj']],
+  ['s', ['sch', 'sh', 'th']],
+  ['h', ['kh', 'ch']],
+  ['j', ['c']],
+  ['z', ['dh']],
+  ['g', ['gh']],
+  ['k', ['q']],
+  ['i', ['ee', 'y']],
+  ['u', ['o', 'v', 'w']],
+  ['a', ['e']],
 ];
+const REPEATED_LETTER = /([a-z])\1+/g;
+const FINAL_AH = /ah$/gm;
 
 type NameKeys = { exact: string; loose: string };
-type NameIndex = { surahs: number[]; exactKeys: string[]; looseKeys: string[] };
+/**
+ * Each list has one entry a surah, then one more a surah without articles. An entry holds all names
+ * of its surah, each between two newlines.
+ */
+type NameIndex = { exactKeys: string[]; looseKeys: string[] };
+
+function mergeSpellings(names: string): string {
+  let merged = names;
+  for (const [sound, spellings] of SPELLINGS) {
+    for (const spelling of spellings) merged = merged.replaceAll(spelling, sound);
+  }
+  return merged.replace(REPEATED_LETTER, '$1').replace(FINAL_AH, 'a');
+}
 
 /** Returns each line of `names`, then each line again without its article. */
 function createKeys(names: string): NameKeys {
@@ -38,28 +53,26 @@ function createKeys(names: string): NameKeys {
     IGNORED_CHARACTERS,
     '',
   );
-  const loose = SPELLING_RULES.reduce(
-    (text, [pattern, letter]) => text.replace(pattern, letter),
-    exact,
-  );
-  return { exact, loose };
+  return { exact, loose: mergeSpellings(exact) };
+}
+
+function listNames(surah: number): string {
+  const tableNames = SURAH_NAME_TABLES.map(table => table[surah - 1]?.join('\n'));
+  return `\n${tableNames.concat(SURAH_ALIASES[surah] ?? []).join('\n')}\n${SURAH_DELIMITER}`;
 }
 
 function createNameIndex(): NameIndex {
-  const tables = Object.values(SURAH_NAMES);
-  const namesBySurah = SURAH_NUMBERS.map(surah => [
-    ...new Set([
-      ...tables.flatMap(table => table[surah - 1] ?? []),
-      ...(SURAH_ALIASES[surah] ?? []),
-    ]),
-  ]).map(names => names.filter(name => name !== undefined));
-  const surahs = namesBySurah.flatMap((names, index) => names.map(() => index + 1));
-  const { exact, loose } = createKeys(namesBySurah.flat().join('\n'));
-  return {
-    surahs: [...surahs, ...surahs],
-    exactKeys: exact.split('\n'),
-    looseKeys: loose.split('\n'),
-  };
+  const { exact, loose } = createKeys(SURAH_NUMBERS.map(listNames).join(''));
+  return { exactKeys: exact.split(SURAH_DELIMITER), looseKeys: loose.split(SURAH_DELIMITER) };
+}
+
+/** Returns the surahs whose keys contain one of `patterns`. */
+function findSurahs(keys: string[], ...patterns: string[]): number[] {
+  return [0, SURAH_COUNT].flatMap(offset =>
+    SURAH_NUMBERS.filter(surah =>
+      patterns.some(pattern => keys[offset + surah - 1]?.includes(pattern)),
+    ),
+  );
 }
 
 let nameIndex: NameIndex | undefined;
@@ -67,22 +80,20 @@ let nameIndex: NameIndex | undefined;
 /** Returns the surahs for each kind of match, best kind first. A surah can be in several. */
 function findSurahsByRank(name: string): number[][] {
   nameIndex ??= createNameIndex();
-  const { surahs, exactKeys, looseKeys } = nameIndex;
+  const { exactKeys, looseKeys } = nameIndex;
   const keys = createKeys(name.replace(/\s+/g, ' ').trim());
   const [exact = '', bareExact = ''] = keys.exact.split('\n');
   const [loose = '', bareLoose = ''] = keys.loose.split('\n');
   if (bareExact === '') {
     return [];
   }
-  const select = (indexKeys: string[], isMatch: (key: string) => boolean): number[] =>
-    surahs.filter((_, index) => isMatch(indexKeys[index] ?? ''));
   const isLongEnough = bareExact.length >= MIN_SUBSTRING_LENGTH;
   return [
-    select(exactKeys, key => key === exact || key === bareExact),
-    select(looseKeys, key => key === loose || key === bareLoose),
-    select(exactKeys, key => key.startsWith(exact)),
-    isLongEnough ? select(looseKeys, key => key.startsWith(bareLoose)) : [],
-    isLongEnough ? select(exactKeys, key => key.includes(bareExact)) : [],
+    findSurahs(exactKeys, `\n${exact}\n`, `\n${bareExact}\n`),
+    findSurahs(looseKeys, `\n${loose}\n`, `\n${bareLoose}\n`),
+    findSurahs(exactKeys, `\n${exact}`),
+    isLongEnough ? findSurahs(looseKeys, `\n${bareLoose}`) : [],
+    isLongEnough ? findSurahs(exactKeys, bareExact) : [],
   ];
 }
 

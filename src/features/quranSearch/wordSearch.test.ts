@@ -1,10 +1,8 @@
-import { encodeCorpus } from './searchCorpus';
-import { checkWordQuery, createSearchKey, findMatchingVerses, findMatchRanges } from './wordSearch';
+import { decodeCorpus, encodeCorpus } from './searchCorpus';
+import { checkWordQuery, createSearchKey, findMatchingVerses } from './wordSearch';
 
 const search = (texts, query) =>
-  findMatchingVerses(encodeCorpus(texts.map(createSearchKey)), query);
-const listMarked = (text, query) =>
-  findMatchRanges(text, query).map(({ start, end }) => text.slice(start, end));
+  findMatchingVerses(decodeCorpus(encodeCorpus(texts.map(createSearchKey))), query);
 
 test('ranks the exact phrase, then a longer word, then separate words', () => {
   expect(
@@ -27,17 +25,6 @@ test.each([
   ['a'.repeat(2501), 'tooLong'],
 ])('classifies query %# by its length', (query, expected) => {
   expect(checkWordQuery(query)).toBe(expected);
-});
-
-test.each([
-  ['a phrase across punctuation', 'Lord,  have mercy. Lord!', 'lord have', ['Lord,  have']],
-  ['each word if the phrase is absent', 'Mercy and light', 'light mercy', ['Mercy', 'light']],
-  ['Turkish letters', 'İman edip sabırla', 'iman SABIR', ['İman', 'sabır']],
-  ['text after a letter that folds to two', 'Große Gnade', 'gnade', ['Gnade']],
-  ['a whole Arabic word with its vowels', 'وَاستَعينوا بِالصَّبرِ وَالصَّلاةِ', 'صبر', ['بِالصَّبرِ']],
-  ['Japanese inside a sentence', '慈悲あまねくアッラーの御名', 'あっらー', ['アッラー']],
-])('marks %s', (_name, text, query, expected) => {
-  expect(listMarked(text, query)).toEqual(expected);
 });
 
 test('finds each word, whichever code unit encodes it', () => {

@@ -1,3 +1,4 @@
+import { getPackedInteger, packIntegers, type PackedIntegers } from '../content/packedIntegers';
 import type { WordRange } from '../reader/highlight';
 import { findVerseAtPosition, getVerseStartMs, type SurahIndex } from './surahIndex';
 
@@ -11,7 +12,7 @@ export type TimingSegment = [firstWord: number, endWord: number, startMs: number
  * For each word, the ticks from the previous word's start (or the verse's start) to its own. A word
  * with 0 is highlighted together with the previous one. Empty for a verse without usable timings.
  */
-export type VerseTimings = number[];
+export type VerseTimings = PackedIntegers;
 
 /** `words` is null where the whole verse is highlighted, and empty during the opening basmala. */
 export type RecitedWords = { verse: number; words: WordRange | null };
@@ -21,9 +22,9 @@ const NO_WORDS: WordRange = { first: 0, endExclusive: 0 };
 /** A zero-length segment joins the next one. A word without a segment lies in the previous one. */
 export function encodeVerseTimings(segments: TimingSegment[], wordCount: number): VerseTimings {
   const orderedSegments = [...segments].sort(([left], [right]) => left - right);
-  if (orderedSegments.at(-1)?.[1] !== wordCount) return [];
+  if (orderedSegments.at(-1)?.[1] !== wordCount) return '';
 
-  const timings: VerseTimings = [];
+  const timings: number[] = [];
   let previousTick = 0;
   let hasPendingWords = true;
   for (const [firstWord, endWord, startMs, endMs] of orderedSegments) {
@@ -36,7 +37,7 @@ export function encodeVerseTimings(segments: TimingSegment[], wordCount: number)
       previousTick = tick;
     }
   }
-  return timings;
+  return packIntegers(timings);
 }
 
 /** The first word counts from the verse's start, and each word lasts until the next one starts. */
@@ -45,7 +46,7 @@ export function findWordsAtOffset(timings: VerseTimings, offsetMs: number): Word
   let first = 0;
   let startMs = 0;
   for (let wordIndex = 0; wordIndex < timings.length; wordIndex++) {
-    const tickCount = timings[wordIndex] ?? 0;
+    const tickCount = getPackedInteger(timings, wordIndex);
     startMs += tickCount * TICK_MS;
     if (wordIndex === 0 || tickCount === 0) continue;
     if (startMs > offsetMs) return { first, endExclusive: wordIndex };
@@ -63,6 +64,6 @@ export function findRecitedWords(
   const verse = findVerseAtPosition(index, positionMs);
   const offsetMs = positionMs - getVerseStartMs(index, verse);
   const words =
-    offsetMs < 0 ? NO_WORDS : findWordsAtOffset(surahTimings[verse - 1] ?? [], offsetMs);
+    offsetMs < 0 ? NO_WORDS : findWordsAtOffset(surahTimings[verse - 1] ?? '', offsetMs);
   return { verse, words };
 }

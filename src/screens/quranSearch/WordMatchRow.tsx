@@ -9,12 +9,13 @@ import { QuranText } from '../../components/atoms/QuranText';
 import { Skeleton } from '../../components/atoms/Skeleton';
 import type { SearchSourceId } from '../../features/quran/contentPaths';
 import { TRANSLATIONS } from '../../features/quran/editions';
+import { findPassage } from '../../features/quran/passages';
 import { getVerseAtIndex } from '../../features/quran/verses';
 import { createExcerpt } from '../../features/quranSearch/excerpt';
-import { findMatchRanges } from '../../features/quranSearch/wordSearch';
+import { findMatchRanges } from '../../features/quranSearch/matchRanges';
 import { useQuranNames } from '../../hooks/useQuranNames';
-import { useQuranQuery } from '../../hooks/useQuranQuery';
-import { loadSearchResultText } from '../../services/quranContent';
+import { useContentQuery } from '../../hooks/useContentQuery';
+import { loadSearchPassages } from '../../services/quranContent';
 import { HIGHLIGHT_COLORS } from '../../theme/readerColors';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
@@ -51,17 +52,19 @@ export const WordMatchRow = memo(function WordMatchRow(props: WordMatch): ReactE
   const navigation = useNavigation();
   const { getVerseName } = useQuranNames();
   const verse = getVerseAtIndex(verseIndex);
-  const passage = useQuranQuery(['searchResult', sourceId, verseIndex], content =>
-    loadSearchResultText(content, sourceId, verse),
+  // The rows of one surah share a read.
+  const passages = useContentQuery(['searchPassages', sourceId, verse.surah], content =>
+    loadSearchPassages(content, sourceId, verse.surah),
   );
+  const passage = passages.data && findPassage(passages.data, verse.verse);
   return (
     <Card onPress={() => navigation.navigate('Reader', verse)} style={styles.card}>
       <AppText variant="captionStrong" color="accent">
         {getVerseName(verse)}
       </AppText>
-      {passage.data && <MarkedText text={passage.data.text} sourceId={sourceId} query={query} />}
-      {passage.isPending && <Skeleton heights={[72]} />}
-      {passage.isError && <AppText color="danger">{t('contentUnavailable')}</AppText>}
+      {passage && <MarkedText text={passage.text} sourceId={sourceId} query={query} />}
+      {passages.isPending && <Skeleton heights={[72]} />}
+      {passages.isError && <AppText color="danger">{t('contentUnavailable')}</AppText>}
     </Card>
   );
 });

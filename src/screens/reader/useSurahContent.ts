@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useQuranQuery } from '../../hooks/useQuranQuery';
+import { useContentQuery } from '../../hooks/useContentQuery';
 import {
   loadSurahContent,
   type SurahContent,
@@ -15,5 +15,5 @@ export function useSurahContent(
   const { language } = useTheme();
   const fontId = useReaderSettingsStore(settings => settings.fontId);
   const request = { ...options, fontId, language };
-  return useQuranQuery(['surah', request], content => loadSurahContent(content, request));
+  return useContentQuery(['surah', request], content => loadSurahContent(content, request));
 }

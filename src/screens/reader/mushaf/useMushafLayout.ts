@@ -6,11 +6,11 @@ import {
   type MushafMetrics,
 } from '../../../features/quran/mushafLayout';
 import type { MushafPage } from '../../../features/quran/mushafPage';
-import { useQuranQuery } from '../../../hooks/useQuranQuery';
+import { useContentQuery } from '../../../hooks/useContentQuery';
 import { loadMushafPage } from '../../../services/quranContent';
 
 export function useMushafPage(page: number): UseQueryResult<MushafPage> {
-  return useQuranQuery(['mushaf', page], content => loadMushafPage(content, page));
+  return useContentQuery(['mushaf', page], content => loadMushafPage(content, page));
 }
 
 /** `layout` is undefined until `query` succeeds. */

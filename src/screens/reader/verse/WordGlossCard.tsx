@@ -9,14 +9,14 @@ import { QueryView } from '../../../components/molecules/QueryView';
 import type { QuranFontId } from '../../../features/quran/quranFonts';
 import { splitVerseWords, type QuranVerse } from '../../../features/quran/verseText';
 import { FONT_SIZE } from '../../../features/reader/readerSettings';
-import { useQuranQuery } from '../../../hooks/useQuranQuery';
+import { useContentQuery } from '../../../hooks/useContentQuery';
 import { loadWordGlosses } from '../../../services/quranContent';
 
 type Props = { verse: QuranVerse; wordIndex: number; fontId: QuranFontId };
 
 export function WordGlossCard({ verse, wordIndex, fontId }: Props): ReactElement {
   const { t } = useTranslation('quran');
-  const query = useQuranQuery(['glosses', verse.surah, verse.verse], content =>
+  const query = useContentQuery(['glosses', verse.surah, verse.verse], content =>
     loadWordGlosses(content, verse),
   );
   return (
