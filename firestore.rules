@@ -76,9 +76,9 @@ service cloud.firestore {
 
     // Section 101 is the closing prayer.
     function isValidJawshan(data) {
-      return hasExactly(data, ['readSections', 'lastSection', 'updatedAt'])
-        && data.readSections is list
-        && data.readSections.size() <= 101
+      return hasExactly(data, ['entries', 'lastSection', 'updatedAt'])
+        && data.entries is map
+        && data.entries.size() <= 101
         && (data.lastSection == null || isIntegerBetween(data.lastSection, 1, 101));
     }
 

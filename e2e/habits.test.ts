@@ -3,12 +3,15 @@ import { createTestUser } from '../dev/testing/createTestUser';
 import { readExisting } from '../dev/testing/readState';
 import { listDatesBefore, seedReadingDates } from '../dev/testing/seedReadingDates';
 import { waitUntil } from '../dev/testing/waitUntil';
+import { addDays, toLocalDate } from '../src/features/dates/calendarDate';
 import { createFamily, createFamilyWithJuz5 } from './support/groupSteps';
 import { openPhone } from './support/openPhone';
+import { waitUntilSynced } from './support/queueSteps';
 
 const TIME_ZONE = 'Europe/Istanbul';
-const MONDAY = '2027-01-11';
-const MONDAY_NOON = Date.parse('2027-01-11T12:00+03:00');
+// The Monday of last week: the server accepts only recent reading dates.
+const MONDAY = addDays(toLocalDate(Date.now()), -6 - new Date().getDay());
+const MONDAY_NOON = Date.parse(`${MONDAY}T12:00+03:00`);
 const ADD_PAGE = 'Log one page: Juz 5';
 
 function openPhoneAt(user, now = MONDAY_NOON) {
@@ -23,7 +26,7 @@ async function createMemberWithStreak(dayCount) {
 
 test('acceptance check 12: a page on the day after a streak of 6 gives 7 and the badge', async () => {
   const member = await createMemberWithStreak(6);
-  const phone = await openPhoneAt(member, Date.parse('2027-01-10T20:00+03:00'));
+  const phone = await openPhoneAt(member, Date.parse(`${addDays(MONDAY, -1)}T20:00+03:00`));
   await phone.waitForControl('6 days Streak');
 
   await phone.setTime(MONDAY_NOON);
@@ -39,20 +42,20 @@ test('acceptance check 12: a page on the day after a streak of 6 gives 7 and the
 
 test('a page logged offline at 23:50 and synced the next day counts for the day it was read', async () => {
   const member = await createMemberWithStreak(2);
-  const phone = await openPhoneAt(member, Date.parse('2027-01-11T23:50+03:00'));
+  const phone = await openPhoneAt(member, Date.parse(`${MONDAY}T23:50+03:00`));
   await phone.waitForControl('2 days Streak');
   await phone.waitForControl(ADD_PAGE);
   await phone.setOffline(true);
   await phone.press(ADD_PAGE);
   await phone.waitForControl('3 days Streak');
 
-  await phone.setTime(Date.parse('2027-01-12T09:00+03:00'));
+  await phone.setTime(Date.parse(`${addDays(MONDAY, 1)}T09:00+03:00`));
   await phone.setOffline(false);
 
   const readDates = async () =>
     (await readExisting(collections.habits(member.userId).doc('summary'))).readingDates;
   await waitUntil(async () => (await readDates()).length > 2);
-  expect(await readDates()).toEqual(['2027-01-09', '2027-01-10', MONDAY]);
+  expect(await readDates()).toEqual([...listDatesBefore(MONDAY, 2), MONDAY]);
 });
 
 test('the streak keeps a confirmed day while no snapshot arrives', async () => {
@@ -65,11 +68,7 @@ test('the streak keeps a confirmed day while no snapshot arrives', async () => {
   await phone.waitForControl('2 days Streak');
 
   await phone.press(ADD_PAGE);
-  await phone.page.waitForFunction(() =>
-    Object.entries(sessionStorage).some(
-      ([key, text]) => key.endsWith('/pageLogQueue') && JSON.parse(text).value.length === 0,
-    ),
-  );
+  await waitUntilSynced(phone);
   expect(await phone.getByRole('button', '3 days Streak').count()).toBe(1);
 });
 

@@ -58,6 +58,8 @@ export type DisplayService = {
 
 export type BottomSheetProps = PropsWithChildren<{
   isOpen: boolean;
+  /** Announced by TalkBack when the sheet opens. */
+  title: string;
   backgroundColor: string;
   cornerRadius: number;
   /** The content's ScrollView. The sheet needs it to tell a scroll from a drag and to avoid the keyboard. */

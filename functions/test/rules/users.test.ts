@@ -94,7 +94,7 @@ describe('preferences', () => {
     position: { mode: 'text', surah: 2, verse: 255, page: 42 },
     bookmarks: { entries: { '2:255': 1 } },
     plan: { startDate: '2027-02-08', endDate: '2027-03-08', startPage: 1, nextPage: 605 },
-    jawshan: { readSections: createList(101), lastSection: 101 },
+    jawshan: { entries: createMap(101), lastSection: 101 },
     blockedUsers: { userIds: ['someone'], displayNames: { someone: 'Name' } },
   };
   const getPath = name => `${ownerPath}/preferences/${name}`;
@@ -124,7 +124,7 @@ describe('preferences', () => {
     ['bookmarks', { entries: createMap(6237) }],
     ['plan', { endDate: 'soon' }],
     ['plan', { startPage: 0 }],
-    ['jawshan', { readSections: createList(102) }],
+    ['jawshan', { entries: createMap(102) }],
     ['blockedUsers', { userIds: createList(501) }],
     ['premium', {}],
   ])('%s is refused with an invalid value (case %#)', async (name, changes) => {

@@ -21,6 +21,7 @@ export const AppText = memo(function AppText({
   isCentered,
   isTabular,
   maxScale = Infinity,
+  'aria-live': liveRegion,
   style,
   children,
   ...textProps
@@ -29,6 +30,8 @@ export const AppText = memo(function AppText({
   return (
     <Text
       {...textProps}
+      // React Native implements `aria-live` for View but not for Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       allowFontScaling={false}
       android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
       style={[

@@ -14,14 +14,15 @@ export const HeroBackground = memo(function HeroBackground(props: Props): ReactE
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
-      <Svg width="100%" height="100%">
+      {/* Android keeps the first size of a shape sized in percent, so the view box stretches instead. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
             <Stop offset="0" stopColor={colors.heroStart} />
             <Stop offset="1" stopColor={colors.heroEnd} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
       <View style={[styles.star, props.starPosition]}>
         <Svg width={props.starSize} height={props.starSize} viewBox="-50 -50 100 100">

@@ -30,6 +30,7 @@ export function Sheet({
     <BottomSheet
       scrollRef={scrollRef}
       isOpen={isOpen}
+      title={title}
       onClose={onClose}
       backgroundColor={colors.background}
       cornerRadius={radius.hero}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { duration } from '../../theme/motion';
@@ -30,7 +30,8 @@ const DockButton = memo(function DockButton(props: ButtonProps): ReactElement {
   }));
   return (
     <Tappable
-      role="tab"
+      // VoiceOver announces no role for "tab".
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isActive}
       onPress={() => onSelect(index)}

@@ -13,7 +13,13 @@ const getSheet = () => screen.UNSAFE_getAllByType(TrueSheet)[0];
 
 function Sheet({ label = 'Release', ...props }) {
   return (
-    <BottomSheet backgroundColor="white" cornerRadius={32} onClose={onClose} {...props}>
+    <BottomSheet
+      title={label}
+      backgroundColor="white"
+      cornerRadius={32}
+      onClose={onClose}
+      {...props}
+    >
       <Text>{label}</Text>
     </BottomSheet>
   );
@@ -45,6 +51,14 @@ test("presents at the content's height, with the content's ScrollView", () => {
     detents: ['auto'],
     initialDetentIndex: 0,
     scrollableRef: scrollRef,
+  });
+});
+
+test("gives screen readers its title and none of the library's English strings", () => {
+  render(<Sheet isOpen />);
+  expect(getSheet().props).toMatchObject({
+    accessibilityOptions: { paneTitle: 'Release' },
+    grabber: false,
   });
 });
 

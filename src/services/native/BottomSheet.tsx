@@ -14,6 +14,7 @@ const DETENTS: SheetDetent[] = ['auto'];
  */
 export function BottomSheet({
   isOpen,
+  title,
   backgroundColor,
   cornerRadius,
   scrollRef,
@@ -46,6 +47,9 @@ export function BottomSheet({
       style={styles.content}
       detents={DETENTS}
       initialDetentIndex={0}
+      // The grabber offers to expand and collapse, which a sheet with one height cannot do.
+      grabber={false}
+      accessibilityOptions={{ paneTitle: title }}
       scrollableRef={scrollRef}
       backgroundColor={backgroundColor}
       // iOS 26 treats `backgroundColor` as a tint on glass; this layer is opaque.
