@@ -1,8 +1,10 @@
 import { getName } from 'i18n-iso-countries';
 import { LANGUAGES, type Language } from '../../src/features/accounts/profile';
+import { formatCountryFile, getCountryPath } from '../../src/features/location/countryFile';
 import {
   COUNTRIES_PATH,
-  getCountryPath,
+  COUNTRY_BOUNDS_PATH,
+  type Bounds,
   type Country,
   type Region,
 } from '../../src/features/location/towns';
@@ -10,7 +12,7 @@ import type { ContentStep, StepContext } from '../contentStep';
 import { readSharedTables, readSourceTables } from '../diyanet/sourceTables';
 import { readTowns, type SourceTown } from '../towns/geoNames';
 import { groupItems } from '../towns/groupItems';
-import { encodeRegion, getBounds, groupByRegion } from '../towns/regions';
+import { toRegion, getBounds, groupByRegion } from '../towns/regions';
 import { buildSearchFiles, type IndexedTown } from '../towns/searchFiles';
 import { buildTurkishDistricts } from '../towns/turkishDistricts';
 
@@ -31,15 +33,20 @@ function getCountryName(code: string, language: Language): string {
   return others.find(isShorter) ?? official;
 }
 
-function describeCountry(code: string, townsByRegion: SourceTown[][], regions: Region[]): Country {
+/** A phone can report either name of a renamed zone: Asia/Kolkata, or CLDR's Asia/Calcutta. */
+function getCldrName(timeZone: string): string {
+  return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+}
+
+function describeCountry(code: string, regions: Region[]): Country {
   const names = LANGUAGES.map(language => [language, getCountryName(code, language)]);
+  const timeZones = [...new Set(regions.map(region => region.timeZone))];
   return {
     code,
     names: Object.fromEntries(names),
     searchNames: [...new Set(LANGUAGES.flatMap(language => listCountryNames(code, language)))],
-    timeZones: [...new Set(regions.map(region => region.timeZone))],
+    timeZones: [...new Set([...timeZones, ...timeZones.map(getCldrName)])],
     regionNames: regions.map(region => region.name),
-    regionBounds: townsByRegion.map(getBounds),
   };
 }
 
@@ -57,17 +64,24 @@ export const step: ContentStep = {
   optionalSources: ['diyanetTables', 'diyanetDistricts'],
   run(context) {
     const countries: Country[] = [];
+    const countryBounds: Record<string, Bounds> = {};
     const indexedTowns: IndexedTown[] = [];
     for (const [code, towns] of groupItems(readWorldTowns(context), town => town.countryCode)) {
       const townsByRegion = groupByRegion(towns, code);
-      const regions = townsByRegion.map(encodeRegion);
-      context.writeContent(getCountryPath(code), JSON.stringify(regions));
-      countries.push(describeCountry(code, townsByRegion, regions));
+      const entries = townsByRegion.map(regionTowns => ({
+        region: toRegion(regionTowns),
+        bounds: getBounds(regionTowns),
+      }));
+      const regions = entries.map(({ region }) => region);
+      context.writeContent(getCountryPath(code), formatCountryFile(entries));
+      countryBounds[code] = getBounds(towns);
+      countries.push(describeCountry(code, regions));
       townsByRegion.forEach((regionTowns, regionIndex) =>
         indexedTowns.push(...regionTowns.map(town => ({ ...town, regionIndex }))),
       );
     }
     context.writeContent(COUNTRIES_PATH, JSON.stringify(countries));
+    context.writeContent(COUNTRY_BOUNDS_PATH, JSON.stringify(countryBounds));
     for (const [path, text] of buildSearchFiles(indexedTowns)) context.writeContent(path, text);
   },
 };

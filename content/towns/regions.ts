@@ -35,7 +35,7 @@ export function groupByRegion(towns: SourceTown[], countryCode: string): SourceT
     );
 }
 
-function encodeTown(town: SourceTown, regionTimeZone: string): Town {
+function toTown(town: SourceTown, regionTimeZone: string): Town {
   const details: TownDetails = {
     timeZone: town.timeZone === regionTimeZone ? undefined : town.timeZone,
     diyanetTable: town.diyanetTable,
@@ -48,14 +48,14 @@ function encodeTown(town: SourceTown, regionTimeZone: string): Town {
   return Object.values(details).some(Boolean) ? [...fields, details] : [...fields];
 }
 
-export function encodeRegion(towns: SourceTown[]): Region {
+export function toRegion(towns: SourceTown[]): Region {
   const [[timeZone = ''] = []] = [...groupItems(towns, town => town.timeZone)].sort(
     ([, first], [, second]) => second.length - first.length,
   );
   return {
     name: towns[0]?.region ?? '',
     timeZone,
-    towns: towns.map(town => encodeTown(town, timeZone)),
+    towns: towns.map(town => toTown(town, timeZone)),
   };
 }
 

@@ -11,8 +11,8 @@ import { readDiyanetDay } from '../../src/features/prayerTimes/diyanetTable';
 import { DAILY_TIMES } from '../../src/features/prayerTimes/prayerDay';
 import { DEFAULT_PRAYER_SETTINGS } from '../../src/features/prayerTimes/prayerSettings';
 import { loadTimetable } from '../../src/services/prayerTimetable';
-import { loadRegions } from '../../src/services/towns';
 import { createFileContentService } from '../fakes/content';
+import { loadAllRegions } from '../testing/loadAllRegions';
 import { calculatePresetTimes } from './presetTimes';
 import { addDay, createScore, type Comparison } from './score';
 
@@ -21,7 +21,7 @@ const DATES_OF_2027 = Array.from({ length: 365 }, (_, index) => addDays('2027-01
 /** Loads every district and day as the app does, from the built content, and compares the source. */
 async function compareBundledTables({ tables }: DiyanetSources): Promise<Comparison> {
   const content = createFileContentService();
-  const locations = (await loadRegions(content, 'TR')).flatMap(region =>
+  const locations = (await loadAllRegions(content, 'TR')).flatMap(region =>
     region.towns.map(town => toLocation('TR', region, town)),
   );
   const app = createScore();

@@ -1,7 +1,7 @@
 import { HORIZON_DAY_COUNT, planAlerts, type PlannedAlert } from '../features/alerts/planAlerts';
 import { getPlanCapacity } from '../features/alerts/scheduledAlert';
 import { addDays } from '../features/dates/calendarDate';
-import { toZonedDate } from '../features/location/timeZones';
+import { chooseDisplayZone, PHONE_CLOCK_ZONE, toZonedDate } from '../features/location/timeZones';
 import type { TimetableDay } from '../features/prayerTimes/prayerDay';
 import { createI18n } from '../i18n/createI18n';
 import { describePlan, type AlertTextContext } from '../i18n/describeAlert';
@@ -54,7 +54,7 @@ export async function refreshAlerts(services: SchedulerServices): Promise<Planne
     locationName: location?.name ?? '',
     timeFormat: {
       language,
-      timeZone: location?.timeZone ?? clock.getTimeZone(),
+      timeZone: chooseDisplayZone(location?.timeZone ?? PHONE_CLOCK_ZONE, clock.getTimeZone()),
       uses24HourClock: locale.uses24HourClock(),
     },
   };

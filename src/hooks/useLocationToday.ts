@@ -1,13 +1,13 @@
 import { type CalendarDate } from '../features/dates/calendarDate';
-import { getNextMidnight, toZonedDate } from '../features/location/timeZones';
+import { getNextMidnight, PHONE_CLOCK_ZONE, toZonedDate } from '../features/location/timeZones';
 import { usePrayerStore } from '../store/prayerStore';
 import { useClockTime } from './useClockTime';
-import { useToday } from './useToday';
+import { useDisplayZone } from './useDisplayZone';
 
 /** The date at the prayer location, or the phone's date while there is no location. */
 export function useLocationToday(): CalendarDate {
-  const timeZone = usePrayerStore(state => state.location?.timeZone);
-  const phoneToday = useToday();
-  const time = useClockTime(now => (timeZone ? getNextMidnight(now, timeZone) : undefined));
-  return timeZone ? toZonedDate(time, timeZone) : phoneToday;
+  const locationZone = usePrayerStore(state => state.location?.timeZone);
+  const timeZone = useDisplayZone(locationZone ?? PHONE_CLOCK_ZONE);
+  const time = useClockTime(now => getNextMidnight(now, timeZone));
+  return toZonedDate(time, timeZone);
 }

@@ -1,8 +1,8 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Country, Region } from '../features/location/towns';
+import type { Country, Region, RegionKey } from '../features/location/towns';
 import type { TownResult } from '../features/location/townSearch';
-import { createTownSearch, loadCountries, loadRegions } from '../services/towns';
+import { createTownSearch, loadCountries, loadRegion } from '../services/towns';
 import { useServices } from './useServices';
 
 export function useCountries(): UseQueryResult<Country[]> {
@@ -14,11 +14,11 @@ export function useCountries(): UseQueryResult<Country[]> {
   });
 }
 
-export function useRegions(countryCode: string): UseQueryResult<Region[]> {
+export function useRegion(key: RegionKey): UseQueryResult<Region> {
   const { content } = useServices();
   return useQuery({
-    queryKey: ['regions', countryCode],
-    queryFn: () => loadRegions(content, countryCode),
+    queryKey: ['region', key],
+    queryFn: () => loadRegion(content, key),
     staleTime: Infinity,
   });
 }

@@ -10,8 +10,9 @@ const twelveHourFormatters = new Map<Language, Intl.DateTimeFormat>();
 /** Formats `timestamp` as "15:40" or "3:40", for columns whose heading implies the half of the day. */
 export function formatShortZonedTime(timestamp: number, format: TimeFormat): string {
   const wallClock = toWallClock(timestamp, format.timeZone);
-  const time = wallClock.toISOString().slice(11, 16);
-  return format.uses24HourClock ? time : `${wallClock.getUTCHours() % 12 || 12}${time.slice(2)}`;
+  const hour = wallClock.getUTCHours();
+  const hourText = format.uses24HourClock ? String(hour).padStart(2, '0') : hour % 12 || 12;
+  return `${hourText}:${String(wallClock.getUTCMinutes()).padStart(2, '0')}`;
 }
 
 /** Formats `timestamp` as "15:40" or "3:40 pm" on the clock of `format.timeZone`. */

@@ -101,10 +101,3 @@ export async function loadUpcomingTimetable(
     .catch(error => console.warn('The prayer days could not be cached.', error));
   return timetable;
 }
-
-/** `loadUpcomingTimetable` for a background task, which has no stores. Null without a location. */
-export async function loadStoredTimetable(services: TimetableServices): Promise<Timetable | null> {
-  const state = await createStoredValue(services.storage, PRAYER_STATE_FORMAT).read();
-  if (!state?.location) return null;
-  return loadUpcomingTimetable(services, { location: state.location, settings: state.settings });
-}

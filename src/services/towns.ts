@@ -1,6 +1,11 @@
 import { AppError } from '../features/errors/AppError';
+import {
+  getCountryPath,
+  parseCountryFile,
+  type CountryFile,
+} from '../features/location/countryFile';
 import type { Coordinates, PrayerLocation } from '../features/location/location';
-import { findNearestTown, listRegionCandidates } from '../features/location/nearestTown';
+import { findNearestTown, listCandidates } from '../features/location/nearestTown';
 import {
   foldTownName,
   getShardPath,
@@ -11,10 +16,12 @@ import {
 } from '../features/location/townIndex';
 import {
   COUNTRIES_PATH,
-  getCountryPath,
+  COUNTRY_BOUNDS_PATH,
   toLocation,
+  type Bounds,
   type Country,
   type Region,
+  type RegionKey,
   type TownKey,
 } from '../features/location/towns';
 import {
@@ -31,18 +38,24 @@ export function loadCountries(content: ContentService): Promise<Country[]> {
   return loadContentJson<Country[]>(content, COUNTRIES_PATH, Array.isArray);
 }
 
-export function loadRegions(content: ContentService, countryCode: string): Promise<Region[]> {
-  return loadContentJson<Region[]>(content, getCountryPath(countryCode), Array.isArray);
+async function loadCountryFile(content: ContentService, countryCode: string): Promise<CountryFile> {
+  return parseCountryFile(await content.readText(getCountryPath(countryCode)));
 }
 
-export async function loadTown(
+export async function loadRegion(
   content: ContentService,
-  { countryCode, regionIndex, townName }: TownKey,
-): Promise<PrayerLocation> {
-  const region = (await loadRegions(content, countryCode))[regionIndex];
-  const town = region?.towns.find(([name]) => name === townName);
-  if (!region || !town) throw new AppError('contentUnavailable');
-  return toLocation(countryCode, region, town);
+  { countryCode, regionIndex }: RegionKey,
+): Promise<Region> {
+  const region = (await loadCountryFile(content, countryCode)).getRegion(regionIndex);
+  if (!region) throw new AppError('contentUnavailable');
+  return region;
+}
+
+export async function loadTown(content: ContentService, key: TownKey): Promise<PrayerLocation> {
+  const region = await loadRegion(content, key);
+  const town = region.towns.find(([name]) => name === key.townName);
+  if (!town) throw new AppError('contentUnavailable');
+  return toLocation(key.countryCode, region, town);
 }
 
 /** Returns `position` with the name, country, time zone and table of the nearest town. */
@@ -50,22 +63,27 @@ export async function locateNearestTown(
   content: ContentService,
   position: Coordinates,
 ): Promise<PrayerLocation> {
-  const candidates = listRegionCandidates(position, await loadCountries(content));
-  const regionsByCountry = new Map<string, Region[]>();
-
-  let best: { location: PrayerLocation; distance: number } | undefined;
-  for (const { countryCode, regionIndex, minDistance } of candidates) {
-    if (best && best.distance <= minDistance) break;
-    const regions = regionsByCountry.get(countryCode) ?? (await loadRegions(content, countryCode));
-    regionsByCountry.set(countryCode, regions);
-    const nearest = findNearestTown(position, regions.slice(regionIndex, regionIndex + 1));
-    if (nearest && (!best || nearest.distance < best.distance)) {
-      const location = toLocation(countryCode, nearest.region, nearest.town);
-      best = { location, distance: nearest.distance };
+  const countryBounds = await loadContentJson<Record<string, Bounds>>(
+    content,
+    COUNTRY_BOUNDS_PATH,
+    Boolean,
+  );
+  let location: PrayerLocation | undefined;
+  let distance = Infinity;
+  for (const country of listCandidates(position, Object.entries(countryBounds))) {
+    if (country.minDistance >= distance) break;
+    const { regionBounds, getRegion } = await loadCountryFile(content, country.key);
+    for (const candidate of listCandidates(position, [...regionBounds.entries()])) {
+      if (candidate.minDistance >= distance) break;
+      const region = getRegion(candidate.key);
+      const nearest = region && findNearestTown(position, [region]);
+      if (!nearest || nearest.distance >= distance) continue;
+      location = toLocation(country.key, nearest.region, nearest.town);
+      distance = nearest.distance;
     }
   }
-  if (!best) throw new AppError('contentUnavailable');
-  return { ...best.location, latitude: position.latitude, longitude: position.longitude };
+  if (!location) throw new AppError('contentUnavailable');
+  return { ...location, latitude: position.latitude, longitude: position.longitude };
 }
 
 /** `countryCode` limits the search to one country. */

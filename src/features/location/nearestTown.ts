@@ -1,5 +1,5 @@
 import type { Coordinates } from './location';
-import type { Bounds, Country, Region, Town } from './towns';
+import type { Bounds, Region, Town } from './towns';
 
 /** Returns a squared distance in degrees of latitude. It serves only to compare distances. */
 export type DistanceMeasure = (latitude: number, longitude: number) => number;
@@ -17,11 +17,11 @@ export function createDistanceMeasure(origin: Coordinates): DistanceMeasure {
   };
 }
 
-/** A region, and the least distance that one of its towns can have. */
-export type RegionCandidate = { countryCode: string; regionIndex: number; minDistance: number };
+/** A country or region, and the least distance that one of its towns can have. */
+export type Candidate<Key> = { key: Key; minDistance: number };
 
-/** Returns every region, in the order of the distance from `origin` to its bounds. */
-export function listRegionCandidates(origin: Coordinates, countries: Country[]): RegionCandidate[] {
+/** Returns the areas in the order of the distance from `origin` to their bounds. */
+export function listCandidates<Key>(origin: Coordinates, areas: [Key, Bounds][]): Candidate<Key>[] {
   const measure = createDistanceMeasure(origin);
   function measureToBounds([south, north, west, east]: Bounds): number {
     const latitude = Math.min(Math.max(origin.latitude, south), north);
@@ -29,14 +29,8 @@ export function listRegionCandidates(origin: Coordinates, countries: Country[]):
       ? measure(latitude, origin.longitude)
       : Math.min(measure(latitude, west), measure(latitude, east));
   }
-  return countries
-    .flatMap(({ code, regionBounds }) =>
-      regionBounds.map((bounds, regionIndex) => ({
-        countryCode: code,
-        regionIndex,
-        minDistance: measureToBounds(bounds),
-      })),
-    )
+  return areas
+    .map(([key, bounds]) => ({ key, minDistance: measureToBounds(bounds) }))
     .sort((first, second) => first.minDistance - second.minDistance);
 }
 
@@ -48,7 +42,7 @@ export function findNearestTown(origin: Coordinates, regions: Region[]): Nearest
       // Indexing is several times faster than destructuring in an interpreter.
       let distance = measure(town[1], town[2]);
       town[3]?.villages?.forEach(village => {
-        distance = Math.min(distance, measure(...village));
+        distance = Math.min(distance, measure(village[0], village[1]));
       });
       if (!nearest || distance < nearest.distance) nearest = { region, town, distance };
     }

@@ -1,54 +1,39 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { getTableOffset, isSameTimeZone, TABLE_VERIFIED_TIME } from './timeZoneTable';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-type ZoneCache = { formatter: Intl.DateTimeFormat; offsetsByUtcMidnight: Map<number, number> };
+/** In place of a zone name: whatever the phone's clock shows, by the phone's own rules. */
+export const PHONE_CLOCK_ZONE = 'phone';
 
-// Hermes implements Intl through the platform, where each call is slow.
-const zoneCaches = new Map<string, ZoneCache>();
-
-function getZoneCache(timeZone: string): ZoneCache {
-  const cache = zoneCaches.get(timeZone) ?? {
-    formatter: new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    }),
-    offsetsByUtcMidnight: new Map(),
-  };
-  zoneCaches.set(timeZone, cache);
-  return cache;
-}
-
-/** Uses only `format`, because `formatToParts` and `timeZoneName` differ between engines. */
-function readUtcOffset(formatter: Intl.DateTimeFormat, timestamp: number): number {
-  const fields = formatter.format(timestamp).split(/\D+/).map(Number);
-  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields;
-  // With `hour12: false`, some engines print midnight as 24.
-  const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
-  return wallClock - Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
-}
-
-function getMidnightOffset(cache: ZoneCache, utcMidnight: number): number {
-  const offset =
-    cache.offsetsByUtcMidnight.get(utcMidnight) ?? readUtcOffset(cache.formatter, utcMidnight);
-  cache.offsetsByUtcMidnight.set(utcMidnight, offset);
-  return offset;
-}
+const WEEKS_PER_YEAR = 53;
 
 /** Returns the milliseconds by which `timeZone` is ahead of UTC at `timestamp`. */
 export function getUtcOffset(timestamp: number, timeZone: string): number {
-  const cache = getZoneCache(timeZone);
-  const utcMidnight = Math.floor(timestamp / DAY_MS) * DAY_MS;
-  const offset = getMidnightOffset(cache, utcMidnight);
-  const hasTransition = offset !== getMidnightOffset(cache, utcMidnight + DAY_MS);
-  return hasTransition ? readUtcOffset(cache.formatter, timestamp) : offset;
+  const minutes =
+    timeZone === PHONE_CLOCK_ZONE
+      ? 0 - new Date(timestamp).getTimezoneOffset()
+      : getTableOffset(timestamp / MINUTE_MS, timeZone);
+  return minutes * MINUTE_MS;
+}
+
+export function matchesPhoneClock(timestamp: number, timeZone: string): boolean {
+  return getUtcOffset(timestamp, timeZone) === getUtcOffset(timestamp, PHONE_CLOCK_ZONE);
+}
+
+/**
+ * Returns the zone in which to show the times of a location in `timeZone`. A phone that is set to
+ * that zone and agrees with the table over the year before its verification has current rules and
+ * receives later changes sooner than the app, so its clock is used. Otherwise the table applies.
+ */
+export function chooseDisplayZone(timeZone: string, phoneTimeZone: string): string {
+  if (!isSameTimeZone(timeZone, phoneTimeZone)) return timeZone;
+  for (let weekIndex = 0; weekIndex < WEEKS_PER_YEAR; weekIndex++) {
+    if (!matchesPhoneClock(TABLE_VERIFIED_TIME - weekIndex * 7 * DAY_MS, timeZone)) return timeZone;
+  }
+  return PHONE_CLOCK_ZONE;
 }
 
 /** Returns a Date whose UTC fields are the date and time in `timeZone` at `timestamp`. */
@@ -58,11 +43,6 @@ export function toWallClock(timestamp: number, timeZone: string): Date {
 
 export function toZonedDate(timestamp: number, timeZone: string): CalendarDate {
   return toWallClock(timestamp, timeZone).toISOString().slice(0, 10);
-}
-
-/** Whether `timeZone` shows the phone's time. Hermes's Intl may reject the phone's zone name. */
-export function matchesPhoneClock(timestamp: number, timeZone: string): boolean {
-  return getUtcOffset(timestamp, timeZone) === -new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
 }
 
 /** Returns when the date next changes in `timeZone`. */

@@ -40,6 +40,18 @@ function getAllowedEditCount(foldedName: string): number {
   return foldedName.length >= 4 ? 1 : 0;
 }
 
+function createMisspellingTest(foldedName: string, editCount: number): (label: string) => boolean {
+  // An edit adds at most one letter that the name lacks. This rejects most labels in one native call.
+  const letters = foldedName.replace(/[\\\]^]/g, '\\$&');
+  const fewOtherLetters = new RegExp(
+    `^[${letters}]*(?:[^${letters}][${letters}]*){0,${editCount}}$`,
+  );
+  return label =>
+    Math.abs(label.length - foldedName.length) <= editCount &&
+    fewOtherLetters.test(label) &&
+    isWithinEditDistance(label, foldedName, editCount);
+}
+
 /**
  * Returns each matching town once: exact names, then beginnings, then other parts of a name, then
  * misspellings. Within each of these, towns keep the order of `indexes`.
@@ -77,7 +89,7 @@ export function searchTownIndexes(
   }
   const editCount = getAllowedEditCount(foldedName);
   if (results.size < ENOUGH_RESULT_COUNT && editCount > 0) {
-    collect(label => isWithinEditDistance(label, foldedName, editCount), isOtherScript);
+    collect(createMisspellingTest(foldedName, editCount), isOtherScript);
   }
   return [...results.values()].slice(0, MAX_RESULT_COUNT);
 }

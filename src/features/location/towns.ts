@@ -2,6 +2,8 @@ import type { Language } from '../accounts/profile';
 import type { DiyanetTableKey, PrayerLocation } from './location';
 
 export const COUNTRIES_PATH = 'towns/countries.json';
+/** Holds the `Bounds` of each country's towns, by country code. */
+export const COUNTRY_BOUNDS_PATH = 'towns/bounds.json';
 
 export type Bounds = [south: number, north: number, west: number, east: number];
 
@@ -13,8 +15,6 @@ export type Country = {
   timeZones: string[];
   /** In the order of the country's file. A name is empty if the source gives no region. */
   regionNames: string[];
-  /** In the same order. Each encloses the region's towns. */
-  regionBounds: Bounds[];
 };
 
 export type TownDetails = {
@@ -31,16 +31,13 @@ export type Town = [name: string, latitude: number, longitude: number, details?:
 /** `towns` are in alphabetical order, after a Turkish province's centre. Their names are unique. */
 export type Region = { name: string; timeZone: string; towns: Town[] };
 
+export type RegionKey = { countryCode: string; regionIndex: number };
+
 /** Identifies a town in the content files. */
-export type TownKey = { countryCode: string; regionIndex: number; townName: string };
+export type TownKey = RegionKey & { townName: string };
 
 export function formatTownKey({ countryCode, regionIndex, townName }: TownKey): string {
   return `${countryCode}/${regionIndex}/${townName}`;
-}
-
-/** The file holds the country's `Region[]`. */
-export function getCountryPath(countryCode: string): string {
-  return `towns/countries/${countryCode}.json`;
 }
 
 export function toLocation(countryCode: string, region: Region, town: Town): PrayerLocation {

@@ -2,13 +2,12 @@ import * as adhan from 'adhan';
 import type { Coordinates } from '../location/location';
 import { DAY_MS, MINUTE_MS } from '../location/timeZones';
 import { ADHAN_METHODS, type AdhanMethodId } from './methods';
-import { mapDailyTimes, type DailyTimes } from './prayerDay';
+import { mapDailyTimes, type MethodDay } from './prayerDay';
 import { usesHighLatitudeRule, type AsrSchool, type HighLatitudeRule } from './prayerSettings';
 import {
   getAsrHourAngle,
   getHourAngle,
   getNoonAltitude,
-  getSunPosition,
   HORIZON_ALTITUDE,
   MINUTES_PER_DAY,
   type SunPosition,
@@ -31,6 +30,8 @@ type AdhanInput = Coordinates & {
   highLatitudeRule: HighLatitudeRule;
   /** Umm al-Qura delays Isha in Ramadan. */
   hasRamadanIsha: boolean;
+  /** On the calculated day. */
+  sun: SunPosition;
 };
 
 function createParameters(input: AdhanInput): adhan.CalculationParameters {
@@ -63,10 +64,7 @@ function isTwilightLimited(
 }
 
 /** Returns the times around the transit of `epochDay`, in epoch milliseconds. */
-export function calculateAdhanTimes(
-  epochDay: number,
-  input: AdhanInput,
-): DailyTimes & { isEstimated: boolean } {
+export function calculateAdhanTimes(epochDay: number, input: AdhanInput): MethodDay {
   const parameters = createParameters(input);
   // `adhan` reads the date's fields in the phone's time zone.
   const utcDate = new Date(epochDay * DAY_MS);
@@ -77,14 +75,13 @@ export function calculateAdhanTimes(
     12,
   );
   const coordinates = new adhan.Coordinates(input.latitude, input.longitude);
-  const times = new adhan.PrayerTimes(coordinates, phoneNoon, parameters);
+  const result = new adhan.PrayerTimes(coordinates, phoneNoon, parameters);
   // `adhan` rounds the seconds of a time but leaves its milliseconds.
-  const rounded = mapDailyTimes(name => Math.floor(times[name].getTime() / MINUTE_MS) * MINUTE_MS);
+  const times = mapDailyTimes(name => Math.floor(result[name].getTime() / MINUTE_MS) * MINUTE_MS);
 
-  const sun = getSunPosition(epochDay);
-  const asr =
-    getNoonAltitude(sun, input.latitude) < MIN_NOON_ALTITUDE
-      ? rounded.dhuhr + Math.ceil(getAsrHourAngle(sun, input.latitude, input.asrSchool)) * MINUTE_MS
-      : rounded.asr;
-  return { ...rounded, asr, isEstimated: isTwilightLimited(sun, input.latitude, parameters) };
+  const { sun, latitude, asrSchool } = input;
+  if (getNoonAltitude(sun, latitude) < MIN_NOON_ALTITUDE) {
+    times.asr = times.dhuhr + Math.ceil(getAsrHourAngle(sun, latitude, asrSchool)) * MINUTE_MS;
+  }
+  return { times, isEstimated: isTwilightLimited(sun, latitude, parameters) };
 }

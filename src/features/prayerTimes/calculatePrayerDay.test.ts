@@ -10,6 +10,7 @@ import {
   TROMSO,
 } from '../../../dev/testing/sampleLocations';
 import { addDays } from '../dates/calendarDate';
+import { toZonedDate } from '../location/timeZones';
 import { calculatePrayerDay } from './calculatePrayerDay';
 import { METHOD_IDS } from './methods';
 import { areInOrder, DAILY_TIMES } from './prayerDay';
@@ -19,7 +20,6 @@ const MINUTE = 60_000;
 
 const formatTime = (time, timeZone) =>
   new Date(time).toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
-const formatDate = (time, timeZone) => new Date(time).toLocaleDateString('sv', { timeZone });
 const calculate = (location, date, settings) => calculatePrayerDay({ ...location, date, settings });
 const adjust = minutes => ({ adjustments: { ...DEFAULT_PRAYER_SETTINGS.adjustments, ...minutes } });
 
@@ -160,7 +160,7 @@ describe('any request', () => {
     const property = fc.property(requests, request => {
       const day = calculatePrayerDay(request);
       expect(areInOrder(day)).toBe(true);
-      expect(formatDate(day.dhuhr, request.timeZone)).toBe(request.date);
+      expect(toZonedDate(day.dhuhr, request.timeZone)).toBe(request.date);
       expect(DAILY_TIMES.filter(name => day[name] % MINUTE !== 0)).toEqual([]);
       expect(day.dhuhr - day.fajr).toBeLessThan(14 * 60 * MINUTE);
       expect(day.isha - day.dhuhr).toBeLessThan(15.5 * 60 * MINUTE);

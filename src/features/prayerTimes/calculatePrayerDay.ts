@@ -6,11 +6,20 @@ import { calculateAdhanTimes } from './adhanMethod';
 import { getImsakMinutesBeforeFajr } from './countryDefaults';
 import { calculateDiyanetTimes } from './diyanetMethod';
 import { isDiyanetMethod } from './methods';
-import { areInOrder, mapDailyTimes, type DailyTimes, type PrayerDay } from './prayerDay';
+import {
+  areInOrder,
+  mapDailyTimes,
+  type DailyTimes,
+  type MethodDay,
+  type PrayerDay,
+} from './prayerDay';
 import { resolveSettings, type PrayerSettings, type ResolvedSettings } from './prayerSettings';
 import { getHourAngle, getMeanNoon, getSunPosition, HORIZON_ALTITUDE } from './sun';
 
 const LATITUDE_STEP = 0.5;
+
+/** Where times are calculated. `countryCode` is in upper case. */
+export type PrayerSite = Coordinates & { timeZone: string; countryCode: string };
 
 export type PrayerDayRequest = Coordinates & {
   /** In `timeZone`, whatever the phone's zone. */
@@ -20,8 +29,6 @@ export type PrayerDayRequest = Coordinates & {
   /** An omitted field defaults by country. */
   settings?: Partial<PrayerSettings>;
 };
-
-type UnadjustedDay = DailyTimes & { isEstimated: boolean };
 
 function validateRequest({ date, latitude, longitude }: PrayerDayRequest): void {
   if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
@@ -35,8 +42,7 @@ function validateRequest({ date, latitude, longitude }: PrayerDayRequest): void 
 }
 
 /** Returns the UT day whose transit falls on the local date. They differ near the date line. */
-function findTransitDay({ date, longitude, timeZone }: PrayerDayRequest): number {
-  const utcMidnight = Date.parse(date);
+function findTransitDay(utcMidnight: number, { longitude, timeZone }: PrayerSite): number {
   const meanNoon = getMeanNoon(longitude) * MINUTE_MS;
   const localNoon = meanNoon + getUtcOffset(utcMidnight + meanNoon, timeZone);
   return utcMidnight / DAY_MS - Math.floor(localNoon / DAY_MS);
@@ -44,49 +50,53 @@ function findTransitDay({ date, longitude, timeZone }: PrayerDayRequest): number
 
 /** Uses the nearest latitude at which the sun rises and sets and the times are in order. */
 function calculateOrderedTimes(
-  request: PrayerDayRequest,
+  date: CalendarDate,
+  site: PrayerSite,
   { method, asrSchool, highLatitudeRule, hijriOffset }: ResolvedSettings,
-): UnadjustedDay {
-  const epochDay = findTransitDay(request);
+): MethodDay {
+  const { longitude } = site;
+  const epochDay = findTransitDay(Date.parse(date), site);
   const sun = getSunPosition(epochDay);
-  const hasRamadanIsha = method === 'ummAlQura' && isRamadanDate(request.date, hijriOffset);
-  for (let distance = 0; distance <= Math.abs(request.latitude); distance += LATITUDE_STEP) {
-    const latitude = request.latitude - Math.sign(request.latitude) * distance;
+  const hasRamadanIsha = method === 'ummAlQura' && isRamadanDate(date, hijriOffset);
+  for (let distance = 0; distance <= Math.abs(site.latitude); distance += LATITUDE_STEP) {
+    const latitude = site.latitude - Math.sign(site.latitude) * distance;
     if (Number.isNaN(getHourAngle(sun, latitude, HORIZON_ALTITUDE))) continue;
-    const input = { latitude, longitude: request.longitude, asrSchool };
-    const times = isDiyanetMethod(method)
-      ? calculateDiyanetTimes(epochDay, { ...input, method })
+    const { times, isEstimated } = isDiyanetMethod(method)
+      ? calculateDiyanetTimes(epochDay, { latitude, longitude, asrSchool, method })
       : calculateAdhanTimes(epochDay, {
-          ...input,
+          latitude,
+          longitude,
+          asrSchool,
           method,
           highLatitudeRule,
           hasRamadanIsha,
+          sun,
         });
     const isFajrAfterLastMaghrib = times.maghrib - times.fajr < DAY_MS;
     if (areInOrder(times) && isFajrAfterLastMaghrib) {
-      return { ...times, isEstimated: times.isEstimated || distance > 0 };
+      return { times, isEstimated: isEstimated || distance > 0 };
     }
   }
-  throw new Error(`Method "${method}" gives no ordered times on ${request.date}.`);
+  throw new Error(`Method "${method}" gives no ordered times on ${date}.`);
 }
 
 /** Adds the user's minutes, keeping each time at least a minute after the previous one. */
 export function adjustPrayerDay(
-  day: UnadjustedDay,
+  { times, isEstimated }: MethodDay,
   adjustments: DailyTimes,
   countryCode: string,
 ): PrayerDay {
   let previousTime = -Infinity;
-  const times = mapDailyTimes(name => {
-    previousTime = Math.max(day[name] + adjustments[name] * MINUTE_MS, previousTime + MINUTE_MS);
+  const { fajr, sunrise, dhuhr, asr, maghrib, isha } = mapDailyTimes(name => {
+    previousTime = Math.max(times[name] + adjustments[name] * MINUTE_MS, previousTime + MINUTE_MS);
     return previousTime;
   });
-  const imsak = times.fajr - getImsakMinutesBeforeFajr(countryCode) * MINUTE_MS;
-  return { ...times, imsak, isEstimated: day.isEstimated };
+  const imsak = fajr - getImsakMinutesBeforeFajr(countryCode) * MINUTE_MS;
+  return { fajr, sunrise, dhuhr, asr, maghrib, isha, imsak, isEstimated };
 }
 
 /** Changes a day only if `timeZone` is about 12 hours off its longitude, so that noon is at midnight. */
-function moveDhuhrOntoDate(day: PrayerDay, { date, timeZone }: PrayerDayRequest): PrayerDay {
+function moveDhuhrOntoDate(day: PrayerDay, date: CalendarDate, timeZone: string): PrayerDay {
   const midnight = Date.parse(date);
   const getTimeOfDay = (time: number): number => time + getUtcOffset(time, timeZone) - midnight;
   let shift = 0;
@@ -100,6 +110,17 @@ function moveDhuhrOntoDate(day: PrayerDay, { date, timeZone }: PrayerDayRequest)
   };
 }
 
+/** `calculatePrayerDay` for input that is already valid, such as each date of a timetable. */
+export function calculateSiteDay(
+  date: CalendarDate,
+  site: PrayerSite,
+  settings: ResolvedSettings,
+): PrayerDay {
+  const methodDay = calculateOrderedTimes(date, site, settings);
+  const day = adjustPrayerDay(methodDay, settings.adjustments, site.countryCode);
+  return moveDhuhrOntoDate(day, date, site.timeZone);
+}
+
 /**
  * Returns six ordered times with Dhuhr on `request.date`; the others may cross midnight.
  * Throws a RangeError for invalid coordinates, an invalid date or an unknown time zone.
@@ -108,6 +129,5 @@ export function calculatePrayerDay(request: PrayerDayRequest): PrayerDay {
   validateRequest(request);
   const countryCode = request.countryCode.toUpperCase();
   const settings = resolveSettings(request.settings ?? {}, countryCode);
-  const times = calculateOrderedTimes(request, settings);
-  return moveDhuhrOntoDate(adjustPrayerDay(times, settings.adjustments, countryCode), request);
+  return calculateSiteDay(request.date, { ...request, countryCode }, settings);
 }

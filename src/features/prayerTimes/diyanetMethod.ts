@@ -2,7 +2,7 @@ import type { Coordinates } from '../location/location';
 import { DAY_MS, MINUTE_MS } from '../location/timeZones';
 import { applySummerRule } from './diyanetSummerRule';
 import { DIYANET_FAJR_ANGLE, DIYANET_ISHA_ANGLES, type DiyanetMethodId } from './methods';
-import { mapDailyTimes, type DailyTimes } from './prayerDay';
+import { mapDailyTimes, type DailyTimes, type MethodDay } from './prayerDay';
 import { MIN_HIGH_LATITUDE, type AsrSchool } from './prayerSettings';
 import {
   getAsrHourAngle,
@@ -44,10 +44,7 @@ function calculateMinutes(epochDay: number, input: DiyanetInput): DailyTimes {
 }
 
 /** Returns the times around the transit of `epochDay`, in epoch milliseconds. */
-export function calculateDiyanetTimes(
-  epochDay: number,
-  input: DiyanetInput,
-): DailyTimes & { isEstimated: boolean } {
+export function calculateDiyanetTimes(epochDay: number, input: DiyanetInput): MethodDay {
   const trueMinutes = calculateMinutes(epochDay, input);
   const minutes =
     Math.abs(input.latitude) < MIN_HIGH_LATITUDE
@@ -58,7 +55,7 @@ export function calculateDiyanetTimes(
           getTrueMinutes: day => calculateMinutes(day, input),
         });
   return {
-    ...mapDailyTimes(name => epochDay * DAY_MS + Math.round(minutes[name]) * MINUTE_MS),
+    times: mapDailyTimes(name => epochDay * DAY_MS + Math.round(minutes[name]) * MINUTE_MS),
     isEstimated: minutes.fajr !== trueMinutes.fajr || minutes.isha !== trueMinutes.isha,
   };
 }

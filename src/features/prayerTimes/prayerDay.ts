@@ -12,6 +12,9 @@ export type VoluntaryPrayer = (typeof VOLUNTARY_PRAYERS)[number];
 
 export type DailyTimes = Record<DailyTime, number>;
 
+/** What a method or a table gives, before the user's adjustments. */
+export type MethodDay = { times: DailyTimes; isEstimated: boolean };
+
 /** Times are epoch milliseconds at whole minutes. */
 export type PrayerDay = DailyTimes & {
   /** The end of suhur. */

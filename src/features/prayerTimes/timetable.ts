@@ -1,10 +1,15 @@
 import { addDays, type CalendarDate } from '../dates/calendarDate';
 import type { PrayerLocation } from '../location/location';
 import { isRamadanDate } from '../ramadan/ramadan';
-import { adjustPrayerDay, calculatePrayerDay } from './calculatePrayerDay';
+import { adjustPrayerDay, calculateSiteDay } from './calculatePrayerDay';
 import { readDiyanetDay, type DiyanetTable } from './diyanetTable';
 import type { PrayerDay, TimetableDay } from './prayerDay';
-import { resolveSettings, type PrayerSettings } from './prayerSettings';
+import {
+  DEFAULT_PRAYER_SETTINGS,
+  resolveSettings,
+  type PrayerSettings,
+  type ResolvedSettings,
+} from './prayerSettings';
 import { calculateVoluntaryTimes } from './voluntaryTimes';
 
 export type TimetableInput = { location: PrayerLocation; settings: PrayerSettings };
@@ -14,41 +19,46 @@ export type Timetable = TimetableInput & { days: TimetableDay[] };
 
 export type DateRange = { startDate: CalendarDate; dayCount: number };
 
-function getPrayerDay(
+/** Returns null if `table` does not cover `date`. */
+function readPublishedDay(
   date: CalendarDate,
-  { location, settings }: TimetableInput,
-  table: DiyanetTable | null,
-): PrayerDay & Pick<TimetableDay, 'source'> {
-  const { method, asrSchool, adjustments } = resolveSettings(settings, location.countryCode);
-  const published = table && method === 'diyanet' ? readDiyanetDay(table, date) : null;
-  if (!published) {
-    return { ...calculatePrayerDay({ ...location, date, settings }), source: 'calculation' };
-  }
+  location: PrayerLocation,
+  settings: ResolvedSettings,
+  table: DiyanetTable,
+): PrayerDay | null {
+  const times = readDiyanetDay(table, date);
+  if (!times) return null;
   // Diyanet publishes only the standard Asr.
-  const asr =
-    asrSchool === 'hanafi'
-      ? calculatePrayerDay({ ...location, date, settings: { method, asrSchool } }).asr
-      : published.asr;
-  const unadjusted = { ...published, asr, isEstimated: false };
-  return {
-    ...adjustPrayerDay(unadjusted, adjustments, location.countryCode),
-    source: 'diyanetTable',
-  };
+  if (settings.asrSchool === 'hanafi') {
+    const { adjustments } = DEFAULT_PRAYER_SETTINGS;
+    times.asr = calculateSiteDay(date, location, { ...settings, adjustments }).asr;
+  }
+  return adjustPrayerDay({ times, isEstimated: false }, settings.adjustments, location.countryCode);
 }
 
 /** Takes each day from `table` if it covers the date and the method is Diyanet's, else calculates it. */
 export function buildTimetableDays(
-  input: TimetableInput,
+  { location, settings: userSettings }: TimetableInput,
   { startDate, dayCount }: DateRange,
   table: DiyanetTable | null,
 ): TimetableDay[] {
-  const { method, hijriOffset } = resolveSettings(input.settings, input.location.countryCode);
-  let previousMaghrib = getPrayerDay(addDays(startDate, -1), input, table).maghrib;
+  const settings = resolveSettings(userSettings, location.countryCode);
+  const { method, hijriOffset } = settings;
+
+  function getDay(date: CalendarDate): [PrayerDay, TimetableDay['source']] {
+    const published =
+      table && method === 'diyanet' && readPublishedDay(date, location, settings, table);
+    return published
+      ? [published, 'diyanetTable']
+      : [calculateSiteDay(date, location, settings), 'calculation'];
+  }
+
+  let [previousDay] = getDay(addDays(startDate, -1));
   return Array.from({ length: dayCount }, (_, index) => {
     const date = addDays(startDate, index);
-    const day = getPrayerDay(date, input, table);
-    const voluntaryTimes = calculateVoluntaryTimes(day, previousMaghrib, method);
-    previousMaghrib = day.maghrib;
-    return { date, ...day, ...voluntaryTimes, isRamadan: isRamadanDate(date, hijriOffset) };
+    const [day, source] = getDay(date);
+    const voluntaryTimes = calculateVoluntaryTimes(day, previousDay.maghrib, method);
+    previousDay = day;
+    return { ...day, ...voluntaryTimes, date, source, isRamadan: isRamadanDate(date, hijriOffset) };
   });
 }

@@ -4,8 +4,9 @@ import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import type { AlertName } from '../../features/alerts/alertSettings';
-import { matchesPhoneClock, MINUTE_MS } from '../../features/location/timeZones';
+import { matchesPhoneClock, MINUTE_MS, PHONE_CLOCK_ZONE } from '../../features/location/timeZones';
 import { useClockTime } from '../../hooks/useClockTime';
+import { useDisplayZone } from '../../hooks/useDisplayZone';
 import { useUpcomingTimetable } from '../../hooks/useTimetable';
 import { useAlertSettingsStore } from '../../store/alertStore';
 import { useDayTimeFormatter } from './useDayTimeFormatter';
@@ -18,6 +19,7 @@ export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement 
   );
   const formatDayTime = useDayTimeFormatter();
   const timetable = useUpcomingTimetable().data;
+  const timeZone = useDisplayZone(timetable?.location.timeZone ?? PHONE_CLOCK_ZONE);
   const prayerTimes = timetable?.days.map(day => day[prayer]) ?? [];
   const earlyTimes = prayerTimes.map(time => time - minutesBefore * MINUTE_MS);
   const allTimes = [...earlyTimes, ...prayerTimes].sort((a, b) => a - b);
@@ -26,7 +28,6 @@ export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement 
   const prayerTime = prayerTimes.find(time => time > now);
   const alertTime = (isRepeatedOnTime ? allTimes : earlyTimes).find(time => time > now);
   if (!timetable || !prayerTime || !alertTime) return null;
-  const { name: location, timeZone } = timetable.location;
   return (
     <HeroCard>
       <Column gap="xxs">
@@ -39,7 +40,7 @@ export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement 
         <AppText color="onHeroMuted">{`${t('nextAlert')}: ${isEnabled ? formatDayTime(alertTime) : t('off')}`}</AppText>
         {!matchesPhoneClock(prayerTime, timeZone) && (
           <AppText variant="caption" color="onHeroMuted">
-            {t('phoneClock', { location })}
+            {t('phoneClock', { location: timetable.location.name })}
           </AppText>
         )}
       </Column>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/molecules/ListRow';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { DateTimePicker } from '../../components/organisms/DateTimePicker';
+import { PHONE_CLOCK_ZONE } from '../../features/location/timeZones';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToday } from '../../hooks/useToday';
@@ -24,7 +25,7 @@ export function ReadingReminderRow(): ReactElement {
     () => dayjs(today).hour(hour).minute(minute).toDate(),
     [today, hour, minute],
   );
-  const timeText = formatZonedTime(Date.UTC(1970, 0, 1, hour, minute), useTimeFormat('UTC'));
+  const timeText = formatZonedTime(pickerValue.getTime(), useTimeFormat(PHONE_CLOCK_ZONE));
   const requestPermission = usePermittedAction();
   return (
     <>

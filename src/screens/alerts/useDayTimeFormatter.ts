@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '../../features/dates/calendarDate';
-import { toZonedDate } from '../../features/location/timeZones';
-import { useServices } from '../../hooks/useServices';
+import { PHONE_CLOCK_ZONE, toZonedDate } from '../../features/location/timeZones';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatDate';
@@ -10,7 +9,7 @@ import { formatZonedTime } from '../../i18n/formatZonedTime';
 /** Formats a future time as "Today 15:17" on the phone's clock, by which the user hears an alert. */
 export function useDayTimeFormatter(): (timestamp: number) => string {
   const { t } = useTranslation('alerts');
-  const timeFormat = useTimeFormat(useServices().clock.getTimeZone());
+  const timeFormat = useTimeFormat(PHONE_CLOCK_ZONE);
   const today = useToday();
   return timestamp => {
     const date = toZonedDate(timestamp, timeFormat.timeZone);

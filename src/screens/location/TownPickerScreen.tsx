@@ -3,20 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/organisms/Screen';
 import { filterByName } from '../../features/location/filterByName';
-import { toLocation } from '../../features/location/towns';
-import { useRegions } from '../../hooks/useTowns';
+import { toLocation, type RegionKey } from '../../features/location/towns';
+import { useRegion } from '../../hooks/useTowns';
 import { PickerList, type PickerOption } from './PickerList';
 import { useChooseLocation } from './useChooseLocation';
 
-type Props = StaticScreenProps<{ countryCode: string; regionIndex: number }>;
+type Props = StaticScreenProps<RegionKey>;
 
 export function TownPickerScreen({ route }: Props): ReactElement {
-  const { countryCode, regionIndex } = route.params;
+  const { countryCode } = route.params;
   const { t } = useTranslation('prayer');
   const [searchText, setSearchText] = useState('');
   const chooseLocation = useChooseLocation('town');
-  const regionsQuery = useRegions(countryCode);
-  const region = regionsQuery.data?.[regionIndex];
+  const regionQuery = useRegion(route.params);
+  const region = regionQuery.data;
   const regionName = region ? region.name || t('otherRegion') : '';
 
   const options = region
@@ -34,7 +34,7 @@ export function TownPickerScreen({ route }: Props): ReactElement {
         searchLabel={t('searchWithin', { name: regionName })}
         searchText={searchText}
         onSearch={setSearchText}
-        queries={[regionsQuery]}
+        queries={[regionQuery]}
         options={options}
       />
     </Screen>

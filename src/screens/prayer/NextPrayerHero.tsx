@@ -58,7 +58,9 @@ export function NextPrayerHero({ timetable }: { timetable: Timetable }): ReactEl
               <Row gap="xxs">
                 <Icon icon={MapPin} color="onHeroMuted" size={14} />
                 <AppText variant="caption" color="onHeroMuted" style={styles.shrinking}>
-                  {matchesPhoneClock(next.time, timeZone) ? town : t('localTime', { name: town })}
+                  {matchesPhoneClock(next.time, timeFormat.timeZone)
+                    ? town
+                    : t('localTime', { name: town })}
                 </AppText>
               </Row>
             </Column>

@@ -6,6 +6,7 @@ import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Row';
 import type { PrayerLocation } from '../../features/location/location';
+import { isSameTimeZone } from '../../features/location/timeZoneTable';
 import { useOnForeground } from '../../hooks/useOnForeground';
 import { useServices } from '../../hooks/useServices';
 import { setPrayerLocation, usePrayerStore } from '../../store/prayerStore';
@@ -14,12 +15,13 @@ import { setPrayerLocation, usePrayerStore } from '../../store/prayerStore';
 export function TravelPrompt({ location }: { location: PrayerLocation }): ReactElement | null {
   const { t } = useTranslation('prayer');
   const navigation = useNavigation();
-  const { clock } = useServices();
   const confirmedTimeZone = usePrayerStore(state => state.confirmedTimeZone);
+  const { clock } = useServices();
   const [phoneTimeZone, setPhoneTimeZone] = useState(() => clock.getTimeZone());
   useOnForeground(() => setPhoneTimeZone(clock.getTimeZone()));
 
-  if (phoneTimeZone === confirmedTimeZone || phoneTimeZone === location.timeZone) return null;
+  const expectedZones = [location.timeZone, confirmedTimeZone ?? location.timeZone];
+  if (expectedZones.some(timeZone => isSameTimeZone(timeZone, phoneTimeZone))) return null;
   return (
     <Card fill="accentFill">
       <AppText aria-live="polite" variant="captionStrong" color="onAccentFill">
