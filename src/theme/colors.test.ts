@@ -15,7 +15,7 @@ function getContrast(...hexColors) {
 
 const PAIRS = [
   ...['text', 'textMuted', 'brand', 'accent', 'danger'].flatMap(text =>
-    ['background', 'section', 'card', 'track'].map(fill => [text, fill]),
+    ['background', 'sheet', 'section', 'card', 'track'].map(fill => [text, fill]),
   ),
   ['placeholder', 'card'],
   ['onBrand', 'brand'],

@@ -1,5 +1,6 @@
 export const lightColors = {
   background: '#fbfbe2',
+  sheet: '#fbfbe2',
   section: '#efefd7',
   card: '#ffffff',
   track: '#e4e4cc',
@@ -37,6 +38,7 @@ export type ColorName = keyof Palette;
 export const darkColors: Palette = {
   ...lightColors,
   background: '#07100c',
+  sheet: '#0c1813',
   section: '#12211c',
   card: '#162824',
   track: '#243a34',

@@ -6,6 +6,7 @@ export const READER_PALETTES = {
   sepia: {
     ...lightColors,
     background: '#f3e5c8',
+    sheet: '#f3e5c8',
     section: '#e9d8b4',
     card: '#faf1dc',
     track: '#dfcba1',

@@ -32,7 +32,7 @@ export function Sheet({
       isOpen={isOpen}
       title={title}
       onClose={onClose}
-      backgroundColor={colors.background}
+      backgroundColor={colors.sheet}
       cornerRadius={radius.hero}
     >
       <View style={[styles.sheet, { maxHeight: height * MAX_HEIGHT_FRACTION }]}>
