@@ -39,6 +39,19 @@ test('a changed name is saved in the profile', async () => {
   expect((await collections.users().doc(user.userId).get()).get('displayName')).toBe('Elif Yıldız');
 });
 
+test('the chosen text size enlarges the interface after a restart', async () => {
+  const phone = await openSettings();
+  await phone.press(/^Text size/);
+  await phone.press('Very large', 'radio');
+  await phone.restart();
+  await phone.press('More', 'tab');
+
+  const fontSize = await phone.page
+    .getByText('Text size')
+    .evaluate(element => getComputedStyle(element).fontSize);
+  expect(fontSize).toBe(`${16 * 1.6}px`);
+});
+
 test('feedback that failed to send is kept and can be sent again', async () => {
   const phone = await openSettings();
   await phone.press('Send feedback');

@@ -36,6 +36,9 @@ export const runScene: Scene = async capture => {
   await phone.press(/^Theme/);
   await capture(phone, 'theme');
   await phone.press('Close');
+  await phone.press(/^Text size/);
+  await capture(phone, 'text-size');
+  await phone.press('Close');
   await phone.press('Sign out');
   await capture(phone, 'sign-out');
 

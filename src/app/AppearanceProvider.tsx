@@ -20,7 +20,8 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   const preference = useSettingsStore(state => state.theme) ?? 'system';
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
-  const fontScale = display.useFontScale();
+  const minFontScale = useSettingsStore(state => state.minFontScale);
+  const fontScale = Math.max(display.useFontScale(), minFontScale);
   const theme = useMemo(
     () => createTheme(scheme, language, fontScale),
     [scheme, language, fontScale],

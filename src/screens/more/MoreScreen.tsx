@@ -24,6 +24,7 @@ import { FeatureTile } from './FeatureTile';
 import { LanguageRow } from './LanguageRow';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
+import { TextSizeRow } from './TextSizeRow';
 import { ThemeRow } from './ThemeRow';
 
 export function MoreScreen(): ReactElement {
@@ -58,6 +59,7 @@ export function MoreScreen(): ReactElement {
       </Row>
       <ListSection title={t('preferences')}>
         <LanguageRow />
+        <TextSizeRow />
         <ThemeRow />
         <ListRow icon={Bell} title={t('alerts:title')} onPress={() => navigate('AlertSettings')} />
         <DownloadsRow />
