@@ -50,6 +50,16 @@ test('sign-in offers a retry while Auth is unreachable, and keeps what was typed
   await phone.waitForText('Assalamu alaikum, Elif');
 });
 
+test('the typed address carries over from sign-up to sign-in', async () => {
+  const phone = await openPhone();
+  await phone.press('Create account');
+  await phone.fill('E-mail address', 'elif@example.com');
+  await phone.press('I already have an account');
+  await phone.waitForText('Welcome back');
+
+  expect(await phone.getByRole('textbox', 'E-mail address').inputValue()).toBe('elif@example.com');
+});
+
 test('signing out leaves nothing of the account on the phone', async () => {
   const { member } = await createFamilyWithJuz5();
   const phone = await openPhone({ user: member });

@@ -26,12 +26,13 @@ export const auth = defineCatalogue({
     resetSubtitle: 'We will e-mail you a link to choose a new password.',
     sendResetLink: 'Send the link',
     resetSentTitle: 'Check your e-mail',
-    resetSent: 'If {{email}} has an account, the link is on its way. Look in the spam too.',
+    resetSent: 'If {{email}} has an account, the link is on its way. Check your spam folder too.',
     backToSignIn: 'Back to sign-in',
     nameTitle: 'What should we call you?',
     useAnotherAccount: 'Use another account',
     termsNotice: 'By continuing you accept the terms of use.',
     takeTour: 'See how it works',
+    signUpWithCode: 'Continue without a password',
   },
   tr: {
     appName: 'Halqa',
@@ -59,12 +60,13 @@ export const auth = defineCatalogue({
     sendResetLink: 'Bağlantıyı gönder',
     resetSentTitle: 'E-postanızı kontrol edin',
     resetSent:
-      '{{email}} adresine ait bir hesap varsa bağlantı yolda. Gereksiz (spam) klasörüne da bakın.',
+      '{{email}} adresine ait bir hesap varsa bağlantı yolda. Gereksiz (spam) klasörüne de bakın.',
     backToSignIn: 'Girişe dön',
     nameTitle: 'Size nasıl hitap edelim?',
     useAnotherAccount: 'Başka hesap kullan',
     termsNotice: 'Devam ederek kullanım koşullarını kabul edersiniz.',
     takeTour: 'Nasıl çalıştığını görün',
+    signUpWithCode: 'Şifresiz devam et',
   },
   ar: {
     appName: 'حلقة',
@@ -98,6 +100,7 @@ export const auth = defineCatalogue({
     useAnotherAccount: 'استخدام حساب آخر',
     termsNotice: 'بالمتابعة فإنك توافق على شروط الاستخدام.',
     takeTour: 'تعرّف على التطبيق',
+    signUpWithCode: 'المتابعة دون كلمة مرور',
   },
   de: {
     appName: 'Halqa',
@@ -132,6 +135,7 @@ export const auth = defineCatalogue({
     useAnotherAccount: 'Anderes Konto verwenden',
     termsNotice: 'Wenn du fortfährst, akzeptierst du die Nutzungsbedingungen.',
     takeTour: 'So funktioniert’s',
+    signUpWithCode: 'Ohne Passwort fortfahren',
   },
   es: {
     appName: 'Halqa',
@@ -165,6 +169,7 @@ export const auth = defineCatalogue({
     useAnotherAccount: 'Usar otra cuenta',
     termsNotice: 'Al continuar aceptas las condiciones de uso.',
     takeTour: 'Ver cómo funciona',
+    signUpWithCode: 'Continuar sin contraseña',
   },
   ja: {
     appName: 'Halqa',
@@ -197,5 +202,6 @@ export const auth = defineCatalogue({
     useAnotherAccount: '別のアカウントを使う',
     termsNotice: '続行すると、利用規約に同意したものとみなされます。',
     takeTour: '使い方を見る',
+    signUpWithCode: 'パスワードなしで続ける',
   },
 });

@@ -41,6 +41,7 @@ export function LanguageGrid(): ReactElement {
                 variant="bodyStrong"
                 color={isSelected ? 'onAccentFill' : 'text'}
                 maxScale={1.5}
+                style={styles.name}
               >
                 {LANGUAGE_NAMES[language]}
               </AppText>
@@ -63,4 +64,5 @@ const styles = StyleSheet.create({
     minHeight: 48,
     borderRadius: radius.pill,
   },
+  name: { flexShrink: 1 },
 });

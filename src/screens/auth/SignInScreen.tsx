@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import Mail from 'lucide-react-native/icons/mail';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,17 +12,19 @@ import { signInSchema } from '../../features/accounts/credentials';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServices } from '../../hooks/useServices';
 import { EmailField, PasswordField } from './AccountFields';
+import { EmailCodeButton } from './EmailCodeButton';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
   const { t } = useTranslation(['auth', 'emailCode']);
   const navigation = useNavigation();
   const { auth } = useServices();
   const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params.email, password: '' },
   });
   const signIn = useServerAction(auth.signIn);
   const submit = handleSubmit(credentials => signIn.mutate(credentials));
+  const getEmail = (): string => getValues('email');
 
   return (
     <Screen header={{}}>
@@ -42,22 +43,17 @@ export function SignInScreen(): ReactElement {
       />
       <ErrorBanner error={signIn.error} onRetry={submit} />
       <Button label={t('signIn')} isBusy={signIn.isPending} onPress={submit} />
-      <Button
-        variant="tonal"
-        icon={Mail}
-        label={t('emailCode:signInWithCode')}
-        onPress={() => navigation.navigate('RequestCode', { email: getValues('email') })}
-      />
+      <EmailCodeButton label={t('emailCode:signInWithCode')} getEmail={getEmail} />
       <Column>
         <Button
           variant="plain"
           label={t('forgotPassword')}
-          onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+          onPress={() => navigation.navigate('ResetPassword', { email: getEmail() })}
         />
         <Button
           variant="plain"
           label={t('needAccount')}
-          onPress={() => navigation.dispatch(StackActions.replace('SignUp'))}
+          onPress={() => navigation.dispatch(StackActions.replace('SignUp', { email: getEmail() }))}
         />
       </Column>
     </Screen>

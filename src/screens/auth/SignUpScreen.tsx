@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,22 +13,24 @@ import { useServices } from '../../hooks/useServices';
 import { useSignUpStore } from '../../store/signUpStore';
 import { useTheme } from '../../theme/useTheme';
 import { EmailField, NameField, PasswordField } from './AccountFields';
+import { EmailCodeButton } from './EmailCodeButton';
 import { TermsNotice } from './TermsNotice';
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const { auth } = useServices();
   const { language } = useTheme();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signUpSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email: route.params.email, password: '' },
   });
   const signUp = useServerAction((credentials: Credentials) => auth.signUp(credentials, language));
   const submit = handleSubmit(({ displayName, email, password }) => {
     useSignUpStore.setState({ email, displayName });
     signUp.mutate({ email, password });
   });
+  const getEmail = (): string => getValues('email');
 
   return (
     <Screen header={{}}>
@@ -54,10 +56,11 @@ export function SignUpScreen(): ReactElement {
       />
       <ErrorBanner error={signUp.error} onRetry={submit} />
       <Button label={t('signUp')} isBusy={signUp.isPending} onPress={submit} />
+      <EmailCodeButton label={t('signUpWithCode')} getEmail={getEmail} />
       <Button
         variant="plain"
         label={t('haveAccount')}
-        onPress={() => navigation.dispatch(StackActions.replace('SignIn'))}
+        onPress={() => navigation.dispatch(StackActions.replace('SignIn', { email: getEmail() }))}
       />
       <TermsNotice />
     </Screen>

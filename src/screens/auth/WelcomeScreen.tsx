@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Column';
@@ -11,28 +11,49 @@ import { HeroCard } from '../../components/molecules/HeroCard';
 import { Screen } from '../../components/organisms/Screen';
 import { spacing } from '../../theme/spacing';
 import { ARABIC_FONT } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
 import { InviteWaitingBanner } from './InviteWaitingBanner';
 import { LanguageGrid } from './LanguageGrid';
 
 const ARABIC_APP_NAME = 'حلقة';
+const MIN_HEIGHT_FOR_MARK = 720;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
+  // The languages must be visible without scrolling.
+  const hasRoomForMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK && !isLargeText;
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          <Button
+            label={t('signUp')}
+            onPress={() => navigation.navigate('SignUp', { email: '' })}
+          />
+          <Button
+            variant="tonal"
+            label={t('signIn')}
+            onPress={() => navigation.navigate('SignIn', { email: '' })}
+          />
+        </>
+      }
+    >
       <InviteWaitingBanner />
       <HeroCard>
         <Column gap="xs" style={styles.hero}>
-          <SegmentRing size={136} isOnHero>
-            <AppText aria-hidden color="heroAccent" style={styles.mark}>
-              {ARABIC_APP_NAME}
-            </AppText>
-          </SegmentRing>
+          {hasRoomForMark && (
+            <SegmentRing size={136} isOnHero>
+              <AppText aria-hidden color="heroAccent" style={styles.mark}>
+                {ARABIC_APP_NAME}
+              </AppText>
+            </SegmentRing>
+          )}
           <AppText role="heading" variant="headline" color="onHero" isCentered>
             {t('appName')}
           </AppText>
-          <AppText color="onHeroMuted" isCentered>
+          <AppText color="onHeroMuted" maxScale={1.3} isCentered>
             {t('tagline')}
           </AppText>
         </Column>
@@ -45,10 +66,6 @@ export function WelcomeScreen(): ReactElement {
         label={t('takeTour')}
         onPress={() => navigation.navigate('Tour')}
       />
-      <Column gap="xs" style={styles.actions}>
-        <Button label={t('signUp')} onPress={() => navigation.navigate('SignUp')} />
-        <Button variant="tonal" label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
-      </Column>
     </Screen>
   );
 }
@@ -56,5 +73,4 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', paddingVertical: spacing.xxs },
   mark: { fontFamily: ARABIC_FONT.bold, fontWeight: 'normal', fontSize: 40, lineHeight: 72 },
-  actions: { marginTop: 'auto' },
 });
