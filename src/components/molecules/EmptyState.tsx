@@ -33,7 +33,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </Column>
   );
 }
@@ -41,4 +41,5 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingVertical: spacing.xl },
   text: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 200 },
 });

@@ -23,7 +23,9 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps}>
-      <AppText color="textMuted">{message}</AppText>
+      <AppText color="textMuted" maxScale={1.6}>
+        {message}
+      </AppText>
       <ErrorBanner error={error} />
       {actions.map(action => (
         <Button key={action.label} {...action} />

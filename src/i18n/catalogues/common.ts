@@ -58,7 +58,7 @@ export const common = defineCatalogue({
     keepEditing: 'Düzenlemeye dön',
     crashTitle: 'Bir sorun oluştu',
     crashMessage: 'Sayfalarınız güvende. Lütfen tekrar deneyin.',
-    tabHome: 'Anasayfa',
+    tabHome: 'Ana sayfa',
     tabGroups: 'Gruplar',
     tabQuran: 'Kur’an',
     tabPrayer: 'Namaz',

@@ -11,13 +11,16 @@ type Props = { icon: LucideIcon; title: string; onPress: () => void };
 
 const MIN_WIDTH = 100;
 
-/** One of a wrapping row of tiles. Its width grows with the text size, so that words stay whole. */
+/** One of a wrapping row of tiles. It widens with the text size, so that words stay whole. */
 export function FeatureTile({ icon, title, onPress }: Props): ReactElement {
-  const { fontScale } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   return (
-    <Card onPress={onPress} style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}>
+    <Card
+      onPress={onPress}
+      style={isLargeText ? styles.row : [styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}
+    >
       <IconBadge icon={icon} fill="accentFill" color="onAccentFill" />
-      <AppText variant="captionStrong" isCentered>
+      <AppText variant="captionStrong" isCentered={!isLargeText} style={styles.title}>
         {title}
       </AppText>
     </Card>
@@ -32,4 +35,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,
   },
+  row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
 });

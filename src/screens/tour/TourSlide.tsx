@@ -11,7 +11,7 @@ import type { TourStep } from './tourSteps';
 
 type Props = { step: TourStep; width: number; height: number };
 
-const DRAWING_HEIGHT_FRACTION = { normal: 0.64, largeText: 0.36 };
+const DRAWING_HEIGHT_FRACTION = { normal: 0.64, largeText: 0.3 };
 
 export const TourSlide = memo(function TourSlide({ step, width, height }: Props): ReactElement {
   const { t } = useTranslation('tour');
@@ -34,7 +34,7 @@ export const TourSlide = memo(function TourSlide({ step, width, height }: Props)
       <AppText role="heading" variant="headline" color="brand" isCentered>
         {t(`${step.name}Title`)}
       </AppText>
-      <AppText color="textMuted" isCentered>
+      <AppText color="textMuted" maxScale={1.5} isCentered>
         {t(`${step.name}Text`)}
       </AppText>
     </ScrollView>
