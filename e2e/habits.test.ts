@@ -3,14 +3,13 @@ import { createTestUser } from '../dev/testing/createTestUser';
 import { readExisting } from '../dev/testing/readState';
 import { listDatesBefore, seedReadingDates } from '../dev/testing/seedReadingDates';
 import { waitUntil } from '../dev/testing/waitUntil';
-import { addDays, toLocalDate } from '../src/features/dates/calendarDate';
+import { addDays } from '../src/features/dates/calendarDate';
 import { createFamily, createFamilyWithJuz5 } from './support/groupSteps';
 import { openPhone } from './support/openPhone';
 import { waitUntilSynced } from './support/queueSteps';
 
 const TIME_ZONE = 'Europe/Istanbul';
-// The Monday of last week: the server accepts only recent reading dates.
-const MONDAY = addDays(toLocalDate(Date.now()), -6 - new Date().getDay());
+const MONDAY = '2027-01-11';
 const MONDAY_NOON = Date.parse(`${MONDAY}T12:00+03:00`);
 const ADD_PAGE = 'Log one page: Juz 5';
 

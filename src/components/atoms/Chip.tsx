@@ -9,9 +9,21 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
-type Props = { label: string; icon?: LucideIcon; fill?: ColorName; color?: ColorName };
+type Props = {
+  label: string;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  fill?: ColorName;
+  color?: ColorName;
+};
 
-export function Chip({ label, icon, fill = 'section', color = 'text' }: Props): ReactElement {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  fill = 'section',
+  color = 'text',
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: colors[fill] }]}>
@@ -19,6 +31,7 @@ export function Chip({ label, icon, fill = 'section', color = 'text' }: Props): 
       <AppText variant="captionStrong" maxScale={1.3} color={color} style={styles.label}>
         {label}
       </AppText>
+      {trailingIcon && <Icon icon={trailingIcon} color={color} size={15} />}
     </Row>
   );
 }
