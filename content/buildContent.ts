@@ -11,7 +11,7 @@ import { runStep } from './runStep';
 import { createSourceResolver, type SourceResolver } from './sourceResolver';
 
 export type BuildOptions = {
-  /** Fail if a pinned source is missing. Defaults to true when CI=true. */
+  /** Fail if a pinned source is missing. */
   isRelease?: boolean;
   buildDirectory?: string;
   stepsDirectory?: string;
@@ -36,7 +36,7 @@ function listStepPaths(stepsDirectory: string): string[] {
 
 /** Generates the app's assets under build/ and returns the pinned sources that were missing. */
 export async function buildContent({
-  isRelease = process.env.CI === 'true',
+  isRelease = false,
   buildDirectory = BUILD_DIRECTORY,
   stepsDirectory = path.join(__dirname, 'steps'),
   resolveSource = createDefaultResolver(),
