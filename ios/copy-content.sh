@@ -2,7 +2,8 @@
 # Xcode build phase: runs the content build and copies its output into the app bundle.
 set -euo pipefail
 
-export PATH="$(dirname "$NODE_BINARY"):$PATH"
+# Xcode does not inherit the shell's PATH, and the content build needs npm and Homebrew's ffmpeg.
+export PATH="$(dirname "$NODE_BINARY"):$PATH:/opt/homebrew/bin:/usr/local/bin"
 resources_directory="$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH"
 cd "$SRCROOT/.."
 

@@ -68,6 +68,11 @@ test('copies the generated content in a build phase', () => {
   expect(phaseNames).toContain('Copy content');
 });
 
+test('ships the privacy manifest, which the App Store requires', () => {
+  const { files } = project.pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid);
+  expect(files.map(({ comment }) => comment)).toContain('PrivacyInfo.xcprivacy in Resources');
+});
+
 test('references no missing source file', () => {
   const paths = Object.values(project.pbxFileReferenceSection())
     .map(reference => reference.path?.replaceAll('"', ''))

@@ -20,11 +20,16 @@
     android:name="android.permission.READ_EXTERNAL_STORAGE"
     tools:node="remove" />
 
+  <uses-feature
+    android:name="android.hardware.location"
+    android:required="false" />
+
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"
     android:icon="@mipmap/ic_launcher"
     android:allowBackup="false"
+    android:dataExtractionRules="@xml/data_extraction_rules"
     android:localeConfig="@xml/locales_config"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
