@@ -36,8 +36,9 @@ const VARIANTS: Record<string, Variant> = {
   'en-dark': { ...BASE_VARIANT, theme: 'dark' },
   'ar-light': { ...BASE_VARIANT, language: 'ar' },
   'tr-430': { ...BASE_VARIANT, language: 'tr', width: 430, height: 932 },
-  'es-light': { ...BASE_VARIANT, language: 'es' },
   'ja-dark': { ...BASE_VARIANT, language: 'ja', theme: 'dark' },
+  // The largest text that keeps side-by-side layouts, on the commonest Android width.
+  'es-360-medium': { ...BASE_VARIANT, language: 'es', width: 360, height: 780, fontScale: 1.3 },
   'de-320': { ...BASE_VARIANT, language: 'de', theme: 'dark', width: 320, height: 694 },
   'de-320-large': { ...BASE_VARIANT, language: 'de', width: 320, height: 694, fontScale: 2 },
 };

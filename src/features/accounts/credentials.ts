@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { displayNameSchema } from './profile';
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 
 export const emailSchema = z
   .string()
@@ -12,7 +12,7 @@ export const emailSchema = z
   .max(254, 'emailInvalid')
   .regex(z.regexes.email, 'emailInvalid');
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, 'passwordTooShort')
   .max(MAX_PASSWORD_LENGTH, 'passwordTooLong');

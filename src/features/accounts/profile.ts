@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { createSingleLineSchema } from '../text/singleLineSchema';
 
 export const LANGUAGES = ['en', 'tr', 'ar', 'de', 'es', 'ja'] as const;
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export const MAX_DISPLAY_NAME_LENGTH = 40;
+const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+const MAX_DISPLAY_NAME_LENGTH = 40;
 
 export const languageSchema = z.enum(LANGUAGES);
 export const themePreferenceSchema = z.enum(THEME_PREFERENCES);

@@ -133,7 +133,7 @@ export const auth = defineCatalogue({
     backToSignIn: 'Zurück zur Anmeldung',
     nameTitle: 'Wie dürfen wir dich nennen?',
     useAnotherAccount: 'Anderes Konto verwenden',
-    termsNotice: 'Wenn du fortfährst, akzeptierst du die Nutzungsbedingungen.',
+    termsNotice: 'Wenn du fortfährst, akzeptierst du die Nutzungs\u00adbedingungen.',
     takeTour: 'So funktioniert’s',
     signUpWithCode: 'Ohne Passwort fortfahren',
   },

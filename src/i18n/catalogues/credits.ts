@@ -124,7 +124,7 @@ export const credits = defineCatalogue({
     fontsSection: 'Schriften',
     uthmaniText: 'Text in uthmanischer Schreibweise',
     simpleText: 'Text in moderner Schreibweise',
-    mushafLinesAndGlosses: 'Mushaf-Zeilen und Wortbedeutungen',
+    mushafLinesAndGlosses: 'Mushaf-Zeilen und Wort\u00adbedeutungen',
     divisionsAndNames: 'Einteilung und Surennamen',
     translations: 'Übersetzungen und Umschriften',
     arabicCommentary: 'Arabischer Kommentar',
