@@ -29,6 +29,8 @@ export type ButtonProps = {
   icon?: LucideIcon;
   /** For screen readers, where `label` alone is ambiguous. */
   accessibleName?: string;
+  /** Limits the system text size for a button of fixed height. */
+  maxScale?: number;
   isBusy?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -54,6 +56,7 @@ export function Button(props: ButtonProps): ReactElement {
         variant={size === 'large' ? 'title' : 'subtitle'}
         color={content}
         isCentered
+        maxScale={props.maxScale}
         style={styles.label}
       >
         {label}

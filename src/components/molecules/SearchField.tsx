@@ -10,12 +10,14 @@ type Props = {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  /** Called for the keyboard's search key. */
+  onSubmit?: () => void;
   autoFocus?: boolean;
 };
 
 const MAX_QUERY_LENGTH = 100;
 
-export function SearchField({ label, value, onChange, autoFocus }: Props): ReactElement {
+export function SearchField({ label, value, onChange, onSubmit, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -24,6 +26,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
       placeholder={label}
       value={value}
       onChangeText={onChange}
+      onSubmitEditing={onSubmit}
       maxLength={MAX_QUERY_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"
