@@ -1,8 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { ServicesContext } from '../../hooks/useServices';
 import { SessionContext } from '../../hooks/useSession';
+import { markAlarmScreenOpen } from '../../store/alarmScreenStore';
 import { useCountedPagesStore } from '../../store/countedPagesStore';
 import { setHighlight } from '../../store/highlightStore';
 import { usePageDwell } from './usePageDwell';
@@ -55,7 +57,15 @@ describe('a page outside a group', () => {
   test('does not count while the app is in the background', () => {
     showPage(42);
     const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
-    onAppStateChange('background');
+    AppState.currentState = 'background';
+    act(() => onAppStateChange('background'));
+    advanceTime(60_000);
+    expect(enqueue).not.toHaveBeenCalled();
+  });
+
+  test('does not count behind the alarm screen, which makes the app state active', () => {
+    showPage(42);
+    renderHook(() => useEffect(markAlarmScreenOpen, []));
     advanceTime(60_000);
     expect(enqueue).not.toHaveBeenCalled();
   });
