@@ -122,3 +122,21 @@ test('another phone continues after the last section read', async () => {
   await otherPhone.waitForControl('Section 3, Read');
   await otherPhone.waitForControl('Continue: Section 4');
 });
+
+test('sections marked offline on two phones are all kept', async () => {
+  const elif = await createTestUser({ displayName: 'Elif' });
+  const phones = await Promise.all([openJawshan(elif), openJawshan(elif)]);
+  for (const [index, phone] of phones.entries()) {
+    await phone.press(`Section ${index + 1}`);
+    await phone.setOffline(true);
+    await phone.press('Mark as read');
+    await phone.press('Back');
+  }
+
+  await Promise.all(phones.map(phone => phone.setOffline(false)));
+
+  for (const phone of phones) {
+    await phone.waitForControl('Section 1, Read');
+    await phone.waitForControl('Section 2, Read');
+  }
+});

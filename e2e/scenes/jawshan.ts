@@ -3,11 +3,13 @@ import { createTestGroup } from '../../dev/testing/createTestGroup';
 import { createTestUser } from '../../dev/testing/createTestUser';
 import {
   getSectionPath,
+  JAWSHAN_PREVIEWS_PATH,
   JAWSHAN_SECTIONS,
   type JawshanLine,
 } from '../../src/features/jawshan/jawshanText';
 import { changeMarks, EMPTY_MARK_SET } from '../../src/features/preferences/markSet';
 import { openPhone } from '../support/openPhone';
+import { damageContent, stallContent } from '../support/readerSteps';
 import type { Scene } from '../support/scene';
 
 /** The list and the reader, alone and for a group. */
@@ -26,7 +28,16 @@ export const runScene: Scene = async capture => {
   });
 
   const phone = await openPhone({ user: elif });
+  await stallContent(phone, JAWSHAN_PREVIEWS_PATH);
   await phone.openLink('halqa://jawshan');
+  await capture(phone, 'list-loading');
+  await phone.restart();
+  await damageContent(phone, JAWSHAN_PREVIEWS_PATH);
+  await phone.press(/^Jawshan al-Kabir/);
+  await phone.waitForControl('Try again');
+  await capture(phone, 'list-error');
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await phone.press('Try again');
   await phone.waitForControl(/^Section 2, Your part/);
   await capture(phone, 'list-new');
   await phone.press('Start reading');
@@ -41,18 +52,26 @@ export const runScene: Scene = async capture => {
   await phone.press('Next section');
   await phone.waitForText('Yā sayyida s-sādāt');
   await capture(phone, 'section-for-group');
+  await phone.setOffline(true);
+  await phone.press('Mark as read');
+  await capture(phone, 'section-offline');
+  await phone.press('Undo');
+  await phone.setOffline(false);
 
   await phone.page.route(`**/${getSectionPath(3)}`, async route => {
     const lines: JawshanLine[] = await (await route.fetch()).json();
     await route.fulfill({ json: lines.map(line => ({ ...line, arabic: null })) });
   });
-  await phone.page.route(`**/${getSectionPath(4)}`, route => route.abort());
+  await damageContent(phone, getSectionPath(4));
+  await stallContent(phone, getSectionPath(5));
   await phone.press('Next section');
   await phone.waitForText(/lacks the Arabic text/);
   await capture(phone, 'section-without-arabic');
   await phone.press('Next section');
   await phone.waitForControl('Try again');
   await capture(phone, 'section-error');
+  await phone.press('Next section');
+  await capture(phone, 'section-loading');
   await phone.press('Back');
 
   await setReadSections(JAWSHAN_SECTIONS.slice(0, 37));

@@ -1,11 +1,14 @@
+import { collections } from '../../dev/testing/admin';
 import { ALL_PAGES } from '../../dev/testing/createTestGroup';
 import { createFamily, createFamilyWithJuz5, openGroupAs } from '../support/groupSteps';
 import { openPhone } from '../support/openPhone';
 import {
   chooseSettings,
+  damageContent,
   openReaderAt,
   SEARCH_FIELD,
   setHighlight,
+  stallContent,
   waitForMushafPage,
 } from '../support/readerSteps';
 import type { Capture, Scene } from '../support/scene';
@@ -33,11 +36,20 @@ async function capturePages(capture: Capture): Promise<void> {
   await setHighlight(phone, null);
   for (let count = 0; count < 3; count++) await phone.press('Zoom in');
   await capture(phone, 'zoomed');
+
+  await damageContent(phone, 'quran/mushaf/43.json');
+  await phone.press('Next page');
+  await phone.waitForControl('Try again');
+  await capture(phone, 'page-error');
+  await stallContent(phone, 'quran/mushaf/44.json');
+  await phone.press('Next page');
+  await capture(phone, 'page-loading');
 }
 
 async function capturePart(capture: Capture): Promise<void> {
   const phone = await openGroupAs((await createFamilyWithJuz5(12)).member);
   await phone.press(/page 94$/);
+  await chooseSettings(phone, 'Mushaf pages');
   await waitForMushafPage(phone, 94);
   await setHighlight(phone, { surah: 4, verse: 96, words: { first: 6, endExclusive: 7 } });
   await capture(phone, 'part');
@@ -52,6 +64,26 @@ async function capturePart(capture: Capture): Promise<void> {
   await phone.press('To page 95');
   await chooseSettings(phone, 'Text');
   await capture(phone, 'part-text');
+}
+
+async function capturePartEnd(capture: Capture): Promise<void> {
+  const { member, groupId } = await createFamily(({ member: holder }) => ({
+    getHolding: ({ index }) => (index === 30 ? { holder, pagesRead: 22 } : null),
+  }));
+  const phone = await openGroupAs(member);
+  await phone.press(/page 604$/);
+  await chooseSettings(phone, 'Text');
+  await phone.waitForControl('Next surah');
+  await capture(phone, 'part-next-surah');
+  await chooseSettings(phone, 'Mushaf pages');
+  await phone.press('Page read');
+  await phone.waitForText('23 of 23');
+  await capture(phone, 'part-finished');
+
+  const [unit] = (await collections.units(groupId).where('index', '==', 30).get()).docs;
+  await unit?.ref.update({ holderId: null, status: 'free', pagesRead: 0, revision: 1000 });
+  await phone.waitForText(/no longer yours/);
+  await capture(phone, 'part-lost');
 }
 
 async function captureClosingPrayer(capture: Capture): Promise<void> {
@@ -72,5 +104,6 @@ async function captureClosingPrayer(capture: Capture): Promise<void> {
 export const runScene: Scene = async capture => {
   await capturePages(capture);
   await capturePart(capture);
+  await capturePartEnd(capture);
   await captureClosingPrayer(capture);
 };

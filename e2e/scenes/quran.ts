@@ -2,9 +2,11 @@ import { createTestUser } from '../../dev/testing/createTestUser';
 import { openPhone } from '../support/openPhone';
 import {
   chooseSettings,
+  damageContent,
   getVerseRow,
   SEARCH_FIELD,
   setHighlight,
+  stallContent,
   waitForTopVerse,
 } from '../support/readerSteps';
 import type { Scene } from '../support/scene';
@@ -67,11 +69,25 @@ export const runScene: Scene = async capture => {
   await phone.page.getByTestId('basmala').waitFor();
   await capture(phone, 'surah-opening');
 
-  await phone.page.route('**/quran/text/hafs/98.json', route => route.fulfill({ body: '["' }));
+  await damageContent(phone, 'quran/text/hafs/98.json');
   await phone.press(/^Next: /);
   await phone.waitForControl('Try again');
   await capture(phone, 'damaged-asset');
   await phone.press('Back');
+  await stallContent(phone, 'quran/text/hafs/99.json');
+  await phone.fill(SEARCH_FIELD, '99:1');
+  await phone.press(/ 99:1/);
+  await capture(phone, 'text-loading');
+  await phone.press('Back');
   await phone.press('Back');
   await capture(phone, 'bookmarks');
+
+  await damageContent(phone, 'quran/search/*.json');
+  await phone.press('Search the Quran');
+  await phone.fill(SEARCH_FIELD, 'patience');
+  await phone.waitForControl('Try again');
+  await capture(phone, 'search-error');
+  await stallContent(phone, 'quran/search/*.json');
+  await phone.fill(SEARCH_FIELD, 'prayer');
+  await capture(phone, 'search-loading');
 };

@@ -2,6 +2,7 @@ import {
   disconnectPhone,
   openListenerPhone,
   openSampleDownloads,
+  RECITATION_URLS,
 } from '../support/recitationSteps';
 import type { Scene } from '../support/scene';
 
@@ -11,7 +12,11 @@ export const runScene: Scene = async capture => {
   await phone.openLink('halqa://downloads');
   await phone.waitForText('No recitations yet');
   await capture(phone, 'downloads-empty');
+  await phone.page.route('**/sizes.json', route => route.fulfill({ status: 404 }), { times: 1 });
   await openSampleDownloads(phone);
+  await phone.waitForControl('Try again');
+  await capture(phone, 'reciter-sizes-error');
+  await phone.press('Try again');
   await phone.waitForText(/^0\sMB of/);
   await capture(phone, 'reciter-empty');
   await phone.press('Download all');
@@ -22,10 +27,13 @@ export const runScene: Scene = async capture => {
   await phone.page.route('**/3.mp3', () => undefined);
   await phone.press('Download all');
   await phone.getByRole('dialog').getByRole('button', { name: 'Download all' }).click();
-  await phone.waitForText('Downloads that failed: 1');
+  await phone.waitForText('Failed downloads: 1');
   await capture(phone, 'reciter-downloading');
   await phone.press('Delete Al-Fatihah');
   await capture(phone, 'delete-surah');
+  await phone.press('Cancel');
+  await phone.press('Delete all');
+  await capture(phone, 'delete-all');
   await phone.press('Cancel');
   await phone.press('Back');
   await capture(phone, 'downloads');
@@ -42,6 +50,9 @@ export const runScene: Scene = async capture => {
   await phone.press(/^Reciter/);
   await capture(phone, 'player-reciters');
   await phone.press('Close');
+  await phone.press(/^Speed/);
+  await capture(phone, 'player-speeds');
+  await phone.press('Close');
   await phone.press(/^Sleep timer/);
   await capture(phone, 'player-sleep-timer');
   await phone.press('20 minutes', 'radio');
@@ -55,6 +66,7 @@ export const runScene: Scene = async capture => {
   await phone.press('Back');
   await disconnectPhone(phone);
   await phone.press('Download An-Nisa');
+  await phone.getByText(/^No connection\. Downloaded/).scrollIntoViewIfNeeded();
   await capture(phone, 'reciter-offline');
   await phone.press('Back');
   await phone.press('Back');
@@ -66,4 +78,8 @@ export const runScene: Scene = async capture => {
   await capture(phone, 'player-failed');
   await phone.press('Close');
   await capture(phone, 'home-failed');
+  await phone.setOffline(false);
+  await phone.page.route(RECITATION_URLS, () => undefined);
+  await phone.press('Try again');
+  await capture(phone, 'home-loading');
 };

@@ -64,3 +64,13 @@ export async function waitForMushafPage(phone: Phone, page: number): Promise<voi
     return box && box.width > 0 && box.left >= 0 && box.right <= innerWidth;
   }, page);
 }
+
+/** Leaves each read of the content files that match `glob` unanswered. */
+export async function stallContent(phone: Phone, glob: string): Promise<void> {
+  await phone.page.route(`**/content/${glob}`, () => undefined);
+}
+
+/** Answers each read of the content files that match `glob` with truncated JSON. */
+export async function damageContent(phone: Phone, glob: string): Promise<void> {
+  await phone.page.route(`**/content/${glob}`, route => route.fulfill({ body: '["' }));
+}

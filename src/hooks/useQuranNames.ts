@@ -22,6 +22,9 @@ export function useQuranNames(): QuranNames {
     getVerseName: key => `${getSurahName(key.surah, language)} ${formatVerseKey(key)}`,
     getPageName,
     getJuzName,
-    getPageLocation: page => `${getJuzName(getJuzOfPage(page))} · ${getPageName(page)}`,
+    getPageLocation: page =>
+      [getJuzName(getJuzOfPage(page)), getPageName(page)]
+        .map(name => name.replace(' ', '\u00a0'))
+        .join(' · '),
   };
 }

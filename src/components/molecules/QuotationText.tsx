@@ -9,7 +9,7 @@ import {
 import { formatVerseMarker } from '../../features/quran/quranFonts';
 import { getSurahName } from '../../features/quran/surahs';
 import { padPauseMarks } from '../../features/quran/verseText';
-import { useReaderSettingsStore } from '../../store/readerSettingsStore';
+import { useQuranFontSize } from '../../hooks/useQuranFontSize';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { Column } from '../atoms/Column';
@@ -24,7 +24,7 @@ const HERO_COLORS = { arabic: 'onHero', translation: 'onHeroMuted', accent: 'her
 /** Draws the result of useQuotation: the Arabic, the translation and the reference, centred. */
 export function QuotationText({ quotation, isOnHero }: Props): ReactElement {
   const { colors, language } = useTheme();
-  const fontSize = useReaderSettingsStore(settings => settings.fontSize);
+  const fontSize = useQuranFontSize();
   const { reference, fontId, verses, translation } = quotation;
   const roles = isOnHero ? HERO_COLORS : SURFACE_COLORS;
   return (

@@ -50,7 +50,8 @@ export function DownloadRow(props: Props): ReactElement {
   const { formatSize } = useRecitationText();
   const { downloadQueue } = useRecitation();
   const isOnline = useIsOnline();
-  const name = getSurahName(surah, useTheme().language);
+  const { language, isLargeText } = useTheme();
+  const name = getSurahName(surah, language);
   const download = useDownload({ reciterId, surah });
 
   const enqueue = (): void => downloadQueue.enqueue(reciterId, [surah]);
@@ -73,20 +74,28 @@ export function DownloadRow(props: Props): ReactElement {
     },
   }[download?.status ?? 'absent'];
 
+  const status =
+    caption === null ? (
+      <DownloadProgress />
+    ) : (
+      <AppText variant="caption" color={download?.failure ? 'danger' : 'textMuted'}>
+        {caption}
+      </AppText>
+    );
+
   return (
-    <Row>
-      {props.leading}
-      <Column isFlexible>
-        <AppText variant="bodyStrong">{props.title}</AppText>
-        {caption === null ? (
-          <DownloadProgress />
-        ) : (
-          <AppText variant="caption" color={download?.failure ? 'danger' : 'textMuted'}>
-            {caption}
+    <Column gap="xxs">
+      <Row>
+        {props.leading}
+        <Column isFlexible>
+          <AppText variant="bodyStrong" maxScale={1.6}>
+            {props.title}
           </AppText>
-        )}
-      </Column>
-      {button && <IconButton {...button} fill="track" />}
-    </Row>
+          {!isLargeText && status}
+        </Column>
+        {button && <IconButton {...button} fill="track" />}
+      </Row>
+      {isLargeText && status}
+    </Column>
   );
 }

@@ -1,10 +1,11 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { getSurahName } from '../../features/quran/surahs';
-import { formatVerseKey, type VerseKey } from '../../features/quran/verses';
+import type { VerseKey } from '../../features/quran/verses';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useQuranNames } from '../../hooks/useQuranNames';
 import { usePlaybackState, useRecitation } from '../../hooks/useRecitation';
 import { useRecitationText } from '../../hooks/useRecitationText';
 import { useRecitationStore } from '../../store/recitationStore';
@@ -13,6 +14,7 @@ import { getShadow } from '../../theme/shadows';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Row';
 import { Tappable } from '../atoms/Tappable';
@@ -27,14 +29,14 @@ const MAX_TEXT_SCALE = 1.3;
 
 function ActiveMiniPlayer({ verse, style }: Props & { verse: VerseKey }): ReactElement {
   const { t } = useTranslation('recitation');
-  const { colors, language } = useTheme();
+  const { colors } = useTheme();
   const { getReciterName } = useRecitationText();
   const { playback } = useRecitation();
   const sheet = useDisclosure();
   const reciterId = useRecitationStore(state => state.reciterId);
   const isPlaying = usePlaybackState(state => state.isPlaying);
   const failure = usePlaybackState(state => state.failure);
-  const title = `${getSurahName(verse.surah, language)} ${formatVerseKey(verse)}`;
+  const title = useQuranNames().getVerseName(verse);
 
   return (
     <>
@@ -51,15 +53,19 @@ function ActiveMiniPlayer({ verse, style }: Props & { verse: VerseKey }): ReactE
           >
             {title}
           </AppText>
-          <AppText
-            role={failure ? 'alert' : undefined}
-            variant="caption"
-            color={failure ? 'heroAccent' : 'onHeroMuted'}
-            numberOfLines={failure ? undefined : 1}
-            maxScale={MAX_TEXT_SCALE}
-          >
-            {failure ? t(failure) : getReciterName(reciterId)}
-          </AppText>
+          <Row gap="xxs">
+            <AppText
+              style={styles.subtitle}
+              role={failure ? 'alert' : undefined}
+              variant="caption"
+              color={failure ? 'heroAccent' : 'onHeroMuted'}
+              numberOfLines={failure ? undefined : 1}
+              maxScale={MAX_TEXT_SCALE}
+            >
+              {failure ? t(failure) : getReciterName(reciterId)}
+            </AppText>
+            {!failure && <Icon icon={ChevronUp} color="onHeroMuted" size={18} />}
+          </Row>
         </Tappable>
         {isPlaying ? (
           <SkipButton step={1} fill="transparent" />
@@ -93,5 +99,6 @@ export function DockedMiniPlayer(): ReactElement {
 const styles = StyleSheet.create({
   bar: { borderRadius: radius.hero, padding: spacing.xs, paddingStart: spacing.lg },
   docked: { marginHorizontal: spacing.sm, marginTop: spacing.xxs, marginBottom: spacing.md },
+  subtitle: { flexShrink: 1 },
   text: { flex: 1, minHeight: PLAY_BUTTON_SIZE, justifyContent: 'center' },
 });

@@ -1,5 +1,11 @@
 import { JUZ_COUNT, PAGE_COUNT } from '../quran/juzPages';
-import { getVerseCount, SURAH_COUNT } from '../quran/verses';
+import {
+  getJuzVerseRange,
+  getPageVerseRange,
+  getVerseCount,
+  SURAH_COUNT,
+  type VerseKey,
+} from '../quran/verses';
 import { type QueryTokens, tokenizeQuery } from './queryTokens';
 import { findNamedVerses, resolveSurahName, searchSurahNames } from './surahNameSearch';
 
@@ -19,6 +25,19 @@ export type ReferenceSearchResult = { matches: QuranReference[]; problems: Range
 /** A longer query is no reference; it is left to word search. */
 const MAX_REFERENCE_LENGTH = 100;
 const MAX_NUMBERS = { surah: SURAH_COUNT, page: PAGE_COUNT, juz: JUZ_COUNT };
+
+export function getFirstVerse(reference: QuranReference): VerseKey {
+  switch (reference.type) {
+    case 'verse':
+      return { surah: reference.surah, verse: reference.verse };
+    case 'surah':
+      return { surah: reference.surah, verse: 1 };
+    case 'page':
+      return getPageVerseRange(reference.page).first;
+    case 'juz':
+      return getJuzVerseRange(reference.juz).first;
+  }
+}
 
 function isInRange(number: number, max: number): boolean {
   return number >= 1 && number <= max;

@@ -1,11 +1,17 @@
 import type { Unit } from '../groups/group';
+import { getPageOfVerse, getPageVerseRange, isSameVerse, type VerseKey } from '../quran/verses';
+import type { ReaderMode } from './position';
 
 type PartProgress = Pick<Unit, 'startPage' | 'endPage' | 'pagesRead'>;
 
 /** What the reader offers on the page in view. */
 export type PartAction =
   /** `pageCount` is more than 1 if the user turned past pages without logging them. */
-  { type: 'log'; pageCount: number } | { type: 'return'; page: number } | { type: 'finished' };
+  | { type: 'log'; pageCount: number }
+  /** Text mode shows one surah, and the page goes on in the next. */
+  | { type: 'nextSurah'; verse: VerseKey }
+  | { type: 'return'; page: number }
+  | { type: 'finished' };
 
 /** Returns the first unread page, or the last page of a finished part. */
 export function getResumePage({ startPage, endPage, pagesRead }: PartProgress): number {
@@ -20,10 +26,27 @@ export function isLastLoggedPage({ startPage, pagesRead }: PartProgress, page: n
   return pagesRead > 0 && page === startPage + pagesRead - 1;
 }
 
-export function getPartAction(part: PartProgress, page: number): PartAction {
+/** In text mode, a page that the user has only just reached, or that spans surahs, is not logged early. */
+export function getPartAction(
+  part: PartProgress,
+  verseInView: VerseKey,
+  mode: ReaderMode,
+): PartAction {
+  const page = getPageOfVerse(verseInView);
   const firstUnreadPage = part.startPage + part.pagesRead;
   if (firstUnreadPage > part.endPage) return { type: 'finished' };
-  return firstUnreadPage <= page && page <= part.endPage
-    ? { type: 'log', pageCount: page - firstUnreadPage + 1 }
-    : { type: 'return', page: firstUnreadPage };
+  if (page < firstUnreadPage || page > part.endPage)
+    return { type: 'return', page: firstUnreadPage };
+
+  const passedPageCount = page - firstUnreadPage;
+  if (mode === 'text') {
+    const { first, last } = getPageVerseRange(page);
+    if (passedPageCount > 0 && isSameVerse(verseInView, first)) {
+      return { type: 'log', pageCount: passedPageCount };
+    }
+    if (last.surah > verseInView.surah) {
+      return { type: 'nextSurah', verse: { surah: verseInView.surah + 1, verse: 1 } };
+    }
+  }
+  return { type: 'log', pageCount: passedPageCount + 1 };
 }

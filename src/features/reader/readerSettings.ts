@@ -12,7 +12,8 @@ export const READER_THEMES = ['auto', 'light', 'sepia', 'dark'] as const;
 
 export const readerSettingsSchema = z.object({
   fontId: z.enum(QURAN_FONT_IDS),
-  fontSize: z.int().min(FONT_SIZE.min).max(FONT_SIZE.max),
+  /** Null follows the system text size. */
+  fontSize: z.int().min(FONT_SIZE.min).max(FONT_SIZE.max).nullable(),
   layout: z.enum(['cards', 'flowing']),
   /** Null until the user chooses; `selectTranslation` then decides by language. */
   translationId: z.enum(TRANSLATION_IDS).nullable(),
@@ -21,15 +22,15 @@ export const readerSettingsSchema = z.object({
   showCommentary: z.boolean(),
   theme: z.enum(READER_THEMES),
   zoom: z.number().min(ZOOM.min).max(ZOOM.max),
-  /** The mode for a group's part. The mode of the user's own reading is in the position. */
-  partMode: readerModeSchema,
+  /** The chosen mode for a group's part. That of the user's own reading is in the position. */
+  partMode: readerModeSchema.nullable(),
 });
 
 export type ReaderSettings = z.infer<typeof readerSettingsSchema>;
 
 export const DEFAULT_READER_SETTINGS: ReaderSettings = {
   fontId: DEFAULT_QURAN_FONT_ID,
-  fontSize: FONT_SIZE.initial,
+  fontSize: null,
   layout: 'cards',
   translationId: null,
   showTranslation: null,
@@ -37,7 +38,7 @@ export const DEFAULT_READER_SETTINGS: ReaderSettings = {
   showCommentary: false,
   theme: 'auto',
   zoom: ZOOM.min,
-  partMode: 'mushaf',
+  partMode: null,
 };
 
 /** `id` is set even while the translation is hidden, because word search needs one. */
@@ -57,9 +58,4 @@ export function selectTranslation(
 /** Returns the allowed zoom that is nearest to `zoom`. */
 export function snapZoom(zoom: number): number {
   return Math.min(Math.max(Math.round(zoom / ZOOM.step) * ZOOM.step, ZOOM.min), ZOOM.max);
-}
-
-/** Returns the size factor of translations, which grow with an enlarged Arabic text. */
-export function getEditionScale(fontSize: number): number {
-  return Math.max(fontSize / FONT_SIZE.initial, 1);
 }

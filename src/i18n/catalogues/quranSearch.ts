@@ -104,7 +104,7 @@ export const quranSearch = defineCatalogue({
     byVerse: '章と節',
     byPage: 'ページまたはジュズ',
     byWord: 'アラビア語または翻訳の中の言葉',
-    resultCount_other: '{{count}}件の節',
+    resultCount_other: '{{count}}節が見つかりました',
     noResultsTitle: '見つかりませんでした',
     noResults: 'つづりを確認するか、言葉を減らしてみてください。',
     verseRange: '{{name}}の節は1〜{{max}}です。',

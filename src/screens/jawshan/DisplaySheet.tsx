@@ -6,6 +6,7 @@ import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { Sheet, type SheetProps } from '../../components/organisms/Sheet';
 import { JAWSHAN_FONT_SIZE, useJawshanDisplayStore } from '../../store/jawshanStore';
 import { useTheme } from '../../theme/useTheme';
+import { useJawshanFontSize } from './useJawshanFontSize';
 
 export function DisplaySheet(props: Omit<SheetProps, 'title'>): ReactElement {
   const { t } = useTranslation('jawshan');
@@ -17,11 +18,9 @@ export function DisplaySheet(props: Omit<SheetProps, 'title'>): ReactElement {
     <Sheet {...props} title={t('textSettings')}>
       <ListSection>
         <Stepper
+          {...JAWSHAN_FONT_SIZE}
           label={t('textSize')}
-          value={display.fontSize}
-          min={JAWSHAN_FONT_SIZE.min}
-          max={JAWSHAN_FONT_SIZE.max}
-          step={JAWSHAN_FONT_SIZE.step}
+          value={useJawshanFontSize()}
           onChange={fontSize => setState({ fontSize })}
         />
         {language !== 'ar' && (

@@ -11,6 +11,7 @@ import { useJawshanSection } from '../../hooks/useJawshan';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useServices } from '../../hooks/useServices';
 import { useJawshanProgressStore } from '../../store/jawshanStore';
+import { useTheme } from '../../theme/useTheme';
 import { DisplaySheet } from './DisplaySheet';
 import { SectionFooter } from './SectionFooter';
 import { SectionText } from './SectionText';
@@ -24,6 +25,7 @@ export function JawshanSectionScreen({ route }: Props): ReactElement {
   const { t } = useTranslation('jawshan');
   const navigation = useNavigation();
   const { clock } = useServices();
+  const { isLargeText } = useTheme();
   const getSectionName = useSectionName();
   const query = useJawshanSection(section);
   const sheet = useDisclosure();
@@ -41,13 +43,14 @@ export function JawshanSectionScreen({ route }: Props): ReactElement {
       key={section}
       header={{
         title: getSectionName(section),
-        subtitle: t('title'),
+        subtitle: isLargeText ? undefined : t('title'),
         actions: <IconButton icon={Type} label={t('textSettings')} onPress={sheet.open} />,
       }}
       footer={
         <SectionFooter
           section={section}
           groupId={groupId}
+          isTextMissing={query.isError}
           onOpen={nextSection =>
             navigation.navigate('JawshanSection', { section: nextSection, groupId })
           }

@@ -11,22 +11,29 @@ import { Row } from '../../components/atoms/Row';
 import { Tappable } from '../../components/atoms/Tappable';
 import { FinishGroupSheet } from '../../components/organisms/FinishGroupSheet';
 import { FINAL_PRAYER_SECTION } from '../../features/jawshan/jawshanText';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { radius } from '../../theme/radius';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { useSectionMark } from './useSectionMark';
 
-type Props = { section: number; groupId: string | undefined; onOpen: (section: number) => void };
+type Props = {
+  section: number;
+  groupId: string | undefined;
+  isTextMissing: boolean;
+  onOpen: (section: number) => void;
+};
 
 const BUTTON_SIZE = 56;
 /** The footer never scrolls, so its text grows less than the prayer's. */
 const MAX_TEXT_SCALE = 1.2;
 
-export function SectionFooter({ section, groupId, onOpen }: Props): ReactElement {
+export function SectionFooter({ section, groupId, isTextMissing, onOpen }: Props): ReactElement {
   const { t } = useTranslation(['jawshan', 'groups']);
   const { colors } = useTheme();
   const { isRead, part, isLoading, setRead, confirmation } = useSectionMark(section, groupId);
-  const groupNote = part && t(isRead ? 'loggedFor' : 'countsFor', { title: part.group.title });
+  const loggedKey = useIsOnline() ? 'loggedFor' : 'pendingFor';
+  const groupNote = part && t(isRead ? loggedKey : 'countsFor', { title: part.group.title });
 
   return (
     <>
@@ -63,13 +70,18 @@ export function SectionFooter({ section, groupId, onOpen }: Props): ReactElement
         {isRead ? (
           <Row gap="xs" style={[styles.mark, { backgroundColor: colors.brandSoft }]}>
             <Icon icon={Check} color="onBrandSoft" />
-            <AppText variant="subtitle" color="onBrandSoft" maxScale={MAX_TEXT_SCALE}>
+            <AppText
+              variant="subtitle"
+              color="onBrandSoft"
+              maxScale={MAX_TEXT_SCALE}
+              style={styles.markText}
+            >
               {t('read')}
             </AppText>
           </Row>
         ) : (
           <Tappable
-            disabled={isLoading}
+            disabled={isLoading || isTextMissing}
             onPress={() => setRead(true)}
             style={[styles.mark, { backgroundColor: colors.brandFill }]}
           >
@@ -98,6 +110,7 @@ const styles = StyleSheet.create({
   note: { paddingHorizontal: spacing.xs },
   noteText: { flex: 1 },
   undo: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
+  markText: { flexShrink: 1 },
   mark: {
     flex: 1,
     minHeight: BUTTON_SIZE,

@@ -3,15 +3,15 @@ import { StyleSheet, type TextStyle } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { selectLineTexts, type JawshanLine } from '../../features/jawshan/jawshanText';
+import { getTranslationScale } from '../../features/text/fontSizeRange';
 import { JAWSHAN_FONT_SIZE, useJawshanDisplayStore } from '../../store/jawshanStore';
 import { spacing } from '../../theme/spacing';
 import { ARABIC_FONT } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
+import { useJawshanFontSize } from './useJawshanFontSize';
 
 const TRANSLATION_FONT_SIZE = 16;
-/** The system text size and the reader's own multiply, up to these sizes in points. */
-const MAX_ARABIC_SIZE = 52;
-const MAX_TRANSLATION_SIZE = 32;
+const MAX_TRANSLATION_SCALE = 2;
 
 function getSizeStyle(fontSize: number, lineHeightRatio: number): TextStyle {
   return { fontSize, lineHeight: Math.round(fontSize * lineHeightRatio) };
@@ -22,12 +22,13 @@ type Props = { line: JawshanLine; isOnHero?: boolean };
 /** One line in Arabic, transliteration and translation, at the reader's size. */
 export function SectionLine({ line, isOnHero }: Props): ReactElement {
   const { language, fontScale } = useTheme();
-  const { fontSize, ...visibility } = useJawshanDisplayStore();
-  const { arabic, transliteration, translation } = selectLineTexts(line, language, visibility);
-  const scale = (fontSize / JAWSHAN_FONT_SIZE.default) * fontScale;
-  const arabicSize = getSizeStyle(Math.min(fontSize * fontScale, MAX_ARABIC_SIZE), 2);
+  const fontSize = useJawshanFontSize();
+  const display = useJawshanDisplayStore();
+  const { arabic, transliteration, translation } = selectLineTexts(line, language, display);
+  const arabicSize = getSizeStyle(fontSize, 2);
+  const translationScale = Math.max(getTranslationScale(fontSize, JAWSHAN_FONT_SIZE), fontScale);
   const translationSize = getSizeStyle(
-    Math.min(Math.max(TRANSLATION_FONT_SIZE * scale, 14), MAX_TRANSLATION_SIZE),
+    TRANSLATION_FONT_SIZE * Math.min(translationScale, MAX_TRANSLATION_SCALE),
     1.5,
   );
 

@@ -48,7 +48,7 @@ function SearchButton(): ReactElement {
       style={[styles.search, { backgroundColor: colors.section }]}
     >
       <Icon icon={Search} color="textMuted" size={20} />
-      <AppText color="textMuted" style={styles.searchLabel}>
+      <AppText color="textMuted" numberOfLines={1} maxScale={1.4} style={styles.searchLabel}>
         {t('title')}
       </AppText>
     </Tappable>
@@ -91,7 +91,16 @@ export function QuranScreen(): ReactElement {
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <EmptyState icon={Bookmark} title={t('noBookmarksTitle')} message={t('noBookmarks')} />
+          <EmptyState
+            icon={Bookmark}
+            title={t('noBookmarksTitle')}
+            message={t('noBookmarks')}
+            action={{
+              label: t('chooseSurah'),
+              variant: 'tonal',
+              onPress: () => setListName('surahs'),
+            }}
+          />
         }
       />
     </Screen>

@@ -11,13 +11,8 @@ import { Column } from '../../components/atoms/Column';
 import { Icon } from '../../components/atoms/Icon';
 import { Row } from '../../components/atoms/Row';
 import { getSurahName } from '../../features/quran/surahs';
-import {
-  getJuzVerseRange,
-  getPageOfVerse,
-  getPageVerseRange,
-  type VerseKey,
-} from '../../features/quran/verses';
-import type { QuranReference } from '../../features/quranSearch/parseQuranReference';
+import { getPageOfVerse, type VerseKey } from '../../features/quran/verses';
+import { getFirstVerse, type QuranReference } from '../../features/quranSearch/parseQuranReference';
 import { useQuranNames } from '../../hooks/useQuranNames';
 import { useSurahSummary } from '../../hooks/useSurahSummary';
 import { radius } from '../../theme/radius';
@@ -36,10 +31,7 @@ function ReaderLink({ badge, title, subtitle, target, trailing }: LinkProps): Re
   const navigation = useNavigation();
   const { colors } = useTheme();
   return (
-    <Card
-      onPress={() => navigation.navigate('Reader', { surah: target.surah, verse: target.verse })}
-      style={styles.card}
-    >
+    <Card onPress={() => navigation.navigate('Reader', target)} style={styles.card}>
       <Row>
         <View style={[styles.badge, { backgroundColor: colors.section }]}>
           {typeof badge === 'number' ? (
@@ -79,38 +71,35 @@ function SurahLink({ surah }: { surah: number }): ReactElement {
 /** A surah, juz, page or verse as a row that opens the reader there. */
 export function ReferenceRow({ reference }: { reference: QuranReference }): ReactElement {
   const { getVerseName, getPageName, getJuzName, getPageLocation } = useQuranNames();
+  const target = getFirstVerse(reference);
   switch (reference.type) {
     case 'surah':
       return <SurahLink surah={reference.surah} />;
-    case 'juz': {
-      const { first } = getJuzVerseRange(reference.juz);
+    case 'juz':
       return (
         <ReaderLink
           badge={reference.juz}
           title={getJuzName(reference.juz)}
-          subtitle={`${getVerseName(first)} · ${getPageName(getPageOfVerse(first))}`}
-          target={first}
+          subtitle={`${getVerseName(target)} · ${getPageName(getPageOfVerse(target))}`}
+          target={target}
         />
       );
-    }
-    case 'page': {
-      const { first } = getPageVerseRange(reference.page);
+    case 'page':
       return (
         <ReaderLink
           badge={BookOpen}
           title={getPageName(reference.page)}
-          subtitle={getVerseName(first)}
-          target={first}
+          subtitle={getVerseName(target)}
+          target={target}
         />
       );
-    }
     case 'verse':
       return (
         <ReaderLink
           badge={Quote}
           title={getVerseName(reference)}
           subtitle={getPageLocation(getPageOfVerse(reference))}
-          target={reference}
+          target={target}
         />
       );
   }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,12 @@ import { SearchField } from '../../components/molecules/SearchField';
 import { ItemList } from '../../components/organisms/ItemList';
 import { Screen } from '../../components/organisms/Screen';
 import { getSurahName } from '../../features/quran/surahs';
-import type { QuranReference, RangeProblem } from '../../features/quranSearch/parseQuranReference';
+import {
+  getFirstVerse,
+  parseQuranReference,
+  type QuranReference,
+  type RangeProblem,
+} from '../../features/quranSearch/parseQuranReference';
 import { SCREEN_PADDING, spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { ReferenceRow } from '../quran/ReferenceRow';
@@ -81,10 +87,24 @@ export function QuranSearchScreen(): ReactElement {
   const { t } = useTranslation('quranSearch');
   const [typedText, setTypedText] = useState('');
   const search = useQuranSearch(typedText);
+  const navigation = useNavigation();
+
+  // A name is left to the list, because it can also be a word to search for.
+  function openOnlyReference(): void {
+    const [reference, ...others] = parseQuranReference(typedText.trim());
+    if (reference && others.length === 0) navigation.navigate('Reader', getFirstVerse(reference));
+  }
+
   return (
     <Screen header={{ title: t('title') }} hasOwnScroll>
       <Column style={styles.field}>
-        <SearchField label={t('fieldLabel')} value={typedText} onChange={setTypedText} autoFocus />
+        <SearchField
+          label={t('fieldLabel')}
+          value={typedText}
+          onChange={setTypedText}
+          onSubmit={openOnlyReference}
+          autoFocus
+        />
       </Column>
       {/* The key returns the list to its top for each new result. */}
       <ItemList

@@ -34,7 +34,7 @@ type Props = {
 export function ReaderLayout(props: Props): ReactElement {
   const { cursor, mode, onModeChange, isDwellCounted, partBar } = props;
   const { t } = useTranslation('quran');
-  const { language } = useTheme();
+  const { language, isLargeText } = useTheme();
   const { getJuzName, getPageName } = useQuranNames();
   const startPlayback = useStartPlayback();
   const settingsSheet = useDisclosure();
@@ -50,13 +50,14 @@ export function ReaderLayout(props: Props): ReactElement {
   );
   const viewProps = { cursor, isDwellCounted, onSelect: selectVerse };
 
+  // The more precise number comes first, because large text leaves room for only one.
+  const location =
+    mode === 'mushaf'
+      ? [getPageName(cursor.page), getJuzName(getJuzOfPage(cursor.page))]
+      : [t('verseName', { verse: cursor.verse.verse }), getPageName(cursor.page)];
   const header = {
     title: getSurahName(cursor.verse.surah, language),
-    // The more precise number comes first, because a narrow screen cuts off the end.
-    subtitle:
-      mode === 'mushaf'
-        ? `${getPageName(cursor.page)} · ${getJuzName(getJuzOfPage(cursor.page))}`
-        : `${t('verseName', { verse: cursor.verse.verse })} · ${getPageName(cursor.page)}`,
+    subtitle: isLargeText ? location[0] : location.join(' · '),
     actions: (
       <>
         {mode === 'mushaf' ? (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getPageVerseRange, type VerseKey } from '../../features/quran/verses';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { OwnReader } from './OwnReader';
-import { PartReader, type PartParams } from './PartReader';
+import { PartReader, type PartParams } from './part/PartReader';
 import { ReaderThemeProvider } from './ReaderThemeProvider';
 
 /** Without parameters, the reader opens at the saved position. */

@@ -16,11 +16,13 @@ import { RECITER_IDS, type ReciterId } from '../../features/recitation/reciters'
 import { useDownloadSummary } from '../../hooks/useDownloads';
 import { useRecitationText } from '../../hooks/useRecitationText';
 import { useDownloadStore } from '../../store/downloadStore';
+import { useTheme } from '../../theme/useTheme';
 
 function ReciterSummaryRow({ reciterId }: { reciterId: ReciterId }): ReactElement {
   const { t } = useTranslation('recitation');
   const { getReciterName, formatSize } = useRecitationText();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const { doneSurahs, pendingSurahs, failedSurahs, storedBytes } = useDownloadSummary(reciterId);
   const hasDownloads = doneSurahs.length > 0;
   const countText = t('surahsOfCount', { doneCount: doneSurahs.length, surahCount: SURAH_COUNT });
@@ -32,11 +34,13 @@ function ReciterSummaryRow({ reciterId }: { reciterId: ReciterId }): ReactElemen
   return (
     <ListRow
       leading={
-        <IconBadge
-          icon={AudioLines}
-          fill={hasDownloads ? 'brandFill' : 'background'}
-          color={hasDownloads ? 'onBrandFill' : 'brand'}
-        />
+        !isLargeText && (
+          <IconBadge
+            icon={AudioLines}
+            fill={hasDownloads ? 'brandFill' : 'background'}
+            color={hasDownloads ? 'onBrandFill' : 'brand'}
+          />
+        )
       }
       title={getReciterName(reciterId)}
       subtitle={lines.join('\n') || t('notDownloaded')}

@@ -51,6 +51,7 @@ function TransportCard({ verse }: { verse: VerseKey }): ReactElement {
 function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement {
   const { t } = useTranslation('recitation');
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const { playback } = useRecitation();
   const reciterId = useRecitationStore(state => state.reciterId);
   const failure = usePlaybackState(state => state.failure);
@@ -76,7 +77,7 @@ function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement 
             surah={verse.surah}
             remoteBytes={remoteBytes}
             title={t('listenOffline')}
-            leading={<IconBadge icon={HardDriveDownload} fill="background" />}
+            leading={!isLargeText && <IconBadge icon={HardDriveDownload} fill="background" />}
           />
         </View>
       </ListSection>

@@ -43,7 +43,8 @@ export function SeekBar({ verse }: { verse: VerseKey }): ReactElement {
     <View>
       <View
         accessible
-        role="slider"
+        // iOS maps no trait to role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('position')}
         aria-valuemin={0}
         aria-valuemax={verseCount}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/atoms/AppText';
+import { LabelledField } from '../../../components/molecules/LabelledField';
 import { ListSection } from '../../../components/molecules/ListSection';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
 import { Stepper } from '../../../components/molecules/Stepper';
@@ -53,8 +54,10 @@ export function ReaderSettingsSheet({ mode, onModeChange, ...sheetProps }: Props
         value={mode}
         onChange={onModeChange}
       />
-      <ThemePicker />
       {mode === 'text' ? <TextSettings /> : <MushafSettings />}
+      <LabelledField label={t('paper')}>
+        <ThemePicker />
+      </LabelledField>
     </Sheet>
   );
 }

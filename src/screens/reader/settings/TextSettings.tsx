@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/atoms/Card';
 import { QuranText } from '../../../components/atoms/QuranText';
+import { LabelledField } from '../../../components/molecules/LabelledField';
 import { ListSection } from '../../../components/molecules/ListSection';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
 import { Stepper } from '../../../components/molecules/Stepper';
@@ -10,6 +11,7 @@ import { SwitchRow } from '../../../components/molecules/SwitchRow';
 import { QURAN_FONT_IDS } from '../../../features/quran/quranFonts';
 import { FONT_SIZE } from '../../../features/reader/readerSettings';
 import { useQuotation } from '../../../hooks/useQuotation';
+import { useQuranFontSize } from '../../../hooks/useQuranFontSize';
 import { useTranslationChoice } from '../../../hooks/useTranslationChoice';
 import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
 import { TranslationRow } from './TranslationRow';
@@ -34,33 +36,36 @@ function FontSample({ fontSize }: { fontSize: number }): ReactElement {
 export function TextSettings(): ReactElement {
   const { t } = useTranslation('quran');
   const settings = useReaderSettingsStore();
+  const fontSize = useQuranFontSize();
   const translation = useTranslationChoice();
   return (
     <>
-      <FontSample fontSize={settings.fontSize} />
+      <FontSample fontSize={fontSize} />
       <Stepper
+        {...FONT_SIZE}
         label={t('textSize')}
-        value={settings.fontSize}
-        min={FONT_SIZE.min}
-        max={FONT_SIZE.max}
-        step={FONT_SIZE.step}
-        onChange={fontSize => changeSettings({ fontSize })}
+        value={fontSize}
+        onChange={chosenSize => changeSettings({ fontSize: chosenSize })}
       />
-      <SegmentedControl
-        label={t('font')}
-        options={QURAN_FONT_IDS.map(fontId => ({ value: fontId, label: t(`${fontId}Font`) }))}
-        value={settings.fontId}
-        onChange={fontId => changeSettings({ fontId })}
-      />
-      <SegmentedControl
-        label={t('layout')}
-        options={[
-          { value: 'cards', label: t('cardsLayout') },
-          { value: 'flowing', label: t('flowingLayout') },
-        ]}
-        value={settings.layout}
-        onChange={layout => changeSettings({ layout })}
-      />
+      <LabelledField label={t('font')}>
+        <SegmentedControl
+          label={t('font')}
+          options={QURAN_FONT_IDS.map(fontId => ({ value: fontId, label: t(`${fontId}Font`) }))}
+          value={settings.fontId}
+          onChange={fontId => changeSettings({ fontId })}
+        />
+      </LabelledField>
+      <LabelledField label={t('layout')}>
+        <SegmentedControl
+          label={t('layout')}
+          options={[
+            { value: 'cards', label: t('cardsLayout') },
+            { value: 'flowing', label: t('flowingLayout') },
+          ]}
+          value={settings.layout}
+          onChange={layout => changeSettings({ layout })}
+        />
+      </LabelledField>
       <ListSection>
         <TranslationRow />
         {settings.layout === 'cards' && (

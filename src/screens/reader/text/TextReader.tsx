@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useQuranFontSize } from '../../../hooks/useQuranFontSize';
 import { useTranslationChoice } from '../../../hooks/useTranslationChoice';
 import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
 import { useTheme } from '../../../theme/useTheme';
@@ -21,8 +22,8 @@ type Props = {
 export function TextReader({ cursor, isDwellCounted, onSelect }: Props): ReactElement {
   const { language, fontScale } = useTheme();
   const { width } = useWindowDimensions();
-  const { layout, fontId, fontSize, showTransliteration, showCommentary } =
-    useReaderSettingsStore();
+  const { layout, fontId, showTransliteration, showCommentary } = useReaderSettingsStore();
+  const fontSize = useQuranFontSize();
   const translation = useTranslationChoice();
   const hasNotes = layout === 'cards';
   const request = {

@@ -13,7 +13,9 @@ import { useOpeningRow } from './useOpeningRow';
 import { useVerseScrolling } from './useVerseScrolling';
 import { VerseRow } from './VerseRow';
 
-type Props = Pick<ReaderSettings, 'layout' | 'fontSize'> & {
+type Props = {
+  layout: ReaderSettings['layout'];
+  fontSize: number;
   content: SurahContent;
   cursor: ReaderCursor;
   onSelect: (selection: VerseSelection) => void;

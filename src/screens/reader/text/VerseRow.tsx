@@ -17,7 +17,9 @@ import { VerseNotes } from '../verse/VerseNotes';
 import type { VerseSelection } from '../verse/VerseSheet';
 import { RecitedVerseWords } from '../verse/VerseWords';
 
-type Props = Pick<ReaderSettings, 'layout' | 'fontSize'> & {
+type Props = {
+  layout: ReaderSettings['layout'];
+  fontSize: number;
   block: VerseBlock;
   content: SurahContent;
   onSelect: (selection: VerseSelection) => void;
@@ -31,7 +33,7 @@ function PageDivider({ page }: { page: number }): ReactElement {
   return (
     <Row style={styles.divider}>
       {rule}
-      <AppText variant="tiny" color="accent" maxScale={1.5}>
+      <AppText variant="tiny" color="accent" maxScale={1.5} style={styles.dividerText}>
         {getPageLocation(page)}
       </AppText>
       {rule}
@@ -83,6 +85,7 @@ export const VerseRow = memo(function VerseRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   divider: { paddingVertical: spacing.xs },
+  dividerText: { flexShrink: 1 },
   rule: { flex: 1, height: 1 },
   paragraph: { paddingHorizontal: spacing.xxs },
   card: { marginVertical: 6, paddingTop: spacing.xs, gap: spacing.xs },

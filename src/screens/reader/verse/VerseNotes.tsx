@@ -11,9 +11,10 @@ import type { Language } from '../../../features/accounts/profile';
 import type { Edition } from '../../../features/quran/editions';
 import { findPassage } from '../../../features/quran/passages';
 import { isSajdaVerse } from '../../../features/quran/verses';
-import { getEditionScale } from '../../../features/reader/readerSettings';
+import { FONT_SIZE } from '../../../features/reader/readerSettings';
+import { getTranslationScale } from '../../../features/text/fontSizeRange';
+import { useQuranFontSize } from '../../../hooks/useQuranFontSize';
 import type { EditionPassages, SurahContent } from '../../../services/surahContent';
-import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
 import { radius } from '../../../theme/radius';
 import { useTheme } from '../../../theme/useTheme';
 
@@ -63,7 +64,7 @@ function getCommentaryLabelKey(
 export function VerseNotes({ content, ...verseProps }: Props): ReactElement {
   const { t } = useTranslation('quran');
   const { language } = useTheme();
-  const minScale = useReaderSettingsStore(settings => getEditionScale(settings.fontSize));
+  const minScale = getTranslationScale(useQuranFontSize(), FONT_SIZE);
   const { surah, transliteration, translation, commentary } = content;
   const { verse } = verseProps;
 

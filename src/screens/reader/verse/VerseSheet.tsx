@@ -4,6 +4,7 @@ import { QueryView } from '../../../components/molecules/QueryView';
 import { Sheet, type SheetProps } from '../../../components/organisms/Sheet';
 import { getNumberedEntry, type VerseKey } from '../../../features/quran/verses';
 import { useQuotedTranslationId } from '../../../hooks/useQuotation';
+import { useQuranFontSize } from '../../../hooks/useQuranFontSize';
 import { useQuranNames } from '../../../hooks/useQuranNames';
 import type { SurahContent } from '../../../services/surahContent';
 import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
@@ -22,7 +23,7 @@ function VerseDetails(props: SelectionProps & { content: SurahContent }): ReactE
   const { selection, onSelect, content } = props;
   const { wordIndex } = selection;
   const { fontId } = content;
-  const fontSize = useReaderSettingsStore(settings => settings.fontSize);
+  const fontSize = useQuranFontSize();
   const verse = getNumberedEntry(content.verses, selection.verse, 'verse');
   const highlight =
     wordIndex === null

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import { QueryView } from '../../components/molecules/QueryView';
-import { Screen } from '../../components/organisms/Screen';
-import { AppError } from '../../features/errors/AppError';
-import type { MyPart } from '../../features/groups/myParts';
-import { getPageVerseRange } from '../../features/quran/verses';
-import { getResumePage, isPageInPart } from '../../features/reader/partReading';
-import { useGroup, useMyGroups, useMyUnits, useUnits } from '../../hooks/useGroups';
-import type { LiveQuery } from '../../hooks/useLiveQuery';
-import { useSession } from '../../hooks/useSession';
-import { useReaderSettingsStore } from '../../store/readerSettingsStore';
+import { QueryView } from '../../../components/molecules/QueryView';
+import { Screen } from '../../../components/organisms/Screen';
+import { AppError } from '../../../features/errors/AppError';
+import type { MyPart } from '../../../features/groups/myParts';
+import { getPageVerseRange } from '../../../features/quran/verses';
+import { getResumePage, isPageInPart } from '../../../features/reader/partReading';
+import { useGroup, useMyGroups, useMyUnits, useUnits } from '../../../hooks/useGroups';
+import type { LiveQuery } from '../../../hooks/useLiveQuery';
+import { useSession } from '../../../hooks/useSession';
+import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
+import { useTheme } from '../../../theme/useTheme';
+import { ReaderLayout } from '../ReaderLayout';
+import { useReaderCursor } from '../useReaderCursor';
 import { PartBar } from './PartBar';
-import { ReaderLayout } from './ReaderLayout';
-import { useReaderCursor } from './useReaderCursor';
 
 export type PartParams = { groupId: string; unitId: string };
 
@@ -38,7 +39,9 @@ function usePart({ groupId, unitId }: PartParams): LiveQuery<MyPart> {
 
 function LoadedPartReader({ group, unit }: MyPart): ReactElement {
   const { userId } = useSession();
-  const mode = useReaderSettingsStore(settings => settings.partMode);
+  // A mushaf page cannot grow with the system text size.
+  const defaultMode = useTheme().isLargeText ? 'text' : 'mushaf';
+  const mode = useReaderSettingsStore(settings => settings.partMode) ?? defaultMode;
   const cursor = useReaderCursor(getPageVerseRange(getResumePage(unit)).first);
   const isHolder = unit.holderId === userId;
   return (
@@ -47,7 +50,9 @@ function LoadedPartReader({ group, unit }: MyPart): ReactElement {
       mode={mode}
       onModeChange={partMode => useReaderSettingsStore.setState({ partMode })}
       isDwellCounted={!isHolder || !isPageInPart(unit, cursor.page)}
-      partBar={<PartBar group={group} unit={unit} isHolder={isHolder} cursor={cursor} />}
+      partBar={
+        <PartBar group={group} unit={unit} isHolder={isHolder} cursor={cursor} mode={mode} />
+      }
     />
   );
 }
