@@ -78,3 +78,22 @@ test('the next round moves the creator on by one juz', async () => {
   await phone.waitForControl('Continue juz 6 · page 102');
   await phone.waitForText('Round 2 · 1 completed so far');
 });
+
+test('the member list tells the creator who reads what', async () => {
+  const phone = await openGroupAs((await createFamilyWithJuz5(12)).creator);
+
+  await phone.press('2 members');
+
+  await phone.waitForControl('Hasan Juz 5 · 12 of 20 pages');
+});
+
+test('sharing out to everyone without a part passes over a member who has one', async () => {
+  const phone = await openGroupAs((await createFamilyWithJuz5()).creator);
+
+  await phone.press('Group options');
+  await phone.press('Share out evenly');
+  await phone.press(/^Everyone without a part/, 'checkbox');
+  await phone.press('Share out to 1 member');
+
+  await phone.waitForControl('Juz 30, Taken, You');
+});

@@ -15,7 +15,7 @@ export type GroupText = {
   getIndexName: (type: GroupType, index: number) => string;
   /** "Pages 82–86". */
   getPagesName: (range: PageRange) => string;
-  /** "An-Nisa 24 to An-Nisa 147". */
+  /** "An-Nisa 24–147" or "Yusuf 53 to Ibrahim 52". */
   getVersesName: (range: PageRange) => string;
   /** The index name, followed by the pages if the part is less than a juz. */
   getPartName: (type: GroupType, range: UnitRange) => string;
@@ -43,6 +43,7 @@ export function useGroupText(): GroupText {
 
       getVersesName: ({ startPage, endPage }) => {
         const { first, last } = getPageVerseRange(startPage, endPage);
+        if (first.surah === last.surah) return `${getVerseName(first)}\u2060–\u2060${last.verse}`;
         return t('verseRange', { first: getVerseName(first), last: getVerseName(last) });
       },
 

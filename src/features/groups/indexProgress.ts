@@ -1,5 +1,6 @@
 import type { DisplayedUnit } from '../pageLog/pendingProgress';
 import type { Group, Unit, UnitStatus } from './group';
+import { groupUnitsBy } from './groupUnitsBy';
 import { listIndexRanges } from './planUnits';
 import { countPages } from './unitProgress';
 
@@ -19,8 +20,17 @@ export function getReaderName(unit: Unit): string | null {
   return unit.guestName ?? unit.holderName;
 }
 
+/** Whether `userId` has yet to finish `unit`, and reads it for themselves rather than for a guest. */
+export function isOwnOpenUnit(unit: Unit, userId: string): boolean {
+  return unit.holderId === userId && unit.guestName === null && unit.status === 'taken';
+}
+
 export function sumPagesRead(units: Unit[]): number {
   return units.reduce((sum, unit) => sum + unit.pagesRead, 0);
+}
+
+export function sumPageCounts(units: Unit[]): number {
+  return units.reduce((sum, unit) => sum + countPages(unit), 0);
 }
 
 export function countReaders(units: Unit[]): number {
@@ -34,13 +44,11 @@ function getIndexStatus(units: Unit[], isMine: boolean): UnitStatus {
 }
 
 function summarizeIndex(index: number, units: DisplayedUnit[], userId: string): IndexProgress {
-  const isMine = units.some(
-    unit => unit.holderId === userId && !unit.guestName && unit.status === 'taken',
-  );
+  const isMine = units.some(unit => isOwnOpenUnit(unit, userId));
   return {
     index,
     status: getIndexStatus(units, isMine),
-    fraction: sumPagesRead(units) / units.reduce((sum, unit) => sum + countPages(unit), 0),
+    fraction: sumPagesRead(units) / sumPageCounts(units),
     readerNames: [...new Set(units.flatMap(unit => getReaderName(unit) ?? []))],
     isMine,
     isPending: units.some(unit => unit.confirmed),
@@ -49,10 +57,9 @@ function summarizeIndex(index: number, units: DisplayedUnit[], userId: string): 
 
 /** `units` are in page order. */
 export function summarizeIndexes(units: DisplayedUnit[], userId: string): IndexProgress[] {
-  const unitsByIndex = new Map<number, DisplayedUnit[]>();
-  for (const unit of units)
-    unitsByIndex.set(unit.index, [...(unitsByIndex.get(unit.index) ?? []), unit]);
-  return [...unitsByIndex].map(([index, indexUnits]) => summarizeIndex(index, indexUnits, userId));
+  return [...groupUnitsBy(units, unit => unit.index)].map(([index, indexUnits]) =>
+    summarizeIndex(index, indexUnits, userId),
+  );
 }
 
 /** The fraction read of each juz or section, from the group's counters alone. */

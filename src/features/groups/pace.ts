@@ -1,7 +1,7 @@
 import { countDaysBetween, toLocalDate, type CalendarDate } from '../dates/calendarDate';
 import type { Group, Unit } from './group';
-import { sumPagesRead } from './indexProgress';
-import { countPages } from './unitProgress';
+import { groupUnitsBy } from './groupUnitsBy';
+import { sumPageCounts, sumPagesRead } from './indexProgress';
 
 const INACTIVE_DAY_COUNT = 7;
 
@@ -15,17 +15,13 @@ export type BehindReader = {
 
 type Schedule = Pick<Group, 'dueDate' | 'createdAt'>;
 
-function sumPages(units: Unit[]): number {
-  return units.reduce((sum, unit) => sum + countPages(unit), 0);
-}
-
 /** Counts today and the due date as reading days. Null if nothing is left or no date is ahead. */
 export function calculatePagesPerDay(
   units: Unit[],
   dueDate: CalendarDate | null,
   today: CalendarDate,
 ): number | null {
-  const unreadPageCount = sumPages(units) - sumPagesRead(units);
+  const unreadPageCount = sumPageCounts(units) - sumPagesRead(units);
   if (dueDate === null || dueDate < today || unreadPageCount === 0) return null;
   return Math.ceil(unreadPageCount / (countDaysBetween(today, dueDate) + 1));
 }
@@ -35,16 +31,7 @@ function calculateExpectedPages(units: Unit[], schedule: Schedule, today: Calend
   if (schedule.dueDate === null) return 0;
   const startDate = toLocalDate(schedule.createdAt);
   const dayCount = Math.max(countDaysBetween(startDate, schedule.dueDate), 0) + 1;
-  return Math.floor((sumPages(units) * countDaysBetween(startDate, today)) / dayCount);
-}
-
-function groupByReader(units: Unit[]): Map<string, Unit[]> {
-  const unitsByReader = new Map<string, Unit[]>();
-  for (const unit of units.filter(({ status }) => status !== 'free')) {
-    const key = `${unit.holderId}/${unit.guestName ?? ''}`;
-    unitsByReader.set(key, [...(unitsByReader.get(key) ?? []), unit]);
-  }
-  return unitsByReader;
+  return Math.floor((sumPageCounts(units) * countDaysBetween(startDate, today)) / dayCount);
 }
 
 /**
@@ -57,7 +44,11 @@ export function listBehindReaders(
   today: CalendarDate,
 ): BehindReader[] {
   const isOverdue = schedule.dueDate !== null && schedule.dueDate < today;
-  return [...groupByReader(units)]
+  const unitsByReader = groupUnitsBy(
+    units.filter(unit => unit.status !== 'free'),
+    unit => `${unit.holderId}/${unit.guestName ?? ''}`,
+  );
+  return [...unitsByReader]
     .flatMap(([key, heldUnits]): BehindReader[] => {
       const [firstOpenUnit, ...otherOpenUnits] = heldUnits.filter(unit => unit.status === 'taken');
       const lastActivityDate = toLocalDate(Math.max(...heldUnits.map(unit => unit.updatedAt)));

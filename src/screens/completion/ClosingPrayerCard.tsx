@@ -11,7 +11,6 @@ import type { Group } from '../../features/groups/group';
 import { FINAL_PRAYER_SECTION } from '../../features/jawshan/jawshanText';
 import { useSession } from '../../hooks/useSession';
 import { useTheme } from '../../theme/useTheme';
-import { ClosingPrayerButton } from '../closingPrayer/ClosingPrayerButton';
 
 export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation(['groups', 'groupTools']);
@@ -21,6 +20,11 @@ export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
   const name = group.closingHolderName ?? t('formerMember');
   const isHolder = group.closingHolderId === userId;
   const canHandOver = (isHolder || group.creatorId === userId) && group.memberCount > 1;
+
+  function openPrayer(): void {
+    if (group.type === 'quran') navigation.navigate('ClosingPrayer', { groupId: group.id });
+    else navigation.navigate('JawshanSection', { section: FINAL_PRAYER_SECTION });
+  }
 
   return (
     <Card fill="heroOverlay">
@@ -35,15 +39,7 @@ export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
           </AppText>
         </Column>
       </Row>
-      {group.type === 'quran' ? (
-        <ClosingPrayerButton groupId={group.id} />
-      ) : (
-        <Button
-          variant="accent"
-          label={t('groupTools:readClosingPrayer')}
-          onPress={() => navigation.navigate('JawshanSection', { section: FINAL_PRAYER_SECTION })}
-        />
-      )}
+      <Button variant="accent" label={t('groupTools:readClosingPrayer')} onPress={openPrayer} />
       {canHandOver && (
         <Button
           variant="onHero"

@@ -16,12 +16,18 @@ import { ARABIC_FONT } from '../../theme/typography';
 const BLESSING = 'تَقَبَّلَ اللهُ';
 
 export function CompletionSummary({ group, units }: GroupWithUnits): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'groupTools']);
   const dayCount =
     countDaysBetween(
       toLocalDate(group.createdAt),
       toLocalDate(group.completedAt ?? group.createdAt),
     ) + 1;
+  const facts = [
+    t('readerCount', { count: countReaders(units) }),
+    group.type === 'quran' && t('groupTools:pageCount', { count: group.totalPages }),
+    t('dayCount', { count: dayCount }),
+  ];
+
   return (
     <Column gap="xxs" style={styles.summary}>
       <Animated.View entering={ZoomIn.duration(duration.medium)} style={styles.ring}>
@@ -38,7 +44,7 @@ export function CompletionSummary({ group, units }: GroupWithUnits): ReactElemen
         {group.title}
       </AppText>
       <AppText color="onHeroMuted" isCentered>
-        {`${t('readerCount', { count: countReaders(units) })} · ${t('dayCount', { count: dayCount })}`}
+        {facts.filter(Boolean).join(' · ')}
       </AppText>
     </Column>
   );

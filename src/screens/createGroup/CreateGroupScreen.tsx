@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { ErrorBanner } from '../../components/molecules/ErrorBanner';
 import { FormField } from '../../components/molecules/FormField';
 import { DiscardGuard } from '../../components/organisms/DiscardGuard';
 import { Screen } from '../../components/organisms/Screen';
+import type { Visibility } from '../../features/groups/group';
 import { createGroupSchema, type CreateGroupInput } from '../../features/groups/groupRequests';
 import { DEFAULT_PAGES_PER_UNIT } from '../../features/groups/planUnits';
 import { useServerAction } from '../../hooks/useServerAction';
@@ -28,7 +29,9 @@ const DEFAULT_VALUES: CreateGroupInput = {
   maxOpenUnitCount: null,
 };
 
-export function CreateGroupScreen(): ReactElement {
+type Props = StaticScreenProps<{ visibility: Visibility } | undefined>;
+
+export function CreateGroupScreen({ route }: Props): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const { groups, notifications } = useServices();
@@ -36,7 +39,7 @@ export function CreateGroupScreen(): ReactElement {
   const [operationId] = useState(createId);
   const form = useForm({
     resolver: zodResolver(createGroupSchema),
-    defaultValues: DEFAULT_VALUES,
+    defaultValues: { ...DEFAULT_VALUES, ...route.params },
   });
   const { control, handleSubmit, formState } = form;
   const creation = useServerAction(groups.createGroup);

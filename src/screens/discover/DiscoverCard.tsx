@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Column';
 import { Row } from '../../components/atoms/Row';
 import { SegmentRing } from '../../components/atoms/SegmentRing';
+import { ButtonRow } from '../../components/molecules/ButtonRow';
 import type { Group } from '../../features/groups/group';
 import { listIndexFractions } from '../../features/groups/indexProgress';
 import { calculatePercent } from '../../features/groups/unitProgress';
@@ -63,29 +63,23 @@ export const DiscoverCard = memo(function DiscoverCard(props: Props): ReactEleme
           onPress={() => navigation.navigate('Group', { groupId })}
         />
       ) : (
-        <Row gap="xs" isWrapping>
-          <Button
-            variant="tonal"
-            size="small"
-            label={t('details')}
-            accessibleName={t('detailsOf', { title })}
-            onPress={() => navigation.navigate('PublicGroup', { group })}
-            style={styles.action}
-          />
-          <Button
-            size="small"
-            label={t('groups:join')}
-            accessibleName={t('joinGroup', { title })}
-            isBusy={isJoining}
-            onPress={() => onJoin({ groupId })}
-            style={styles.action}
-          />
-        </Row>
+        <ButtonRow
+          buttons={[
+            {
+              label: t('details'),
+              accessibleName: t('detailsOf', { title }),
+              onPress: () => navigation.navigate('PublicGroup', { group }),
+            },
+            {
+              variant: 'primary',
+              label: t('groups:join'),
+              accessibleName: t('joinGroup', { title }),
+              isBusy: isJoining,
+              onPress: () => onJoin({ groupId }),
+            },
+          ]}
+        />
       )}
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '40%' },
 });

@@ -40,7 +40,10 @@ export function DiscoverScreen(): ReactElement {
         icon={Compass}
         title={t('emptyTitle')}
         message={t('empty')}
-        action={{ label: t('groups:create'), onPress: () => navigation.navigate('CreateGroup') }}
+        action={{
+          label: t('groups:create'),
+          onPress: () => navigation.navigate('CreateGroup', { visibility: 'public' }),
+        }}
       />
     ) : (
       <EmptyState

@@ -30,7 +30,7 @@ export function GridLegend({ indexes }: { indexes: IndexProgress[] }): ReactElem
               },
             ]}
           />
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" maxScale={1.5} style={styles.text}>
             {t(textKey, { total: indexes.filter(index => index.status === status).length })}
           </AppText>
         </Row>
@@ -41,5 +41,6 @@ export function GridLegend({ indexes }: { indexes: IndexProgress[] }): ReactElem
 
 const styles = StyleSheet.create({
   legend: { rowGap: spacing.xxs },
+  text: { flexShrink: 1 },
   swatch: { width: 13, height: 13, borderRadius: 4, borderWidth: 1 },
 });

@@ -4,12 +4,11 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
+import { isOwnOpenUnit } from '../../features/groups/indexProgress';
 import { getResumePage } from '../../features/reader/partReading';
 import type { GroupWithUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useSession } from '../../hooks/useSession';
-import { useTheme } from '../../theme/useTheme';
-import { PaceText } from './PaceText';
 import { useTakeNext } from './useTakeNext';
 
 /** The user's next step in the group. */
@@ -17,14 +16,11 @@ export function GroupFooter({ group, units }: GroupWithUnits): ReactElement | nu
   const { t } = useTranslation(['groups', 'groupTools']);
   const navigation = useNavigation();
   const { userId } = useSession();
-  const { isLargeText } = useTheme();
+
   const { getIndexName } = useGroupText();
   const takeNext = useTakeNext(group);
   const groupId = group.id;
-  const myUnits = units.filter(
-    unit => unit.holderId === userId && unit.guestName === null && unit.status === 'taken',
-  );
-  const [unit] = myUnits;
+  const unit = units.find(candidate => isOwnOpenUnit(candidate, userId));
 
   if (group.status === 'completed') {
     return (
@@ -36,22 +32,17 @@ export function GroupFooter({ group, units }: GroupWithUnits): ReactElement | nu
     );
   }
   if (!unit) return takeNext && <Button {...takeNext} />;
-  return (
-    <>
-      {!isLargeText && <PaceText group={group} units={myUnits} />}
-      {group.type === 'quran' ? (
-        <Button
-          icon={BookOpen}
-          label={t('groupTools:continueAtPage', { index: unit.index, page: getResumePage(unit) })}
-          onPress={() => navigation.navigate('Reader', { groupId, unitId: unit.id })}
-        />
-      ) : (
-        <Button
-          icon={BookOpen}
-          label={t('continuePart', { part: getIndexName(group.type, unit.index) })}
-          onPress={() => navigation.navigate('JawshanSection', { section: unit.index, groupId })}
-        />
-      )}
-    </>
+  return group.type === 'quran' ? (
+    <Button
+      icon={BookOpen}
+      label={t('groupTools:continueAtPage', { index: unit.index, page: getResumePage(unit) })}
+      onPress={() => navigation.navigate('Reader', { groupId, unitId: unit.id })}
+    />
+  ) : (
+    <Button
+      icon={BookOpen}
+      label={t('continuePart', { part: getIndexName(group.type, unit.index) })}
+      onPress={() => navigation.navigate('JawshanSection', { section: unit.index, groupId })}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { Row } from '../../components/atoms/Row';
@@ -16,35 +15,46 @@ import { MemberAvatars } from './MemberAvatars';
 
 type Props = { group: Group; indexes: IndexProgress[]; pagesRead: number };
 
+const MAX_DETAIL_SCALE = 1.5;
+
+/** With large text the percent replaces the ring, so that the grid starts on the first screenful. */
 export function GroupHero({ group, indexes, pagesRead }: Props): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'common']);
   const { isLargeText } = useTheme();
   const { getDueText } = useGroupText();
   const today = useToday();
   const progress = { pagesRead, totalPages: group.totalPages };
+  const percent = calculatePercent(progress);
   const activeLabel = group.dueDate ? getDueText(group.dueDate, today) : t(`${group.type}Type`);
 
   return (
     <HeroCard>
-      <Row gap="md" style={isLargeText && styles.stacked}>
-        <PercentRing
-          percent={calculatePercent(progress)}
-          segments={indexes.map(({ fraction, status }) => ({
-            fraction,
-            isTaken: status === 'taken',
-          }))}
-        />
-        <Column isFlexible={!isLargeText}>
-          <AppText variant="label" color="heroAccent">
+      <Row gap="md">
+        {!isLargeText && (
+          <PercentRing
+            percent={percent}
+            segments={indexes.map(({ fraction, status }) => ({
+              fraction,
+              isTaken: status === 'taken',
+            }))}
+          />
+        )}
+        <Column isFlexible>
+          <AppText variant="label" color="heroAccent" maxScale={MAX_DETAIL_SCALE}>
             {group.status === 'completed' ? t(`${group.type}Complete`) : activeLabel}
           </AppText>
+          {isLargeText && (
+            <AppText variant="headline" color="onHero">
+              {t('common:percent', { percent })}
+            </AppText>
+          )}
           <AppText variant="title" color="onHero">
             {t('progress', progress)}
           </AppText>
-          <AppText variant="caption" color="onHeroMuted">
+          <AppText variant="caption" color="onHeroMuted" maxScale={MAX_DETAIL_SCALE}>
             {t(`${group.type}Read`)}
           </AppText>
-          <AppText variant="caption" color="onHeroMuted">
+          <AppText variant="caption" color="onHeroMuted" maxScale={MAX_DETAIL_SCALE}>
             {t('createdBy', { name: group.creatorName })}
           </AppText>
           <MemberAvatars group={group} />
@@ -53,7 +63,3 @@ export function GroupHero({ group, indexes, pagesRead }: Props): ReactElement {
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
-});

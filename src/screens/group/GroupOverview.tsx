@@ -3,19 +3,17 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
-import { summarizeIndexes, sumPagesRead } from '../../features/groups/indexProgress';
+import { Deferred } from '../../components/atoms/Deferred';
+import { isOwnOpenUnit, summarizeIndexes, sumPagesRead } from '../../features/groups/indexProgress';
 import type { GroupWithUnits } from '../../hooks/useGroups';
 import { useSession } from '../../hooks/useSession';
 import { GridLegend } from './GridLegend';
 import { GroupHero } from './GroupHero';
+import { GroupNotes } from './GroupNotes';
 import { IndexGrid } from './IndexGrid';
-import { RoundChip } from './RoundChip';
+import { PaceText } from './PaceText';
 
-/** Isolates text, so that it keeps its own direction inside an interface of the other direction. */
-function isolateDirection(text: string): string {
-  return `\u2068${text}\u2069`;
-}
-
+/** All 30 juz fit between the hero and the footer, so a Quran group's notes follow its grid. */
 export function GroupOverview({ group, units }: GroupWithUnits): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
@@ -25,24 +23,25 @@ export function GroupOverview({ group, units }: GroupWithUnits): ReactElement {
     (index: number) => navigation.navigate('Juz', { groupId: group.id, index }),
     [navigation, group.id],
   );
-  const isChoosing = group.freeUnitCount > 0 && !indexes.some(index => index.isMine);
+  const myUnits = units.filter(unit => isOwnOpenUnit(unit, userId));
 
   return (
     <>
       <GroupHero group={group} indexes={indexes} pagesRead={sumPagesRead(units)} />
-      {(group.roundNumber > 1 || group.autoStartNextRound) && <RoundChip group={group} />}
-      {!!group.description && (
-        <AppText color="textMuted">{isolateDirection(group.description)}</AppText>
-      )}
-      <Column gap="sm">
-        <GridLegend indexes={indexes} />
-        <IndexGrid type={group.type} indexes={indexes} onOpen={openIndex} />
-        {isChoosing && (
+      <Deferred>
+        {group.type === 'jawshan' && <GroupNotes group={group} />}
+        <Column gap="sm">
+          <GridLegend indexes={indexes} />
+          <IndexGrid type={group.type} indexes={indexes} onOpen={openIndex} />
+        </Column>
+        {group.type === 'quran' && <GroupNotes group={group} />}
+        <PaceText group={group} units={myUnits} />
+        {group.freeUnitCount > 0 && myUnits.length === 0 && (
           <AppText variant="caption" color="textMuted" isCentered>
             {t('choosePart')}
           </AppText>
         )}
-      </Column>
+      </Deferred>
     </>
   );
 }

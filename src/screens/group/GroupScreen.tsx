@@ -1,8 +1,6 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import Share from 'lucide-react-native/icons/share-2';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/atoms/IconButton';
 import { QueryView } from '../../components/molecules/QueryView';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
 import { Screen } from '../../components/organisms/Screen';
@@ -10,30 +8,26 @@ import { useGroupWithUnits } from '../../hooks/useGroups';
 import { GroupFooter } from './GroupFooter';
 import { GroupMenu } from './GroupMenu';
 import { GroupOverview } from './GroupOverview';
+import { InviteButton } from './InviteButton';
 
 export function GroupScreen({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
   const { groupId } = route.params;
-  const { t } = useTranslation('groups');
-  const navigation = useNavigation();
+  const { t } = useTranslation('groupTools');
   const query = useGroupWithUnits(groupId);
   const group = query.data?.group;
 
+  const subtitle =
+    group && group.roundNumber > 1 ? t('round', { number: group.roundNumber }) : undefined;
   const actions = query.data && (
     <>
-      {group?.status === 'active' && (
-        <IconButton
-          icon={Share}
-          label={t('invite')}
-          onPress={() => navigation.navigate('Invite', { groupId })}
-        />
-      )}
+      <InviteButton group={query.data.group} />
       <GroupMenu {...query.data} />
     </>
   );
 
   return (
     <Screen
-      header={{ title: group?.title, actions }}
+      header={{ title: group?.title, subtitle, actions }}
       footer={query.data && <GroupFooter {...query.data} />}
     >
       {group && <OfflineBanner />}

@@ -1,66 +1,56 @@
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
-import { Icon } from '../../components/atoms/Icon';
 import { IconBadge } from '../../components/atoms/IconBadge';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Tappable } from '../../components/atoms/Tappable';
-import type { GroupType } from '../../features/groups/group';
 import type { IndexProgress } from '../../features/groups/indexProgress';
-import { getInitials } from '../../features/text/getInitials';
-import { useGroupText } from '../../hooks/useGroupText';
-import { useIsPendingVisible } from '../../hooks/useIsPendingVisible';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { STATUS_COLORS } from './statusColors';
 
 /** Only primitives, so that a page log re-renders one cell. */
-type Props = Omit<IndexProgress, 'readerNames'> & {
-  type: GroupType;
-  readerName: string | undefined;
-  readerCount: number;
+type Props = Pick<IndexProgress, 'index' | 'status' | 'fraction' | 'isMine' | 'isPending'> & {
+  /** The name, status and readers, for screen readers. */
+  label: string;
+  /** "You" or a reader's initials; empty if nobody reads any of it. */
+  readerText: string;
+  width: DimensionValue;
   onOpen: (index: number) => void;
 };
 
+/** The marks are text and a border: a grid of SVG icons is slow to mount. */
 export const IndexCell = memo(function IndexCell(props: Props): ReactElement {
-  const { type, index, status, fraction, isMine, readerName = '', readerCount } = props;
-  const { t } = useTranslation('groups');
-  const { colors, language } = useTheme();
-  const { getIndexName } = useGroupText();
-  const isPendingVisible = useIsPendingVisible(props.isPending);
+  const { index, status, fraction, readerText, width } = props;
+  const { colors } = useTheme();
   const { fill, content } = STATUS_COLORS[status];
-  const readers = readerCount > 1 ? t('readerCount', { count: readerCount }) : readerName;
-  const initials = getInitials(readerName, language) + (readerCount > 1 ? '+' : '');
-  const label = [
-    getIndexName(type, index),
-    t(status),
-    isMine ? t('you') : readers,
-    isPendingVisible && t('pending'),
-  ];
 
   return (
     <Tappable
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={props.label}
       onPress={() => props.onOpen(index)}
-      style={[styles.cell, { backgroundColor: colors[fill] }]}
+      style={[styles.cell, { width, backgroundColor: colors[fill] }]}
     >
-      {isMine && <View style={[styles.outline, { borderColor: colors.brand }]} />}
+      {props.isMine && <View style={[styles.outline, { borderColor: colors.brand }]} />}
       <AppText variant="subtitle" color={content}>
         {index}
       </AppText>
-      {status === 'taken' ? (
-        <AppText variant="tiny" color={content} numberOfLines={1} maxScale={1.6}>
-          {isMine ? t('you') : initials}
-        </AppText>
+      {status === 'done' ? (
+        <View style={[styles.checkMark, { borderColor: colors[content] }]} />
       ) : (
-        <Icon icon={status === 'done' ? Check : Plus} color={content} size={16} />
+        <AppText
+          variant="tiny"
+          color={content}
+          numberOfLines={1}
+          maxScale={1.6}
+          style={status === 'free' && styles.plusMark}
+        >
+          {status === 'free' ? '+' : readerText}
+        </AppText>
       )}
-      {(status === 'taken' || (status === 'free' && readerCount > 0)) && (
+      {status !== 'done' && readerText !== '' && (
         <View style={styles.progress}>
           <ProgressBar
             fraction={fraction}
@@ -70,7 +60,7 @@ export const IndexCell = memo(function IndexCell(props: Props): ReactElement {
           />
         </View>
       )}
-      {isPendingVisible && (
+      {props.isPending && (
         <View style={styles.pending}>
           <IconBadge icon={Clock} fill="brand" color="onBrand" size={24} />
         </View>
@@ -81,14 +71,24 @@ export const IndexCell = memo(function IndexCell(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   cell: {
-    flexGrow: 1,
-    minHeight: 62,
+    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.xxs,
     borderRadius: radius.md,
   },
   outline: { position: 'absolute', inset: -3, borderWidth: 2, borderRadius: radius.md + 3 },
+  // Left, not start: a check mark is not mirrored in Arabic.
+  checkMark: {
+    width: 12,
+    height: 7,
+    marginTop: 3,
+    marginBottom: 6,
+    borderLeftWidth: 2,
+    borderBottomWidth: 2,
+    transform: [{ rotate: '-45deg' }],
+  },
+  plusMark: { fontSize: 18 },
   progress: { width: '55%', marginTop: 2 },
   pending: { position: 'absolute', top: -spacing.xs, end: -spacing.xs },
 });

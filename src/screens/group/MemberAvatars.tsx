@@ -44,5 +44,5 @@ export function MemberAvatars({ group }: { group: Group }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', minHeight: MIN_TARGET_SIZE },
-  avatar: { borderWidth: 2, marginEnd: -6 },
+  avatar: { borderWidth: 2, marginEnd: -4 },
 });

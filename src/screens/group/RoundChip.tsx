@@ -1,6 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/atoms/Chip';
 import { Row } from '../../components/atoms/Row';
 import type { Group } from '../../features/groups/group';
@@ -15,8 +16,12 @@ export function RoundChip({ group }: { group: Group }): ReactElement {
     count > 0 && t('completedRounds', { count }),
   ];
   return (
-    <Row>
+    <Row style={styles.row}>
       <Chip icon={Repeat} label={details.filter(Boolean).join(' · ')} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+});

@@ -5,6 +5,7 @@ import type { ButtonProps } from '../../components/atoms/Button';
 import type { Group } from '../../features/groups/group';
 import { hasWholeJuzUnits } from '../../features/groups/planUnits';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useOpenGroup } from '../../hooks/useOpenGroup';
 import { useServices } from '../../hooks/useServices';
 import { useUnitAction } from '../../hooks/useUnitAction';
 import { createId } from '../../services/createId';
@@ -15,6 +16,7 @@ export function useTakeNext(
 ): Pick<ButtonProps, 'label' | 'isBusy' | 'onPress'> | null {
   const { t } = useTranslation('groupTools');
   const navigation = useNavigation();
+  const openGroup = useOpenGroup();
   const { groups } = useServices();
   // Renewed only after a success, so a retry after a lost response takes no second unit.
   const [operationId, setOperationId] = useState(createId);
@@ -22,7 +24,10 @@ export function useTakeNext(
     onError: useErrorToast(),
     onSuccess: ({ units: [unit] }) => {
       setOperationId(createId());
-      if (unit) navigation.navigate('Juz', { groupId: unit.groupId, index: unit.index });
+      if (!unit) return;
+      // The take can move the user to another round and end their membership of this one.
+      if (unit.groupId !== group.id) openGroup(unit.groupId);
+      navigation.navigate('Juz', { groupId: unit.groupId, index: unit.index });
     },
   });
 

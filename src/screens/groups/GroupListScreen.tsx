@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Column';
-import { Row } from '../../components/atoms/Row';
+import { ButtonRow } from '../../components/molecules/ButtonRow';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { QueryView } from '../../components/molecules/QueryView';
@@ -22,6 +22,7 @@ import { useMyGroups } from '../../hooks/useGroups';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 
 const EMPTY_MESSAGE_KEYS = {
   active: 'emptyActive',
@@ -33,6 +34,7 @@ export function GroupListScreen(): ReactElement {
   const { t } = useTranslation(['groups', 'common', 'discover']);
   const navigation = useNavigation();
   const { userId } = useSession();
+  const { isLargeText } = useTheme();
   const today = useToday();
   const myGroups = useMyGroups();
   const [filter, setFilter] = useState<GroupFilter>('active');
@@ -42,8 +44,21 @@ export function GroupListScreen(): ReactElement {
   );
   const openCreateGroup = (): void => navigation.navigate('CreateGroup');
 
+  // With large text they follow the list, which they would otherwise push off the screen.
+  const shortcuts = (
+    <ButtonRow
+      buttons={[
+        {
+          icon: Compass,
+          label: t('discover:title'),
+          onPress: () => navigation.navigate('Discover'),
+        },
+        { icon: Ticket, label: t('enterCode'), onPress: () => navigation.navigate('EnterCode') },
+      ]}
+    />
+  );
   const header = (
-    <Column gap="md" style={styles.header}>
+    <Column gap="md" style={styles.margin}>
       <PageTitle
         title={t('common:tabGroups')}
         actions={
@@ -57,24 +72,7 @@ export function GroupListScreen(): ReactElement {
         }
       />
       <OfflineBanner />
-      <Row gap="xs" isWrapping>
-        <Button
-          variant="tonal"
-          size="small"
-          icon={Compass}
-          label={t('discover:title')}
-          onPress={() => navigation.navigate('Discover')}
-          style={styles.shortcut}
-        />
-        <Button
-          variant="tonal"
-          size="small"
-          icon={Ticket}
-          label={t('enterCode')}
-          onPress={() => navigation.navigate('EnterCode')}
-          style={styles.shortcut}
-        />
-      </Row>
+      {!isLargeText && shortcuts}
       <SegmentedControl
         label={t('common:tabGroups')}
         options={[
@@ -95,6 +93,8 @@ export function GroupListScreen(): ReactElement {
         keyExtractor={group => group.id}
         renderItem={({ item }) => <GroupCard group={item} today={today} onOpen={openGroup} />}
         ListHeaderComponent={header}
+        ListFooterComponent={isLargeText ? shortcuts : null}
+        ListFooterComponentStyle={styles.margin}
         ListEmptyComponent={
           <QueryView query={myGroups} skeletonHeights={[104, 104, 104]}>
             {groups => (
@@ -113,6 +113,5 @@ export function GroupListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.md },
-  shortcut: { flexGrow: 1 },
+  margin: { paddingTop: spacing.md },
 });

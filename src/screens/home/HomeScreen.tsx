@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Deferred } from '../../components/atoms/Deferred';
 import { Row } from '../../components/atoms/Row';
 import { QueryView } from '../../components/molecules/QueryView';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
@@ -37,13 +38,15 @@ export function HomeScreen(): ReactElement {
         <RamadanTile />
       </Row>
       <OfflineBanner />
-      {plan && !wasPlanFinishedBefore(plan, today) && <PlanCard plan={plan} />}
-      {fridayMessage && <FridayCard message={fridayMessage} />}
-      <QueryView query={myGroups} skeletonHeights={[104, 104]}>
-        {groups => <ActiveGroups groups={groups} />}
-      </QueryView>
-      <ContinueReadingCard />
-      <JawshanCard />
+      <Deferred>
+        {plan && !wasPlanFinishedBefore(plan, today) && <PlanCard plan={plan} />}
+        {fridayMessage && <FridayCard message={fridayMessage} />}
+        <QueryView query={myGroups} skeletonHeights={[104, 104]}>
+          {groups => <ActiveGroups groups={groups} />}
+        </QueryView>
+        <ContinueReadingCard />
+        <JawshanCard />
+      </Deferred>
     </Screen>
   );
 }

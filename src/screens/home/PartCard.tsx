@@ -32,7 +32,7 @@ export function PartCard({
 }: HomePart & { onAddPage: () => void }): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
-  const { fontScale } = useTheme();
+  const { fontScale, isLargeText } = useTheme();
   const part = useGroupText().getPartName(group.type, unit);
   const count = countPages(unit);
 
@@ -78,7 +78,7 @@ export function PartCard({
           />
         )}
       </Row>
-      <Row style={styles.pending}>
+      <Row style={[styles.pending, { top: isLargeText ? -spacing.xl : -spacing.md }]}>
         <PendingChip unit={unit} />
       </Row>
     </Card>
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   count: { flexGrow: 1, flexShrink: 1 },
   button: { width: BUTTON_SIZE, paddingHorizontal: 0 },
   // On the card's edge, so that its appearance moves nothing under the user's finger.
-  pending: { position: 'absolute', top: -spacing.md, end: spacing.md, pointerEvents: 'none' },
+  pending: { position: 'absolute', end: spacing.md, pointerEvents: 'none' },
 });

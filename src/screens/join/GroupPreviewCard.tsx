@@ -35,7 +35,7 @@ export function GroupPreviewCard({ preview, label }: Props): ReactElement {
             {preview.title}
           </AppText>
           {!!preview.description && (
-            <AppText color="onHeroMuted" isCentered>
+            <AppText color="onHeroMuted" maxScale={1.5} isCentered>
               {preview.description}
             </AppText>
           )}

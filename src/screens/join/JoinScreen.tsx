@@ -38,7 +38,8 @@ export function JoinScreen({ route }: Props): ReactElement {
   const join = useJoinGroup(openGroup);
   const preview = query.data;
 
-  const footer = preview && (
+  const isClosed = preview?.status === 'completed' && !preview.isMember;
+  const footer = preview && !isClosed && (
     <>
       <ErrorBanner error={join.error} />
       {preview.isMember ? (
@@ -55,6 +56,8 @@ export function JoinScreen({ route }: Props): ReactElement {
 
   return (
     <Screen header={{ title: t('joinTitle') }} footer={footer}>
+      {preview?.isMember && <Banner message={t('alreadyMember')} />}
+      {isClosed && <Banner message={t('joinCompleted')} />}
       {query.error && !isTransientError(query.error) ? (
         <EmptyState
           icon={Ticket}
@@ -69,7 +72,6 @@ export function JoinScreen({ route }: Props): ReactElement {
           {group => <GroupPreviewCard preview={group} label={t('invited')} />}
         </QueryView>
       )}
-      {preview?.isMember && <Banner message={t('alreadyMember')} />}
     </Screen>
   );
 }

@@ -13,40 +13,50 @@ import type { MyPart } from '../../features/groups/myParts';
 import { countPages } from '../../features/groups/unitProgress';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useSession } from '../../hooks/useSession';
-import { ReleaseButton } from './ReleaseButton';
+import { useTheme } from '../../theme/useTheme';
+import { HeldPartMenu } from './HeldPartMenu';
+import { PartMenuButton } from './PartMenuButton';
 
-/** A part's reader and progress. The creator can release it until it is finished. */
+/** A part's reader and progress. The creator has a menu for it until it is finished. */
 export const HeldPartCard = memo(function HeldPartCard({ group, unit }: MyPart): ReactElement {
   const { t } = useTranslation('groups');
+  const { isLargeText } = useTheme();
   const { getPartName, getPagesName, getVersesName } = useGroupText();
-  const canRelease = group.creatorId === useSession().userId && unit.status === 'taken';
+  const isCreator = group.creatorId === useSession().userId;
+  const isDone = unit.status === 'done';
   const name = getReaderName(unit) ?? t('formerMember');
+  const partName = getPartName(group.type, unit);
   const count = countPages(unit);
-  const progress =
-    unit.status === 'done' ? t('done') : t('pageProgress', { pagesRead: unit.pagesRead, count });
+  const progress = isDone ? t('done') : t('pageProgress', { pagesRead: unit.pagesRead, count });
 
   return (
     <Card fill="section">
       <Row>
-        <Avatar name={name} />
-        <Column isFlexible gap="xxs">
+        {!isLargeText && <Avatar name={name} />}
+        <Column isFlexible>
           <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" maxScale={1.6}>
             {group.type === 'quran'
-              ? `${getPagesName(unit)} · ${progress}\n${getVersesName(unit)}`
+              ? `${getPagesName(unit)}\n${getVersesName(unit)}`
               : t(unit.status)}
           </AppText>
-          <ProgressBar fraction={unit.pagesRead / count} />
         </Column>
-        {unit.status === 'done' && (
-          <IconBadge icon={Check} fill="brandFill" color="onBrandFill" size={32} />
+        {isDone && <IconBadge icon={Check} fill="brandFill" color="onBrandFill" size={32} />}
+        {!isDone && isCreator && (
+          <PartMenuButton partName={partName}>
+            {menu => <HeldPartMenu unit={unit} partName={partName} menu={menu} />}
+          </PartMenuButton>
         )}
       </Row>
-      {canRelease && (
-        <ReleaseButton
-          unit={unit}
-          accessibleName={`${t('release')}: ${getPartName(group.type, unit)}`}
-        />
+      {group.type === 'quran' && (
+        <Row>
+          <Column isFlexible>
+            <ProgressBar fraction={unit.pagesRead / count} />
+          </Column>
+          <AppText variant="captionStrong" color="brand" maxScale={1.4}>
+            {progress}
+          </AppText>
+        </Row>
       )}
     </Card>
   );

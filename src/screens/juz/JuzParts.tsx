@@ -3,15 +3,17 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
+import { Deferred } from '../../components/atoms/Deferred';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { FinishGroupSheet } from '../../components/organisms/FinishGroupSheet';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
-import { getFreeRange } from '../../features/groups/unitRuns';
+import type { Unit } from '../../features/groups/group';
 import { getJuzPages } from '../../features/quran/juzPages';
 import type { GroupWithUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
 import { usePageLogger } from '../../hooks/usePageLogger';
 import { useSession } from '../../hooks/useSession';
+import { FreeJuz } from './FreeJuz';
 import { FreePartCard } from './FreePartCard';
 import { HeldPartCard } from './HeldPartCard';
 import { MyPartCard } from './MyPartCard';
@@ -37,6 +39,12 @@ export function JuzParts({
   const otherUnits = units.filter(unit => !myUnits.includes(unit));
   const pages = group.type === 'quran' ? getJuzPages(index) : undefined;
 
+  function renderOtherUnit(unit: Unit): ReactElement {
+    if (unit.status !== 'free') return <HeldPartCard key={unit.id} group={group} unit={unit} />;
+    const FreePart = units.length === 1 ? FreeJuz : FreePartCard;
+    return <FreePart key={unit.id} group={group} unit={unit} />;
+  }
+
   return (
     <>
       <PageTitle
@@ -52,19 +60,7 @@ export function JuzParts({
           onChange={change => logChange(group, unit, change)}
         />
       ))}
-      {otherUnits.map(unit =>
-        unit.status === 'free' ? (
-          <FreePartCard
-            key={unit.id}
-            group={group}
-            unit={unit}
-            freeRange={getFreeRange(group.type, groupUnits, unit)}
-            isOnlyPart={units.length === 1}
-          />
-        ) : (
-          <HeldPartCard key={unit.id} group={group} unit={unit} />
-        ),
-      )}
+      <Deferred>{otherUnits.map(renderOtherUnit)}</Deferred>
       {group.type === 'jawshan' && (
         <Button
           variant="tonal"

@@ -7,10 +7,12 @@ import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Column';
 import { Icon } from '../../components/atoms/Icon';
+import { LazyMount } from '../../components/atoms/LazyMount';
 import { Row } from '../../components/atoms/Row';
 import { PendingChip } from '../../components/molecules/PendingChip';
 import type { MyPart } from '../../features/groups/myParts';
 import type { PageChange } from '../../features/groups/unitProgress';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGroupText } from '../../hooks/useGroupText';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
@@ -19,7 +21,7 @@ import { PaceText } from '../group/PaceText';
 import { ReadPartButton } from '../reader/ReadPartButton';
 import { ListenToPartButton } from '../recitation/ListenToPartButton';
 import { PageCounter } from './PageCounter';
-import { ReleaseButton } from './ReleaseButton';
+import { ReleaseSheet } from './ReleaseSheet';
 
 type Props = MyPart & { isOnlyPart: boolean; onChange: (change: PageChange) => void };
 
@@ -27,6 +29,7 @@ export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactE
   const { t } = useTranslation('groups');
   const { colors } = useTheme();
   const { getIndexName, getPagesName, getVersesName } = useGroupText();
+  const releaseSheet = useDisclosure();
   const isQuran = group.type === 'quran';
 
   return (
@@ -39,7 +42,7 @@ export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactE
           {isQuran ? getPagesName(unit) : getIndexName(group.type, unit.index)}
         </AppText>
         {isQuran && !isOnlyPart && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" maxScale={1.4}>
             {getVersesName(unit)}
           </AppText>
         )}
@@ -75,7 +78,14 @@ export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactE
         </Column>
       )}
       {isQuran && <PaceText group={group} units={[unit]} />}
-      {unit.status !== 'done' && <ReleaseButton unit={unit} />}
+      {unit.status !== 'done' && (
+        <>
+          <Button variant="plain" size="small" label={t('release')} onPress={releaseSheet.open} />
+          <LazyMount isNeeded={releaseSheet.isOpen}>
+            <ReleaseSheet unit={unit} sheet={releaseSheet} />
+          </LazyMount>
+        </>
+      )}
       <Row style={styles.pending}>
         <PendingChip unit={unit} />
       </Row>

@@ -60,7 +60,7 @@ export function PageCounter({ unit, onChange }: Props): ReactElement {
             onPress={() => onChange({ pagesRead: count })}
           />
         </Row>
-        <AppText aria-hidden variant="caption" color="textMuted" isCentered>
+        <AppText aria-hidden variant="caption" color="textMuted" maxScale={1.25} isCentered>
           {t('typeHint')}
         </AppText>
       </Column>

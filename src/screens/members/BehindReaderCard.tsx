@@ -1,4 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
@@ -15,19 +16,25 @@ import { countPages } from '../../features/groups/unitProgress';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useSession } from '../../hooks/useSession';
 import { useTheme } from '../../theme/useTheme';
-import { useReminder } from './useReminder';
+import type { Reminders } from './useReminders';
 
-type Props = { type: GroupType; reader: BehindReader; onRelease: (unit: Unit) => void };
+type Props = {
+  type: GroupType;
+  reader: BehindReader;
+  reminders: Reminders;
+  onRelease: (unit: Unit) => void;
+};
 
-export function BehindReaderCard({ type, reader, onRelease }: Props): ReactElement {
+export function BehindReaderCard({ type, reader, reminders, onRelease }: Props): ReactElement {
   const { units, idleDayCount } = reader;
   const { t } = useTranslation(['groupTools', 'groups']);
   const { userId } = useSession();
   const { isLargeText } = useTheme();
   const { getPartName } = useGroupText();
-  const reminder = useReminder();
-  const { groupId, holderId } = units[0];
+  const { holderId } = units[0];
   const name = getReaderName(units[0]) ?? t('groups:formerMember');
+  const isReminded = reminders.remindedUserIds.some(id => id === holderId);
+  const reminderLabel = t(isReminded ? 'reminded' : 'remind');
   const PartLayout = isLargeText ? Column : Row;
 
   return (
@@ -64,12 +71,12 @@ export function BehindReaderCard({ type, reader, onRelease }: Props): ReactEleme
         <Button
           variant="tonal"
           size="small"
-          icon={BellRing}
-          label={t('remind')}
-          accessibleName={`${t('remind')}: ${name}`}
-          isBusy={reminder.isPending}
-          isDisabled={reminder.isSuccess}
-          onPress={() => reminder.mutate({ groupId, userId: holderId })}
+          icon={isReminded ? Check : BellRing}
+          label={reminderLabel}
+          accessibleName={`${reminderLabel}: ${name}`}
+          isBusy={!isReminded && reminders.pendingUserIds.includes(holderId)}
+          isDisabled={isReminded}
+          onPress={() => reminders.send([holderId])}
         />
       )}
     </Card>

@@ -1,7 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/atoms/Button';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { QueryView } from '../../components/molecules/QueryView';
@@ -12,17 +14,25 @@ import { listBehindReaders } from '../../features/groups/pace';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGroupWithUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
+import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { ReleaseSheet } from '../juz/ReleaseSheet';
 import { BehindReaderCard } from './BehindReaderCard';
+import { useReminders } from './useReminders';
 
 export function BehindScreen({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation('groupTools');
   const { getDueText } = useGroupText();
+  const { userId } = useSession();
   const today = useToday();
+  const reminders = useReminders(route.params.groupId);
   const query = useGroupWithUnits(route.params.groupId);
   const group = query.data?.group;
   const subtitle = group?.dueDate ? getDueText(group.dueDate, today) : undefined;
+  const readers = query.data && listBehindReaders(query.data.group, query.data.units, today);
+  const unremindedIds = (readers ?? [])
+    .flatMap(({ units }) => units[0].holderId ?? [])
+    .filter(holderId => holderId !== userId && !reminders.remindedUserIds.includes(holderId));
   // The sheet is outside the list, whose rows are recycled.
   const releaseSheet = useDisclosure();
   const [selectedUnitId, setSelectedUnitId] = useState<string | null>(null);
@@ -33,18 +43,26 @@ export function BehindScreen({ route }: StaticScreenProps<{ groupId: string }>):
     releaseSheet.open();
   }
 
+  const footer = unremindedIds.length > 1 && (
+    <Button
+      icon={BellRing}
+      label={t('remindAll')}
+      isBusy={reminders.pendingUserIds.length > 0}
+      onPress={() => reminders.send(unremindedIds)}
+    />
+  );
+
   return (
-    <Screen header={{ title: group?.title, subtitle }} hasOwnScroll>
+    <Screen header={{ title: group?.title, subtitle }} footer={footer} hasOwnScroll>
       <ItemList
-        data={query.data && listBehindReaders(query.data.group, query.data.units, today)}
+        data={readers}
         keyExtractor={reader => reader.key}
-        // The key keeps a recycled row from showing the state of another reader's reminder.
         renderItem={({ item }) =>
           group ? (
             <BehindReaderCard
-              key={item.key}
               type={group.type}
               reader={item}
+              reminders={reminders}
               onRelease={openReleaseSheet}
             />
           ) : null

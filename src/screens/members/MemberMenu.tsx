@@ -10,7 +10,7 @@ import type { GroupWithUnits } from '../../hooks/useGroups';
 import { useSession } from '../../hooks/useSession';
 import { MenuSheet } from '../group/MenuSheet';
 import { RemoveMemberSheet } from './RemoveMemberSheet';
-import { useReminder } from './useReminder';
+import { useReminders } from './useReminders';
 
 type Props = GroupWithUnits & { member: Member; menu: Disclosure };
 
@@ -19,7 +19,7 @@ export function MemberMenu({ group, units, member, menu }: Props): ReactElement 
   const navigation = useNavigation();
   const removeSheet = useDisclosure();
   const { groupId, userId, displayName } = member;
-  const reminder = useReminder();
+  const reminders = useReminders(groupId);
   const isCreator = group.creatorId === useSession().userId;
   const heldUnits = group.status === 'active' ? units.filter(unit => unit.holderId === userId) : [];
   const canRemind = isCreator && heldUnits.some(unit => unit.status === 'taken');
@@ -35,7 +35,7 @@ export function MemberMenu({ group, units, member, menu }: Props): ReactElement 
             canRemind && {
               icon: BellRing,
               title: t('remind'),
-              onPress: () => reminder.mutate({ groupId, userId }),
+              onPress: () => reminders.send([userId]),
             },
             {
               icon: Flag,

@@ -3,10 +3,10 @@ import { Button } from '../../components/atoms/Button';
 import { RadioMark } from '../../components/atoms/RadioMark';
 import { ErrorBanner } from '../../components/molecules/ErrorBanner';
 import { PageTitle } from '../../components/molecules/PageTitle';
-import { MemberList } from '../../components/organisms/MemberList';
 import { Screen } from '../../components/organisms/Screen';
 import type { Member } from '../../features/groups/group';
 import { useGroup } from '../../hooks/useGroups';
+import { MemberList } from './MemberList';
 
 type Props = {
   groupId: string;

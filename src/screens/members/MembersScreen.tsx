@@ -1,12 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MemberList } from '../../components/organisms/MemberList';
 import { Screen } from '../../components/organisms/Screen';
 import type { Member } from '../../features/groups/group';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGroupWithUnits } from '../../hooks/useGroups';
 import { useSession } from '../../hooks/useSession';
+import { InviteButton } from '../group/InviteButton';
+import { MemberList } from './MemberList';
 import { MemberMenu } from './MemberMenu';
 import { RemovedMembers } from './RemovedMembers';
 
@@ -26,7 +27,10 @@ export function MembersScreen({ route }: StaticScreenProps<{ groupId: string }>)
   }
 
   return (
-    <Screen header={{ title: t('members'), subtitle }} hasOwnScroll>
+    <Screen
+      header={{ title: t('members'), subtitle, actions: group && <InviteButton group={group} /> }}
+      hasOwnScroll
+    >
       <MemberList
         groupId={groupId}
         header={group?.creatorId === userId && <RemovedMembers group={group} />}

@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +11,14 @@ import { ErrorBanner } from '../../components/molecules/ErrorBanner';
 import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
 import { ListSection } from '../../components/molecules/ListSection';
 import { PageTitle } from '../../components/molecules/PageTitle';
-import { MemberList } from '../../components/organisms/MemberList';
 import { Screen } from '../../components/organisms/Screen';
 import { MAX_MEMBER_COUNT } from '../../features/groups/group';
-import { useGroup, useMembers } from '../../hooks/useGroups';
+import { useGroupWithUnits, useMembers } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useServices } from '../../hooks/useServices';
 import { useUnitAction } from '../../hooks/useUnitAction';
 import { showToast } from '../../store/toastStore';
+import { MemberList } from './MemberList';
 
 function getCheckboxProps(isChecked: boolean, onPress: () => void): Partial<ListRowProps> {
   return {
@@ -36,18 +37,30 @@ function getCheckboxProps(isChecked: boolean, onPress: () => void): Partial<List
 
 export function ShareOutScreen({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
   const { groupId } = route.params;
-  const { t } = useTranslation('groupTools');
+  const { t } = useTranslation(['groupTools', 'groups']);
   const navigation = useNavigation();
   const { groups } = useServices();
   const { getFreeText } = useGroupText();
-  const group = useGroup(groupId).data;
+  const { group, units = [] } = useGroupWithUnits(groupId).data ?? {};
   const memberIds = useMembers(groupId, MAX_MEMBER_COUNT).data?.map(member => member.userId) ?? [];
   const [chosenIds, setChosenIds] = useState(new Set<string>());
   const shareOut = useUnitAction(groups.shareOutUnits, {
     onSuccess: () => showToast(t('sharedOut')),
   });
   const userIds = memberIds.filter(userId => chosenIds.has(userId));
-  const isEveryoneChosen = userIds.length > 0 && userIds.length === memberIds.length;
+  const holderIds = new Set(
+    units.filter(unit => unit.guestName === null).map(unit => unit.holderId),
+  );
+  const idsWithoutPart = memberIds.filter(userId => !holderIds.has(userId));
+
+  /** A checkbox that chooses exactly `presetIds`, or nobody. */
+  function getPresetProps(presetIds: string[]): Partial<ListRowProps> {
+    const isChosen =
+      userIds.length > 0 &&
+      userIds.length === presetIds.length &&
+      presetIds.every(userId => chosenIds.has(userId));
+    return getCheckboxProps(isChosen, () => setChosenIds(new Set(isChosen ? [] : presetIds)));
+  }
 
   function toggleMember(userId: string): void {
     const nextIds = new Set(chosenIds);
@@ -80,13 +93,15 @@ export function ShareOutScreen({ route }: StaticScreenProps<{ groupId: string }>
           <>
             <PageTitle title={t('shareOut')} subtitle={t('shareOutHint')} />
             <ListSection>
-              <ListRow
-                icon={Users}
-                title={t('everyone')}
-                {...getCheckboxProps(isEveryoneChosen, () =>
-                  setChosenIds(new Set(isEveryoneChosen ? [] : memberIds)),
-                )}
-              />
+              <ListRow icon={Users} title={t('everyone')} {...getPresetProps(memberIds)} />
+              {idsWithoutPart.length > 0 && idsWithoutPart.length < memberIds.length && (
+                <ListRow
+                  icon={UserPlus}
+                  title={t('everyoneWithoutPart')}
+                  subtitle={t('groups:memberCount', { count: idsWithoutPart.length })}
+                  {...getPresetProps(idsWithoutPart)}
+                />
+              )}
             </ListSection>
           </>
         }

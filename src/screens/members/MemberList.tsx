@@ -2,21 +2,22 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Avatar } from '../../components/atoms/Avatar';
+import { Button } from '../../components/atoms/Button';
+import { Card } from '../../components/atoms/Card';
+import { Column } from '../../components/atoms/Column';
+import { EmptyState } from '../../components/molecules/EmptyState';
+import { ListRow, type ListRowProps } from '../../components/molecules/ListRow';
+import { QueryView } from '../../components/molecules/QueryView';
+import { SearchField } from '../../components/molecules/SearchField';
+import { ItemList } from '../../components/organisms/ItemList';
 import { MAX_MEMBER_COUNT, type Member } from '../../features/groups/group';
 import { foldForSearch } from '../../features/text/foldForSearch';
 import { useMembers } from '../../hooks/useGroups';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
-import { Avatar } from '../atoms/Avatar';
-import { Button } from '../atoms/Button';
-import { Card } from '../atoms/Card';
-import { Column } from '../atoms/Column';
-import { EmptyState } from '../molecules/EmptyState';
-import { ListRow, type ListRowProps } from '../molecules/ListRow';
-import { QueryView } from '../molecules/QueryView';
-import { SearchField } from '../molecules/SearchField';
-import { ItemList } from './ItemList';
+import { useMemberPartsText } from './useMemberPartsText';
 
 type Props = {
   groupId: string;
@@ -36,6 +37,7 @@ export function MemberList({ groupId, header, getRowProps }: Props): ReactElemen
   const [memberLimit, setMemberLimit] = useState(FIRST_PAGE_SIZE);
   const query = useMembers(groupId, memberLimit);
   const hasMore = memberLimit === FIRST_PAGE_SIZE && query.data?.length === FIRST_PAGE_SIZE;
+  const getPartsText = useMemberPartsText(groupId);
   const foldedText = foldForSearch(searchText);
 
   function search(text: string): void {
@@ -45,12 +47,13 @@ export function MemberList({ groupId, header, getRowProps }: Props): ReactElemen
 
   function renderMember(member: Member): ReactElement {
     const roles = [member.userId === userId && t('you'), member.role === 'creator' && t('creator')];
+    const lines = [roles.filter(Boolean).join(' · '), getPartsText(member.userId)];
     return (
       <Card fill="section" style={styles.card}>
         <ListRow
           leading={!isLargeText && <Avatar name={member.displayName} />}
           title={member.displayName}
-          subtitle={roles.filter(Boolean).join(' · ')}
+          subtitle={lines.filter(Boolean).join('\n')}
           {...getRowProps?.(member)}
         />
       </Card>

@@ -1,65 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Files from 'lucide-react-native/icons/files';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Scissors from 'lucide-react-native/icons/scissors';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/atoms/IconButton';
 import { Sheet } from '../../components/organisms/Sheet';
 import type { MyPart } from '../../features/groups/myParts';
 import { countPages } from '../../features/groups/unitProgress';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { getFreeRange } from '../../features/groups/unitRuns';
+import { useDisclosure, type Disclosure } from '../../hooks/useDisclosure';
+import { useUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useSession } from '../../hooks/useSession';
+import { MenuList, type MenuSection } from '../group/MenuList';
 import { MenuSheet } from '../group/MenuSheet';
 import { GuestForm } from './GuestForm';
 import { SplitForm } from './SplitForm';
+import { TakeRangeSheet } from './TakeRangeSheet';
 
-/** `onTakeSome` is given where the card has no room for that action. */
-type Props = MyPart & { onTakeSome?: () => void };
+type Props = MyPart & {
+  /** Shows the tools in this sheet instead of on the screen. */
+  menu?: Disclosure;
+};
 
-export function FreePartMenu({ group, unit, onTakeSome }: Props): ReactElement {
+/** What the user can do with a free part besides taking all of it. */
+export function FreePartTools({ group, unit, menu }: Props): ReactElement {
   const { t } = useTranslation('groupTools');
   const navigation = useNavigation();
-  const menu = useDisclosure();
+  const units = useUnits(group.id).data ?? [];
+  const rangeSheet = useDisclosure();
   const guestSheet = useDisclosure();
   const splitSheet = useDisclosure();
   const isCreator = group.creatorId === useSession().userId;
   const partName = useGroupText().getPartName(group.type, unit);
+  const freeRange = getFreeRange(group.type, units, unit);
   const openAssign = (): void => navigation.navigate('Assign', { type: group.type, unit });
+
+  const sections: MenuSection[] = [
+    [
+      countPages(freeRange) > 1 && {
+        icon: Files,
+        title: t(group.type === 'quran' ? 'takeSomePages' : 'takeRun'),
+        onPress: rangeSheet.open,
+      },
+      isCreator && { icon: UserPlus, title: t('assign'), onPress: openAssign },
+      isCreator && { icon: HeartHandshake, title: t('assignGuest'), onPress: guestSheet.open },
+      isCreator &&
+        countPages(unit) > 1 && { icon: Scissors, title: t('split'), onPress: splitSheet.open },
+    ],
+  ];
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        fill="track"
-        label={t('partMenu', { part: partName })}
-        onPress={menu.open}
-      />
-      <MenuSheet
-        title={partName}
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-        sections={[
-          [
-            !!onTakeSome && { icon: Files, title: t('takeSomePages'), onPress: onTakeSome },
-            isCreator && { icon: UserPlus, title: t('assign'), onPress: openAssign },
-            isCreator && {
-              icon: HeartHandshake,
-              title: t('assignGuest'),
-              onPress: guestSheet.open,
-            },
-            isCreator &&
-              countPages(unit) > 1 && {
-                icon: Scissors,
-                title: t('split'),
-                onPress: splitSheet.open,
-              },
-          ],
-        ]}
-      />
+      {menu ? (
+        <MenuSheet title={partName} isOpen={menu.isOpen} onClose={menu.close} sections={sections} />
+      ) : (
+        <MenuList sections={sections} />
+      )}
+      <TakeRangeSheet group={group} freeRange={freeRange} sheet={rangeSheet} />
       <Sheet title={partName} isOpen={guestSheet.isOpen} onClose={guestSheet.close}>
         <GuestForm unit={unit} onDone={guestSheet.close} />
       </Sheet>

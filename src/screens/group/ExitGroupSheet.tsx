@@ -7,39 +7,45 @@ import { calculatePercent } from '../../features/groups/unitProgress';
 import type { Disclosure } from '../../hooks/useDisclosure';
 import { useMyGroups } from '../../hooks/useGroups';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { useGroupAction } from '../../hooks/useUnitAction';
 
-export function DeleteGroupSheet({
-  group,
-  sheet,
-}: {
-  group: Group;
-  sheet: Disclosure;
-}): ReactElement {
+type Props = { group: Group; exit: 'leave' | 'delete'; sheet: Disclosure };
+
+/** Confirms leaving or deleting `group`, and returns to the tabs afterwards. */
+export function ExitGroupSheet({ group, exit, sheet }: Props): ReactElement {
   const { t } = useTranslation('groupTools');
   const navigation = useNavigation();
   const { groups } = useServices();
+  const { userId } = useSession();
   const rounds = useMyGroups().data?.filter(({ seriesId }) => seriesId === group.seriesId) ?? [];
-  const deletion = useGroupAction(groups.deleteGroup, {
+  const action = useGroupAction(exit === 'leave' ? groups.leaveGroup : groups.deleteGroup, {
     onSuccess: () => navigation.dispatch(StackActions.popToTop()),
   });
-  const sentences = [
-    t('deleteMessage', { title: group.title, percent: calculatePercent(group) }),
-    rounds.length > 1 && t('deleteOneRound'),
-  ];
+  const sentences =
+    exit === 'leave'
+      ? [
+          t(group.status === 'active' ? 'leaveMessage' : 'leaveCompleted'),
+          group.creatorId === userId && t('leaveAsCreator'),
+        ]
+      : [
+          t('deleteMessage', { title: group.title, percent: calculatePercent(group) }),
+          rounds.length > 1 && t('deleteOneRound'),
+        ];
+
   return (
     <ConfirmSheet
       isOpen={sheet.isOpen}
       onClose={sheet.close}
-      title={t('deleteTitle')}
+      title={t(`${exit}Title`)}
       message={sentences.filter(Boolean).join(' ')}
-      error={deletion.error}
+      error={action.error}
       actions={[
         {
-          label: t('delete'),
+          label: t(exit),
           variant: 'danger',
-          isBusy: deletion.isPending,
-          onPress: () => deletion.mutate({ groupId: group.id }),
+          isBusy: action.isPending,
+          onPress: () => action.mutate({ groupId: group.id }),
         },
       ]}
     />
