@@ -50,6 +50,32 @@ export const runScene: Scene = async capture => {
   await phone.waitForControl('Juz 13, Free');
   await phone.press('Back');
   await capture(phone, 'list');
+  await phone.press('Completed', 'radio');
+  await capture(phone, 'list-none-completed');
+  const completed = await createTestGroup({
+    creator: ayse,
+    title: 'Friday Jawshan',
+    type: 'jawshan',
+    closingHolder: ayse,
+  });
+  await createTestGroup({ creator: ayse, closingHolder: elif });
+  await phone.waitForText('100%');
+  await capture(phone, 'list-completed');
+  await phone.openLink(`halqa://join/${completed.inviteCode}`);
+  await phone.waitForText(/has finished its reading/);
+  await capture(phone, 'join-completed');
+  await phone.openLink(`halqa://join/${family.inviteCode}`);
+  await phone.waitForText(/already a member/);
+  await capture(phone, 'join-already-member');
+  await phone.press('Back');
+  await phone.setOffline(true);
+  await phone.press('Active', 'radio');
+  await capture(phone, 'list-offline');
+  await phone.openLink(`halqa://join/${family.inviteCode}`);
+  await phone.waitForText(/needs an internet connection/);
+  await capture(phone, 'join-offline');
+  await phone.press('Back');
+  await phone.setOffline(false);
 
   await phone.openLink('halqa://join/ABCDEFGH');
   await phone.waitForText(/No group has this code/);

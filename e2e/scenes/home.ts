@@ -1,32 +1,11 @@
 import { describeFamilyGroup } from '../../dev/seed/familyGroup';
 import { createTestGroup } from '../../dev/testing/createTestGroup';
 import { createTestUser } from '../../dev/testing/createTestUser';
+import { BERLIN } from '../../dev/testing/sampleLocations';
 import { listDatesBefore, seedReadingDates } from '../../dev/testing/seedReadingDates';
-import { DEFAULT_PRAYER_SETTINGS } from '../../src/features/prayerTimes/prayerSettings';
-import { PRAYER_STATE_FORMAT } from '../../src/services/prayerTimetable';
 import { openPhone } from '../support/openPhone';
-import type { Phone } from '../support/Phone';
 import type { Scene } from '../support/scene';
-
-const BERLIN = {
-  name: 'Berlin',
-  region: 'Berlin',
-  countryCode: 'DE',
-  latitude: 52.52,
-  longitude: 13.41,
-  timeZone: 'Europe/Berlin',
-  diyanetTable: null,
-};
-
-async function storeLocation(phone: Phone): Promise<void> {
-  const { key, version } = PRAYER_STATE_FORMAT;
-  const value = { location: BERLIN, settings: DEFAULT_PRAYER_SETTINGS, confirmedTimeZone: null };
-  await phone.page.evaluate(item => window.halqa.services.storage.setItem(item.key, item.text), {
-    key,
-    text: JSON.stringify({ version, value }),
-  });
-  await phone.restart();
-}
+import { storePrayerLocation } from '../support/storePrayerLocation';
 
 /** Home for a new user, on an ordinary day, on a Friday in Ramadan and with many parts. */
 export const runScene: Scene = async capture => {
@@ -39,7 +18,7 @@ export const runScene: Scene = async capture => {
 
   await createTestGroup(describeFamilyGroup(ayse, elif));
   await seedReadingDates(elif.userId, listDatesBefore('2027-01-11', 6));
-  await storeLocation(phone);
+  await storePrayerLocation(phone, BERLIN);
   await phone.waitForControl('6 days Streak');
   await phone.waitForText('12 of 20 pages');
   await capture(phone, 'ordinary-day');
