@@ -1,6 +1,7 @@
 import { createTestGroup } from '../dev/testing/createTestGroup';
 import { createTestUser } from '../dev/testing/createTestUser';
 import { getIstanbulTimestamp } from '../dev/testing/istanbul';
+import { TEST_ALERT_ID } from '../src/features/alerts/scheduledAlert';
 import {
   getSystemAlerts,
   openAlertSettings,
@@ -47,6 +48,33 @@ test('a denied exact-alarm permission shows a banner until it is granted', async
   await phone.getByRole('button', 'Allow').waitFor({ state: 'hidden' });
 });
 
+test("the test alert rings after 10 seconds with the next alert's sound", async () => {
+  const phone = await openAlertSettings(await createTestUser());
+  await setEarlyAlarm(phone, 'Asr');
+  await phone.press('Back');
+  await phone.press('Will it ring?');
+  await phone.press('Send a test alert');
+  await phone.waitForText(/^The test rings in 10 seconds/);
+
+  await phone.setTime(getIstanbulTimestamp('14:01'));
+  await phone.waitForText('This is only a test, not a prayer time.');
+  expect((await getSystemAlerts(phone)).playingSound).toBe('asr');
+});
+
+test('without the notification permission, the test alert says why it cannot ring', async () => {
+  const phone = await openAlertSettings(await createTestUser());
+  await phone.press('Will it ring?');
+  await phone.setState({ hasNotificationPermission: false });
+  await phone.press('Send a test alert');
+
+  await phone
+    .getByRole('alert')
+    .getByText(/^Notifications are off for Halqa/)
+    .waitFor();
+  const { pendingAlerts } = await getSystemAlerts(phone);
+  expect(pendingAlerts.map(({ id }) => id)).not.toContain(TEST_ALERT_ID);
+});
+
 test('a sound preview ends when its screen is left', async () => {
   const phone = await openAlertSettings(await createTestUser());
   await phone.press(/^Fajr Notification/);
@@ -61,7 +89,7 @@ test('a sound preview ends when its screen is left', async () => {
 
 test("logging a page cancels today's reading reminder only", async () => {
   const phone = await openAlertSettings((await createUserWithDuePart()).user);
-  await phone.press(/^Daily reading/, 'switch');
+  await phone.press(/^Reading reminder/, 'switch');
   await waitForTrigger(phone, 'reading/2027-01-01');
 
   await phone.press('Back');

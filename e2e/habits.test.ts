@@ -108,6 +108,18 @@ test('printed pages advance the plan, which follows the account until it is ende
   await phone.waitForControl(/^Make a plan/);
 });
 
+test('leaving an edited plan asks first and keeps the edits', async () => {
+  const phone = await openPhoneAt(await createTestUser());
+  await phone.press('0 days Streak');
+  await phone.press(/^Make a plan/);
+  await phone.fill('Next page to read', '300');
+  await phone.press('Back');
+  await phone.press('Keep editing');
+
+  await phone.press('Start the plan');
+  await phone.waitForControl('Read page 300');
+});
+
 test('the Friday message is shared with its verse', async () => {
   const phone = await openPhoneAt(await createTestUser(), Date.parse('2027-01-15T09:00+03:00'));
   await phone.press('Share');

@@ -45,10 +45,27 @@ test("a phone in New York shows Kabul's date and clock, and says so", async () =
   await phone.waitForText('These are local times in Kabul. Your phone’s clock is different.');
 });
 
+test("after Isha, the countdown names tomorrow's Fajr", async () => {
+  const phone = await openPhoneIn('Europe/Istanbul', Date.parse('2027-01-11T22:00+03:00'));
+  await choosePrayerLocation(phone, 'İstanbul');
+  await phone.waitForText('Tomorrow 06:50');
+});
+
+test('only the first location asks for the notification permission', async () => {
+  const phone = await openPhoneIn('Europe/Istanbul');
+  await phone.page.evaluate(() => {
+    window.requestCount = 0;
+    window.halqa.services.notifications.requestPermission = async () => ++window.requestCount > 0;
+  });
+  await choosePrayerLocation(phone, 'İstanbul');
+  await choosePrayerLocation(phone, 'Konya');
+  expect(await phone.page.evaluate(() => window.requestCount)).toBe(1);
+});
+
 test('a Hijri offset of −1 applies to every screen', async () => {
   const phone = await openPhoneIn('Europe/Istanbul');
   await choosePrayerLocation(phone, 'İstanbul');
-  await phone.press('Calculation');
+  await phone.press('Calculation Diyanet');
   await phone.press('Decrease: 3 Sha‘ban 1448');
   await phone.press('Back');
 

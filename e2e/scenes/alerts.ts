@@ -1,8 +1,44 @@
 import { createTestUser } from '../../dev/testing/createTestUser';
 import { getIstanbulTimestamp } from '../../dev/testing/istanbul';
+import type { Credentials } from '../../src/features/accounts/credentials';
 import { openAlertSettings, setEarlyAlarm, setSystemAlerts } from '../support/alertSteps';
+import { choosePrayerLocation } from '../support/choosePrayerLocation';
 import { openPhone } from '../support/openPhone';
-import type { Scene } from '../support/scene';
+import type { Capture, Scene } from '../support/scene';
+import { scrollTo } from '../support/scrollTo';
+
+/** A phone in Berlin with the times of İstanbul, whose system then refuses the alerts. */
+async function captureFailures(user: Credentials, capture: Capture): Promise<void> {
+  const phone = await openPhone({
+    user,
+    timeZone: 'Europe/Berlin',
+    now: getIstanbulTimestamp('14:00'),
+  });
+  await phone.openLink('halqa://alerts');
+  await phone.waitForText('No alert is coming up');
+  await capture(phone, 'settings-no-location');
+  await phone.press('Back');
+
+  await choosePrayerLocation(phone, 'İstanbul');
+  await phone.getByRole('alert').click();
+  await phone.press(/^Asr alert/);
+  await phone.waitForText(/^By your phone’s clock/);
+  await capture(phone, 'prayer-alert-other-zone');
+  await phone.press('Back');
+
+  await phone.press('Adhan and alerts');
+  await phone.page.evaluate(() => {
+    window.halqa.services.alerts.applyPlan = () => Promise.reject(new Error('Simulated failure.'));
+  });
+  await setSystemAlerts(phone, {});
+  await phone.waitForText(/^Your alerts could not be updated/);
+  await capture(phone, 'settings-failed');
+
+  await phone.setState({ hasNotificationPermission: false });
+  await setSystemAlerts(phone, {});
+  await phone.waitForText(/^Notifications are off/);
+  await capture(phone, 'settings-denied');
+}
 
 /** The alert settings, the alert check on both platforms, and a ringing alarm. */
 export const runScene: Scene = async capture => {
@@ -11,6 +47,8 @@ export const runScene: Scene = async capture => {
   await setEarlyAlarm(phone, 'Asr');
   await phone.press('Listen: Adhan');
   await capture(phone, 'prayer-alert');
+  await scrollTo(phone, 'WHEN');
+  await capture(phone, 'prayer-alert-timing');
   await phone.press('Back');
   await capture(phone, 'settings');
 
@@ -19,7 +57,7 @@ export const runScene: Scene = async capture => {
   await phone.press('Back');
 
   await phone.press(/^Suhur alarm/, 'switch');
-  await phone.press(/^Daily reading/, 'switch');
+  await phone.press(/^Reading reminder/, 'switch');
   await phone.getByRole('switch', /^Due dates/).scrollIntoViewIfNeeded();
   await capture(phone, 'reminders');
 
@@ -43,9 +81,12 @@ export const runScene: Scene = async capture => {
   await phone.setTime(getIstanbulTimestamp('15:17'));
   await phone.waitForControl('Stop');
   await capture(phone, 'alarm');
+  await phone.page.evaluate(() => {
+    window.halqa.services.alerts.stopAlarm = () => Promise.reject(new Error('Simulated failure.'));
+  });
+  await phone.press('Stop');
+  await phone.waitForText(/^That did not work/);
+  await capture(phone, 'alarm-failed');
 
-  const newPhone = await openPhone({ user });
-  await newPhone.openLink('halqa://alerts');
-  await newPhone.waitForText('No alert is coming up');
-  await capture(newPhone, 'settings-no-location');
+  await captureFailures(user, capture);
 };

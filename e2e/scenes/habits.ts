@@ -1,10 +1,29 @@
 import { createTestUser } from '../../dev/testing/createTestUser';
 import { listDatesBefore, seedReadingDates } from '../../dev/testing/seedReadingDates';
 import { toLocalDate } from '../../src/features/dates/calendarDate';
+import { DAY_MS } from '../../src/features/location/timeZones';
 import { openPhone } from '../support/openPhone';
-import type { Scene } from '../support/scene';
+import type { Capture, Scene } from '../support/scene';
+import { scrollTo } from '../support/scrollTo';
 
-const DAY_MS = 86_400_000;
+/** A phone that has no stored copy of the reading dates and gets none from the server. */
+async function captureLoadingAndError(capture: Capture): Promise<void> {
+  const phone = await openPhone({ state: { hasNotificationPermission: false } });
+  await phone.page.evaluate(() => {
+    window.halqa.services.habits.watchHabits = () => () => undefined;
+  });
+  await phone.signIn(await createTestUser());
+  await phone.openLink('halqa://habits');
+  await phone.waitForControl('I read from a printed mushaf');
+  await capture(phone, 'loading');
+  await phone.setOffline(true);
+  await phone.waitForControl('Try again');
+  await capture(phone, 'error');
+  await phone.press(/^Reading reminder/, 'switch');
+  await phone.getByRole('alert').last().click();
+  await phone.getByRole('button', 'Allow').scrollIntoViewIfNeeded();
+  await capture(phone, 'reminder-denied');
+}
 
 /** From no reading to the first badge, and a plan from its start to its end. */
 export const runScene: Scene = async capture => {
@@ -19,6 +38,9 @@ export const runScene: Scene = async capture => {
   await phone.press(/^Make a plan/);
   await phone.press('30 days', 'radio');
   await capture(phone, 'plan-form');
+  await phone.press('Back');
+  await capture(phone, 'plan-discard');
+  await phone.press('Keep editing');
   await phone.press('Start the plan');
   await capture(phone, 'streak');
   await phone.setOffline(true);
@@ -35,9 +57,9 @@ export const runScene: Scene = async capture => {
   await phone.getByRole('alert').click();
   await capture(phone, 'celebration');
   await phone.press('Alhamdulillah');
-  await phone.getByText('Reading days').evaluate(heading => heading.scrollIntoView());
+  await scrollTo(phone, 'Reading days');
   await capture(phone, 'calendar');
-  await phone.getByText('Complete a group').scrollIntoViewIfNeeded();
+  await phone.getByText('Finish one with a group').scrollIntoViewIfNeeded();
   await capture(phone, 'badges');
 
   await phone.press('Log pages');
@@ -57,4 +79,6 @@ export const runScene: Scene = async capture => {
   await phone.press('Save');
   await phone.waitForText('You finished the Quran');
   await capture(phone, 'plan-finished');
+
+  await captureLoadingAndError(capture);
 };

@@ -67,6 +67,11 @@ describe('the cache', () => {
     expect(await loadDaysOn('2027-01-11')).toHaveLength(31);
     warn.mockRestore();
   });
+
+  test('is not needed when the storage cannot be read', async () => {
+    services.storage.getItem = () => Promise.reject(new Error('The database is damaged.'));
+    expect(await loadDaysOn('2027-01-11')).toHaveLength(31);
+  });
 });
 
 async function loadIstanbulSources(content) {

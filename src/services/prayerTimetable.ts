@@ -87,7 +87,8 @@ export async function loadUpcomingTimetable(
   ]);
   const yesterday = addDays(toZonedDate(clock.now(), location.timeZone), -1);
 
-  const cached = await cache.read();
+  // The days can always be calculated again, so a failing storage hides no prayer time.
+  const cached = await cache.read().catch(() => null);
   const days =
     cached?.inputKey === inputKey ? cached.days.filter(day => day.date >= yesterday) : [];
   if (days[0]?.date === yesterday && days.length > MIN_REMAINING_DAY_COUNT) {

@@ -145,7 +145,7 @@ export function planAlerts(input: PlanInput): PlannedAlert[] {
   const alerts = [planPrayerAlerts, planSuhurAlarms, planReadingReminders, planDueReminders]
     .flatMap(plan => plan(input))
     .filter(({ timestamp }) => timestamp > now && timestamp < horizon)
-    .sort((a, b) => a.timestamp - b.timestamp);
+    .sort((first, second) => first.timestamp - second.timestamp);
 
   const refillTime = alerts[capacity - 1]?.timestamp ?? horizon;
   if (refillTime === Infinity) return alerts;

@@ -18,7 +18,7 @@ export const scheduledAlertSchema = z.object({
 
 export type ScheduledAlert = z.infer<typeof scheduledAlertSchema>;
 
-export const SNOOZE_ALERT_ID = 'snooze';
+const SNOOZE_ALERT_ID = 'snooze';
 export const TEST_ALERT_ID = 'test';
 export const SNOOZE_MINUTES = 5;
 

@@ -1,6 +1,6 @@
 import type { Streak } from './calculateStreak';
 
-export const STREAK_BADGES = [
+const STREAK_BADGES = [
   { code: 'streak7', dayCount: 7 },
   { code: 'streak30', dayCount: 30 },
   { code: 'streak100', dayCount: 100 },

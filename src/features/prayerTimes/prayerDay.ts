@@ -49,6 +49,10 @@ export const timetableDaySchema = z.object({
 /** A `PrayerDay` with its date, its voluntary prayers and its source. */
 export type TimetableDay = z.infer<typeof timetableDaySchema>;
 
+export function isVoluntaryPrayer(name: string): name is VoluntaryPrayer {
+  return VOLUNTARY_PRAYERS.some(prayer => prayer === name);
+}
+
 export function mapDailyTimes(getValue: (name: DailyTime, index: number) => number): DailyTimes {
   return {
     fajr: getValue('fajr', 0),

@@ -17,7 +17,7 @@ import { ReadingReminderRow } from './ReadingReminderRow';
 import { SuhurAlarmRow } from './SuhurAlarmRow';
 
 export function AlertSettingsScreen(): ReactElement {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation(['alerts', 'prayer', 'ramadan']);
   const navigation = useNavigation();
   const isDueReminderEnabled = useAlertSettingsStore(state => state.isDueReminderEnabled);
   return (
@@ -37,12 +37,12 @@ export function AlertSettingsScreen(): ReactElement {
           <PrayerAlertRow key={prayer} prayer={prayer} />
         ))}
       </ListSection>
-      <ListSection title={t('voluntaryPrayers')}>
+      <ListSection title={t('prayer:voluntaryPrayers')}>
         {VOLUNTARY_PRAYERS.map(prayer => (
           <PrayerAlertRow key={prayer} prayer={prayer} />
         ))}
       </ListSection>
-      <ListSection title={t('ramadan')}>
+      <ListSection title={t('ramadan:title')}>
         <SuhurAlarmRow />
       </ListSection>
       <ListSection title={t('reminders')}>

@@ -7,14 +7,17 @@ import { usePrayerStore } from '../../store/prayerStore';
 
 /** Says that prayer alerts need a location, while there is none. */
 export function LocationBanner(): ReactElement | null {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation(['alerts', 'prayer']);
   const navigation = useNavigation();
   if (usePrayerStore(state => state.location)) return null;
   return (
     <Banner
       icon={MapPin}
       message={t('locationNeeded')}
-      action={{ label: t('chooseLocation'), onPress: () => navigation.navigate('LocationPicker') }}
+      action={{
+        label: t('prayer:chooseLocation'),
+        onPress: () => navigation.navigate('LocationPicker'),
+      }}
     />
   );
 }

@@ -23,7 +23,11 @@ export function NextAlertHero({ children }: PropsWithChildren): ReactElement {
         <AppText variant={alert ? 'headline' : 'title'} color="onHero">
           {alert ? alert.timeText : t('noAlert')}
         </AppText>
-        {alert && <AppText color="onHeroMuted">{alert.name}</AppText>}
+        {alert && (
+          <AppText color="onHeroMuted" maxScale={1.6}>
+            {alert.name}
+          </AppText>
+        )}
       </Column>
       {children}
     </HeroCard>

@@ -8,6 +8,7 @@ import { Stepper } from '../../components/molecules/Stepper';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { Screen } from '../../components/organisms/Screen';
 import { PRAYER_OFFSET_MINUTES, type AlertName } from '../../features/alerts/alertSettings';
+import { isVoluntaryPrayer } from '../../features/prayerTimes/prayerDay';
 import { useServices } from '../../hooks/useServices';
 import { updatePrayerAlert, useAlertSettingsStore } from '../../store/alertStore';
 import { getAlertIcon } from './alertIcons';
@@ -33,6 +34,7 @@ export function PrayerAlertScreen({
     <Screen header={{ title: t('prayerAlert', { prayer: t(`prayer:${prayer}`) }) }}>
       <LocationBanner />
       <PrayerTimeHero prayer={prayer} />
+      {isVoluntaryPrayer(prayer) && <Banner message={t(`prayer:${prayer}Hint`)} />}
       <ListSection>
         <SwitchRow
           icon={getAlertIcon(setting)}

@@ -22,7 +22,7 @@ export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement 
   const timeZone = useDisplayZone(timetable?.location.timeZone ?? PHONE_CLOCK_ZONE);
   const prayerTimes = timetable?.days.map(day => day[prayer]) ?? [];
   const earlyTimes = prayerTimes.map(time => time - minutesBefore * MINUTE_MS);
-  const allTimes = [...earlyTimes, ...prayerTimes].sort((a, b) => a - b);
+  const allTimes = [...earlyTimes, ...prayerTimes].sort((first, second) => first - second);
   const now = useClockTime(checkedAt => allTimes.find(time => time > checkedAt));
 
   const prayerTime = prayerTimes.find(time => time > now);
@@ -37,7 +37,12 @@ export function PrayerTimeHero({ prayer }: { prayer: AlertName }): ReactElement 
         <AppText variant="headline" color="onHero">
           {formatDayTime(prayerTime)}
         </AppText>
-        <AppText color="onHeroMuted">{`${t('nextAlert')}: ${isEnabled ? formatDayTime(alertTime) : t('off')}`}</AppText>
+        {isEnabled && alertTime !== prayerTime && (
+          <AppText
+            color="onHeroMuted"
+            maxScale={1.6}
+          >{`${t('nextAlert')}: ${formatDayTime(alertTime)}`}</AppText>
+        )}
         {!matchesPhoneClock(prayerTime, timeZone) && (
           <AppText variant="caption" color="onHeroMuted">
             {t('phoneClock', { location: timetable.location.name })}

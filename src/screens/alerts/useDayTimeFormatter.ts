@@ -8,7 +8,7 @@ import { formatZonedTime } from '../../i18n/formatZonedTime';
 
 /** Formats a future time as "Today 15:17" on the phone's clock, by which the user hears an alert. */
 export function useDayTimeFormatter(): (timestamp: number) => string {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation('prayer');
   const timeFormat = useTimeFormat(PHONE_CLOCK_ZONE);
   const today = useToday();
   return timestamp => {

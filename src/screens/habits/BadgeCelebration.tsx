@@ -65,7 +65,7 @@ export function BadgeCelebration({ badge }: { badge: Badge }): ReactElement {
         <AppText role="heading" variant="headline" color="onHero" isCentered>
           {t(badge.code)}
         </AppText>
-        <AppText color="onHeroMuted" isCentered>
+        <AppText color="onHeroMuted" maxScale={1.5} isCentered>
           {t('celebration')}
         </AppText>
       </Column>

@@ -11,7 +11,9 @@ import { OfflineBanner } from '../../components/organisms/OfflineBanner';
 import { Screen } from '../../components/organisms/Screen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useHabits } from '../../hooks/useHabits';
+import { useAlertSettingsStore } from '../../store/alertStore';
 import { selectPlan, usePlanStore } from '../../store/planStore';
+import { AlertPermissionBanner } from '../alerts/AlertPermissionBanner';
 import { ReadingReminderRow } from '../alerts/ReadingReminderRow';
 import { BadgeCelebration } from './BadgeCelebration';
 import { BadgeGrid } from './BadgeGrid';
@@ -25,6 +27,7 @@ export function HabitsScreen(): ReactElement {
   const navigation = useNavigation();
   const query = useHabits();
   const plan = usePlanStore(selectPlan);
+  const isReminderEnabled = useAlertSettingsStore(state => state.reading.isEnabled);
   const logSheet = useDisclosure();
 
   return (
@@ -52,6 +55,7 @@ export function HabitsScreen(): ReactElement {
         )}
         <ReadingReminderRow />
       </ListSection>
+      {isReminderEnabled && <AlertPermissionBanner />}
       {query.data && (
         <>
           <ReadingCalendar readingDates={query.data.readingDates} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
@@ -11,6 +11,7 @@ import { ListSection } from '../../components/molecules/ListSection';
 import { OptionList } from '../../components/molecules/OptionList';
 import { TextField } from '../../components/molecules/TextField';
 import { DateTimePicker } from '../../components/organisms/DateTimePicker';
+import { DiscardGuard } from '../../components/organisms/DiscardGuard';
 import { Screen } from '../../components/organisms/Screen';
 import { addDays, toLocalDate, toLocalNoon } from '../../features/dates/calendarDate';
 import { parsePageNumber } from '../../features/habits/parsePageNumber';
@@ -42,19 +43,29 @@ export function PlanScreen(): ReactElement {
   const picker = useDisclosure();
   const [savedPlan] = useState(() => selectPlan(usePlanStore.getState()));
   const openPlan = savedPlan && !isPlanFinished(savedPlan) ? savedPlan : null;
-  const [pageText, setPageText] = useState(String(openPlan?.nextPage ?? 1));
-  const [endDate, setEndDate] = useState(
-    openPlan && openPlan.endDate >= today
-      ? openPlan.endDate
-      : addDays(today, DEFAULT_DAY_COUNT - 1),
-  );
+  const [initialValues] = useState(() => ({
+    nextPage: openPlan?.nextPage ?? 1,
+    endDate:
+      openPlan && openPlan.endDate >= today
+        ? openPlan.endDate
+        : addDays(today, DEFAULT_DAY_COUNT - 1),
+  }));
+  const [pageText, setPageText] = useState(String(initialValues.nextPage));
+  const [endDate, setEndDate] = useState(initialValues.endDate);
+  const [isSaved, setIsSaved] = useState(false);
   const nextPage = parsePageNumber(pageText);
   const dailyPageCount = countDailyPages(nextPage ?? 1, today, endDate);
+  const hasChanges = nextPage !== initialValues.nextPage || endDate !== initialValues.endDate;
 
-  function finish(plan: ReadingPlan | null): void {
+  function save(plan: ReadingPlan | null): void {
     savePlan(plan, clock.now());
-    navigation.goBack();
+    setIsSaved(true);
   }
+
+  // An effect, so that the discard guard is off before the screen closes.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   return (
     <Screen
@@ -63,7 +74,7 @@ export function PlanScreen(): ReactElement {
         <Button
           label={t(openPlan ? 'common:save' : 'startPlan')}
           isDisabled={nextPage === null}
-          onPress={() => nextPage && finish(revisePlan(openPlan, { nextPage, endDate }, today))}
+          onPress={() => nextPage && save(revisePlan(openPlan, { nextPage, endDate }, today))}
         />
       }
     >
@@ -71,7 +82,7 @@ export function PlanScreen(): ReactElement {
         <AppText aria-live="polite" variant="headline" color="onHero">
           {t('dailyPages', { pages: t('pageCount', { count: dailyPageCount }) })}
         </AppText>
-        <AppText variant="caption" color="onHeroMuted">
+        <AppText variant="caption" color="onHeroMuted" maxScale={1.5}>
           {t('planHint')}
         </AppText>
       </HeroCard>
@@ -103,7 +114,7 @@ export function PlanScreen(): ReactElement {
         inputMode="numeric"
         selectTextOnFocus
       />
-      {savedPlan && <StopPlanButton onStop={() => finish(null)} />}
+      {savedPlan && <StopPlanButton onStop={() => save(null)} />}
       <DateTimePicker
         isOpen={picker.isOpen}
         mode="date"
@@ -116,6 +127,7 @@ export function PlanScreen(): ReactElement {
           setEndDate(toLocalDate(date));
         }}
       />
+      <DiscardGuard hasChanges={hasChanges && !isSaved} />
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export const ReadingCalendar = memo(function ReadingCalendar({
             <AppText variant="subtitle" maxScale={1.3} isCentered>
               {formatDate(monthStart, 'monthYear', language)}
             </AppText>
-            <AppText variant="caption" color="textMuted" isCentered>
+            <AppText variant="caption" color="textMuted" maxScale={1.3} isCentered>
               {t('dayCount', { count: monthDates.length })}
             </AppText>
           </Column>

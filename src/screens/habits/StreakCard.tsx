@@ -37,13 +37,13 @@ export function StreakCard({ habits }: { habits: Habits }): ReactElement {
             {t('dayCount', { count: streak.current })}
           </AppText>
           {streak.best > 0 && (
-            <AppText variant="caption" color="onHeroMuted">
+            <AppText variant="caption" color="onHeroMuted" maxScale={1.6}>
               {t('best', { days: t('dayCount', { count: streak.best }) })}
             </AppText>
           )}
         </Column>
       </Row>
-      <AppText variant="bodyStrong" color="onHero">
+      <AppText variant="bodyStrong" color="onHero" maxScale={1.6}>
         {hasReadToday ? t('readToday') : encouragement}
       </AppText>
       {nextBadge && (
@@ -53,7 +53,7 @@ export function StreakCard({ habits }: { habits: Habits }): ReactElement {
             color="heroAccent"
             trackColor="heroOverlay"
           />
-          <AppText variant="caption" color="onHeroMuted">
+          <AppText variant="caption" color="onHeroMuted" maxScale={1.6}>
             {t('nextBadge', { count: nextBadge.remainingDayCount })}
           </AppText>
         </Column>

@@ -7,7 +7,13 @@ import type { PrayerEvent } from '../../features/prayerTimes/currentPrayer';
 import { Countdown } from './Countdown';
 import { usePrayerText } from './usePrayerText';
 
-export function CountdownHero({ next }: { next: PrayerEvent }): ReactElement {
+type Props = {
+  next: PrayerEvent;
+  /** The clock time of `next`, if today's list does not show it. */
+  caption?: string;
+};
+
+export function CountdownHero({ next, caption }: Props): ReactElement {
   const { t } = useTranslation('prayer');
   const { getTimeName } = usePrayerText();
   return (
@@ -19,6 +25,11 @@ export function CountdownHero({ next }: { next: PrayerEvent }): ReactElement {
             : t('beginsIn', { name: getTimeName(next.name) })}
         </AppText>
         <Countdown targetTime={next.time} variant="figure" maxScale={1} color="onHero" />
+        {caption && (
+          <AppText variant="bodyStrong" color="onHeroMuted" maxScale={1.4}>
+            {caption}
+          </AppText>
+        )}
       </Column>
     </HeroCard>
   );

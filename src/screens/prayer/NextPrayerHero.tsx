@@ -48,7 +48,11 @@ export function NextPrayerHero({ timetable }: { timetable: Timetable }): ReactEl
             {t(next.name === 'sunrise' ? 'fajrEnds' : 'nextPrayer')}
           </AppText>
           <Row isWrapping style={styles.summary}>
-            <AppText variant={name.length > maxLength ? 'headline' : 'figure'} color="onHero">
+            <AppText
+              variant={name.length > maxLength ? 'headline' : 'figure'}
+              color="onHero"
+              style={styles.shrinking}
+            >
               {name}
             </AppText>
             <Column style={styles.details}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Moon from 'lucide-react-native/icons/moon';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { ListSection } from '../../components/molecules/ListSection';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { QueryView } from '../../components/molecules/QueryView';
 import { Screen } from '../../components/organisms/Screen';
+import { resolveSettings } from '../../features/prayerTimes/prayerSettings';
 import { useHijriDate } from '../../hooks/useHijriDate';
 import { useLocationToday } from '../../hooks/useLocationToday';
 import { useUpcomingTimetable } from '../../hooks/useTimetable';
@@ -19,19 +21,16 @@ import { LocationInvitation } from './LocationInvitation';
 import { TODAY_SKELETON_HEIGHTS, TodayTimes } from './TodayTimes';
 
 export function PrayerScreen(): ReactElement {
-  const { t } = useTranslation('prayer');
+  const { t } = useTranslation(['prayer', 'ramadan']);
   const navigation = useNavigation();
-  const { language } = useTheme();
-  const location = usePrayerStore(state => state.location);
+  const { language, isLargeText } = useTheme();
+  const { location, settings } = usePrayerStore();
   const query = useUpcomingTimetable();
   const today = useLocationToday();
-  const hijriDate = useHijriDate(today);
+  const dates = [formatDate(today, 'weekdayDayMonth', language), useHijriDate(today)];
   return (
     <Screen>
-      <PageTitle
-        title={t('title')}
-        subtitle={`${formatDate(today, 'weekdayDayMonth', language)} · ${hijriDate}`}
-      />
+      <PageTitle title={t('title')} subtitle={dates.join(isLargeText ? '\n' : ' · ')} />
       {location ? (
         <>
           <QueryView query={query} skeletonHeights={TODAY_SKELETON_HEIGHTS}>
@@ -46,6 +45,7 @@ export function PrayerScreen(): ReactElement {
             <ListRow
               icon={SlidersHorizontal}
               title={t('settingsTitle')}
+              subtitle={t(resolveSettings(settings, location.countryCode).method)}
               onPress={() => navigation.navigate('PrayerSettings')}
             />
             <ListRow
@@ -57,7 +57,16 @@ export function PrayerScreen(): ReactElement {
           </ListSection>
         </>
       ) : (
-        <LocationInvitation />
+        <>
+          <LocationInvitation />
+          <ListSection>
+            <ListRow
+              icon={Moon}
+              title={t('ramadan:title')}
+              onPress={() => navigation.navigate('Ramadan')}
+            />
+          </ListSection>
+        </>
       )}
     </Screen>
   );

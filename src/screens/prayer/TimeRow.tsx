@@ -77,7 +77,7 @@ export function TimeRow({ name, timeText, note, isCurrent }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
+    minHeight: 52,
     paddingStart: spacing.md,
     paddingEnd: spacing.xs,
     paddingVertical: spacing.xxs,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Calculator from 'lucide-react-native/icons/calculator';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function TimetableChips({ input, source }: Props): ReactElement {
         onPress={() => navigation.navigate('LocationPicker')}
         style={styles.target}
       >
-        <Chip icon={MapPin} label={name} />
+        <Chip icon={MapPin} label={name} trailingIcon={ChevronDown} />
       </Tappable>
       <Tappable onPress={() => navigation.navigate('PrayerSettings')} style={styles.target}>
         <Chip

@@ -24,7 +24,7 @@ import { TimetableChips } from './TimetableChips';
 import { TravelPrompt } from './TravelPrompt';
 import { useSurroundingEvents } from './useSurroundingEvents';
 
-export const TODAY_SKELETON_HEIGHTS = [120, 56, 56, 56, 56, 56, 56];
+export const TODAY_SKELETON_HEIGHTS = [24, 120, 52, 52, 52, 52, 52, 52];
 
 type Props = { timetable: Timetable; today: CalendarDate };
 
@@ -42,14 +42,18 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
   }
   const formatTime = (time: number): string => formatZonedTime(time, timeFormat);
   const hasFajrBegun = next.time > day.fajr;
+  const isDayOver = next.time > day.isha;
 
   return (
     <>
       <Column gap="xs" style={styles.summary}>
         <TimetableChips input={timetable} source={day.source} />
-        <TravelPrompt location={location} />
-        <CountdownHero next={next} />
+        <CountdownHero
+          next={next}
+          caption={isDayOver ? `${t('tomorrow')} ${formatTime(next.time)}` : undefined}
+        />
       </Column>
+      <TravelPrompt location={location} />
       <AlertPermissionBanner />
       <OtherClockBanner location={location} timestamp={next.time} />
       <Column gap="xs">
@@ -66,6 +70,7 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
       <Row isWrapping>
         <Button
           variant="tonal"
+          size="small"
           icon={CalendarDays}
           label={t('thirtyDays')}
           onPress={() => navigation.navigate('PrayerMonth')}
@@ -73,6 +78,7 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
         />
         <Button
           variant="tonal"
+          size="small"
           icon={Moon}
           label={t('ramadan:title')}
           onPress={() => navigation.navigate('Ramadan')}

@@ -24,7 +24,7 @@ export function TravelPrompt({ location }: { location: PrayerLocation }): ReactE
   if (expectedZones.some(timeZone => isSameTimeZone(timeZone, phoneTimeZone))) return null;
   return (
     <Card fill="accentFill">
-      <AppText aria-live="polite" variant="captionStrong" color="onAccentFill">
+      <AppText aria-live="polite" variant="captionStrong" maxScale={1.5} color="onAccentFill">
         {t('travelNotice', { name: location.name })}
       </AppText>
       <Row gap="xs" isWrapping>

@@ -10,7 +10,7 @@ import type { TimetableInput } from '../../features/prayerTimes/timetable';
 export type PrayerText = {
   /** The name in a timetable. Turkish tables call the start of Fajr "İmsak". */
   getTimeName: (name: DailyTime | VoluntaryPrayer) => string;
-  /** "Diyanet table" or "Calculated: Umm al-Qura", and whether the user changed the times. */
+  /** "Diyanet table" or "Calculated", and whether the user changed the times. */
   getSourceText: (input: TimetableInput, source: TimetableDay['source']) => string;
 };
 
@@ -20,9 +20,9 @@ export function usePrayerText(): PrayerText {
     getTimeName: name => t(name === 'fajr' ? 'fajrTime' : name),
 
     getSourceText: ({ location, settings }, source) => {
-      const { method, asrSchool } = resolveSettings(settings, location.countryCode);
+      const { asrSchool } = resolveSettings(settings, location.countryCode);
       const isTable = source === 'diyanetTable';
-      const text = isTable ? t('diyanetTable') : t('calculatedBy', { method: t(method) });
+      const text = t(isTable ? 'diyanetTable' : 'calculated');
       const isChanged = hasAdjustments(settings) || (isTable && asrSchool === 'hanafi');
       return isChanged ? t('withChanges', { source: text }) : text;
     },

@@ -14,30 +14,19 @@ import { useDayNotes } from '../prayer/useDayNotes';
 
 const TIME_COLUMN_WIDTH = 68;
 
-/** With large text, the times have a line of their own and share its width. */
-function TimeColumns({ children }: { children: [ReactElement, ReactElement] }): ReactElement {
-  const { isLargeText, fontScale } = useTheme();
-  const cellStyle = isLargeText ? styles.flexible : { width: TIME_COLUMN_WIDTH * fontScale };
-  return (
-    <Row gap="xxs" style={isLargeText && styles.fullWidth}>
-      <View style={cellStyle}>{children[0]}</View>
-      <View style={cellStyle}>{children[1]}</View>
-    </Row>
-  );
-}
-
-export function FastingHeadings(): ReactElement {
+/** With large text, each row labels its own times instead. */
+export function FastingHeadings(): ReactElement | null {
   const { t } = useTranslation('ramadan');
+  const { isLargeText, fontScale } = useTheme();
+  if (isLargeText) return null;
+  const style = { width: TIME_COLUMN_WIDTH * fontScale };
   return (
-    <Row aria-hidden style={styles.headings}>
-      <TimeColumns>
-        <AppText variant="tiny" color="accent" isCentered>
-          {t('suhurEnds')}
+    <Row aria-hidden gap="xxs" style={styles.headings}>
+      {[t('suhurEnds'), t('iftar')].map(label => (
+        <AppText key={label} variant="tiny" color="accent" isCentered style={style}>
+          {label}
         </AppText>
-        <AppText variant="tiny" color="accent" isCentered>
-          {t('iftar')}
-        </AppText>
-      </TimeColumns>
+      ))}
     </Row>
   );
 }
@@ -54,7 +43,7 @@ type Props = {
 export function FastingRow(props: Props): ReactElement {
   const { day, dayNumber, listSource, isToday, isLaylatAlQadrEve, timeFormat } = props;
   const { t } = useTranslation('ramadan');
-  const { colors, language, fontScale } = useTheme();
+  const { colors, language, fontScale, isLargeText } = useTheme();
   const dayNotes = useDayNotes(day, listSource, isToday);
   const notes = isLaylatAlQadrEve ? [...dayNotes, t('laylatAlQadr')] : dayNotes;
   const color = isToday ? 'onBrandFill' : 'text';
@@ -63,9 +52,12 @@ export function FastingRow(props: Props): ReactElement {
     weekday: formatDate(day.date, 'shortWeekday', language),
     date: formatDate(day.date, 'shortDayMonth', language),
   });
-  const imsakText = formatShortZonedTime(day.imsak, timeFormat);
-  const iftarText = formatShortZonedTime(day.maghrib, timeFormat);
-  const spokenTimes = [`${t('suhurEnds')} ${imsakText}`, `${t('iftar')} ${iftarText}`];
+  const cells = [
+    { label: t('suhurEnds'), time: formatShortZonedTime(day.imsak, timeFormat) },
+    { label: t('iftar'), time: formatShortZonedTime(day.maghrib, timeFormat) },
+  ];
+  const spokenTimes = cells.map(({ label, time }) => `${label} ${time}`);
+  const cellStyle = isLargeText ? styles.flexible : { width: TIME_COLUMN_WIDTH * fontScale };
   return (
     <Row
       accessible
@@ -93,14 +85,20 @@ export function FastingRow(props: Props): ReactElement {
           </AppText>
         )}
       </Column>
-      <TimeColumns>
-        <AppText variant="subtitle" color={color} isCentered isTabular>
-          {imsakText}
-        </AppText>
-        <AppText variant="subtitle" color={color} isCentered isTabular>
-          {iftarText}
-        </AppText>
-      </TimeColumns>
+      <Row gap="xxs" style={isLargeText && styles.fullWidth}>
+        {cells.map(({ label, time }) => (
+          <View key={label} style={cellStyle}>
+            {isLargeText && (
+              <AppText variant="tiny" color={accentColor} maxScale={1.5} isCentered>
+                {label}
+              </AppText>
+            )}
+            <AppText variant="subtitle" color={color} isCentered isTabular>
+              {time}
+            </AppText>
+          </View>
+        ))}
+      </Row>
     </Row>
   );
 }

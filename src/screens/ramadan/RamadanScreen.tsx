@@ -8,7 +8,9 @@ import { Screen } from '../../components/organisms/Screen';
 import { findRamadan } from '../../features/ramadan/ramadan';
 import { useLocationToday } from '../../hooks/useLocationToday';
 import { useTimetable } from '../../hooks/useTimetable';
+import { useAlertSettingsStore } from '../../store/alertStore';
 import { usePrayerStore } from '../../store/prayerStore';
+import { AlertPermissionBanner } from '../alerts/AlertPermissionBanner';
 import { SuhurAlarmRow } from '../alerts/SuhurAlarmRow';
 import { LocationInvitation } from '../prayer/LocationInvitation';
 import { FastingTable } from './FastingTable';
@@ -19,6 +21,7 @@ export function RamadanScreen(): ReactElement {
   const { t } = useTranslation('ramadan');
   const navigation = useNavigation();
   const { location, settings } = usePrayerStore();
+  const isSuhurAlarmEnabled = useAlertSettingsStore(state => state.suhur.isEnabled);
   const today = useLocationToday();
   const ramadan = findRamadan(today, settings.hijriOffset);
   const query = useTimetable({ startDate: ramadan.startDate, dayCount: ramadan.dayCount });
@@ -31,6 +34,7 @@ export function RamadanScreen(): ReactElement {
           <SuhurAlarmRow />
         </ListSection>
       )}
+      {isSuhurAlarmEnabled && <AlertPermissionBanner />}
       {location ? (
         <QueryView query={query} skeletonHeights={[48, 48, 48, 48, 48]}>
           {timetable => <FastingTable ramadan={ramadan} timetable={timetable} today={today} />}
