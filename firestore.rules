@@ -1,6 +1,7 @@
 rules_version = '2';
 
-// A path with no rule is closed to clients: inviteCodes, emailCodes, rateLimits, reports and series/{id}/bans.
+// A path with no rule is closed to clients: inviteCodes, emailCodes, rateLimits, outbox, reports,
+// series/{id}/bans and users/{id}/joinedSeries.
 // Roles, counters and progress have no write rule: only Cloud Functions write them.
 service cloud.firestore {
   match /databases/{database}/documents {
@@ -83,7 +84,9 @@ service cloud.firestore {
     }
 
     function isValidBlockedUsers(data) {
-      return hasExactly(data, ['userIds', 'displayNames', 'updatedAt'])
+      return hasExactly(data, ['entries', 'userIds', 'displayNames', 'updatedAt'])
+        && data.entries is map
+        && data.entries.size() <= 5000
         && data.userIds is list
         && data.userIds.size() <= 500
         && data.displayNames is map
@@ -160,6 +163,10 @@ service cloud.firestore {
       allow create: if isOwner(request.resource.data.userId)
         && hasExactly(request.resource.data, ['userId', 'text', 'createdAt'])
         && isText(request.resource.data.text, 2000)
+        && request.resource.data.createdAt == request.time;
+      // The same write again, after a lost acknowledgement.
+      allow update: if isOwner(resource.data.userId)
+        && changesOnly(['createdAt'])
         && request.resource.data.createdAt == request.time;
     }
   }

@@ -125,6 +125,33 @@ test('the app starts when every stored value is damaged', async () => {
   await phone.waitForText('7 of 20 pages');
 });
 
+test('with a damaged queue the user is told, and the intact page reaches the server', async () => {
+  const { member, groupId } = await createFamilyWithJuz5();
+  const phone = await openHomeAs(member);
+  await phone.setOffline(true);
+  await phone.press(ADD_PAGE);
+  await phone.page.evaluate(() => {
+    const key = Object.keys(sessionStorage).find(name => name.endsWith('/pageLogQueue'));
+    sessionStorage.setItem(key, `${sessionStorage.getItem(key)}\n{"version":1,"val`);
+  });
+
+  await phone.restart();
+  await phone.waitForText(/^Some pages that you logged offline couldn’t be recovered/);
+  await phone.setOffline(false);
+  await waitUntilSynced(phone);
+
+  expect((await readGroup(groupId)).pagesRead).toBe(1);
+});
+
+test('a take whose response is lost still shows the juz as the user’s', async () => {
+  const phone = await openJuzAs((await createFamilyWithJuz5()).member, 7);
+  await phone.page.route('**/takeUnit', route => route.fetch().then(() => route.abort()));
+
+  await phone.press('Take: Juz 7');
+
+  await phone.waitForControl('+1 page');
+});
+
 test('with full storage the user is told, and the page still reaches the server', async () => {
   const { member, groupId } = await createFamilyWithJuz5();
   const phone = await openHomeAs(member);

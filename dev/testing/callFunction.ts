@@ -19,11 +19,11 @@ export class CallableError extends Error {
   }
 }
 
-/** Calls a callable on the Functions emulator; without `idToken` the caller is signed out. */
+/** Calls a callable on the Functions emulator; without an Authorization header the caller is signed out. */
 export async function callFunction<Result = unknown>(
   name: string,
   input: unknown,
-  idToken?: string,
+  headers?: Record<string, string>,
 ): Promise<Result> {
   const origin = `http://${LOOPBACK_HOST}:${ports.functions}`;
   const response = await fetch(`${origin}/${EMULATOR_PROJECT_ID}/${EMULATOR_REGION}/${name}`, {
@@ -31,7 +31,7 @@ export async function callFunction<Result = unknown>(
     headers: {
       'Content-Type': 'application/json',
       Connection: 'close',
-      ...(idToken && { Authorization: `Bearer ${idToken}` }),
+      ...headers,
     },
     body: JSON.stringify({ data: input }),
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
+import type { Caller } from '../../functions/src/callables/createCallable';
 import type { Language, ThemePreference } from '../../src/features/accounts/profile';
 import { LOOPBACK_HOST } from '../ports';
 import { collections, ports } from './admin';
@@ -46,24 +47,33 @@ export async function createTestAccount(email = createUniqueEmail()): Promise<Te
     userId: localId,
     email,
     password: TEST_PASSWORD,
-    call: (name, input) => callFunction(name, input, idToken),
+    call: (name, input) => callFunction(name, input, { Authorization: `Bearer ${idToken}` }),
   };
+}
+
+/** Creates a profile without an Auth user, which is enough for `callInProcess` and the rules. */
+export async function createTestProfile(user: TestUserOptions & Caller): Promise<void> {
+  const { userId, displayName, language = 'en', theme = 'system' } = user;
+  await collections
+    .users()
+    .doc(userId)
+    .create({
+      email: user.email ?? createUniqueEmail(),
+      displayName,
+      language,
+      theme,
+      pushToken: null,
+      createdAt: Timestamp.now(),
+      isDeleting: false,
+    });
 }
 
 /** Creates an Auth user and its profile. The address is unique, so tests can run in parallel. */
 export async function createTestUser(options: TestUserOptions = {}): Promise<TestUser> {
-  const { displayName = 'Test Reader', language = 'en', theme = 'system', email } = options;
-  const account = await createTestAccount(email);
-  await collections.users().doc(account.userId).create({
-    email: account.email,
-    displayName,
-    language,
-    theme,
-    pushToken: null,
-    createdAt: Timestamp.now(),
-    isDeleting: false,
-  });
-  return { ...account, displayName };
+  const account = await createTestAccount(options.email);
+  const user = { ...account, displayName: options.displayName ?? 'Test Reader' };
+  await createTestProfile({ ...options, ...user });
+  return user;
 }
 
 export function createTestUsers(userCount: number): Promise<TestUser[]> {

@@ -3,7 +3,7 @@ import { firestore } from './admin';
 /** Every collection id of docs/data.md. */
 const COLLECTION_IDS =
   `users preferences habits notifications joinedSeries groups members units series
-  bans inviteCodes readingLogs feedback rateLimits emailCodes reports`.split(/\s+/);
+  bans inviteCodes readingLogs feedback rateLimits emailCodes outbox reports`.split(/\s+/);
 
 /** Scans the whole database and returns the paths of documents whose path or data has any of `texts`. */
 export async function findDocumentsContaining(...texts: string[]): Promise<string[]> {

@@ -25,7 +25,7 @@ const ranges = [
 const WEIGHTS = {
   takeUnit: 6, takeRange: 4, takeNextFreeUnit: 4, logPages: 24, releaseUnit: 8, splitUnit: 6,
   assignUnit: 4, shareOutUnits: 2, joinGroup: 6, readmitMember: 3, removeMember: 4, leaveGroup: 2,
-  deleteAccount: 1, deleteGroup: 1,
+  mergeUnits: 4, deleteAccount: 1, deleteGroup: 1,
 };
 
 const operationArbitrary = fc.record({

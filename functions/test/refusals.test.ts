@@ -34,7 +34,7 @@ const CALLABLES = [
   ['getGroupPreview', 'invited', { inviteCode: 'INVITE_CODE' }],
   ['joinGroup', 'invited', { inviteCode: 'INVITE_CODE' }],
   ['createReport', 'member', { ...MEMBER, reason: 'spam' }],
-  ['leaveGroup', 'member', GROUP],
+  ['leaveGroup', 'user', GROUP],
   ['takeUnit', 'member', FREE_UNIT],
   ['takeRange', 'member', { ...GROUP, startPage: 1, endPage: 2 }],
   ['takeNextFreeUnit', 'member', { ...GROUP, operationId: 'next' }],
@@ -46,6 +46,7 @@ const CALLABLES = [
   ['deleteGroup', 'creator', GROUP],
   ['startNextRound', 'creator', GROUP],
   ['splitUnit', 'creator', { ...FREE_UNIT, ranges: HALVES }],
+  ['mergeUnits', 'creator', FREE_UNIT],
   ['assignUnit', 'creator', { ...FREE_UNIT, guestName: 'Hatice' }],
   ['shareOutUnits', 'creator', { ...GROUP, userIds: ['MEMBER_ID'] }],
   ['removeMember', 'creator', MEMBER],
@@ -54,7 +55,7 @@ const CALLABLES = [
   ['remindMember', 'creator', MEMBER],
 ];
 
-let creator, member, stranger, removed, group, initialVersions;
+let creator, member, stranger, removed, deleting, group, initialVersions;
 
 const selectCallables = (...roles) =>
   CALLABLES.filter(([, role]) => roles.includes(role)).map(([name, , input]) => [name, input]);
@@ -101,7 +102,8 @@ async function expectInvalidInput(name, input) {
 }
 
 beforeAll(async () => {
-  [creator, member, stranger, removed] = await createTestUsers(4);
+  [creator, member, stranger, removed, deleting] = await createTestUsers(5);
+  await collections.users().doc(deleting.userId).update({ isDeleting: true });
   group = await createTestGroup({
     creator,
     members: [removed],
@@ -123,11 +125,26 @@ test('the table lists every callable', () => {
 test.each(selectCallables('user', 'invited', 'member', 'creator'))(
   '%s refuses a signed-out caller',
   async (name, input) => {
-    await expect(functions[name].run({ data: fillPlaceholders(input) })).rejects.toMatchObject({
-      details: { reason: 'signedOut' },
+    await expect(call(null, name, input)).rejects.toMatchObject({
+      code: 'unauthenticated',
+      reason: 'signedOut',
     });
   },
 );
+
+test.each(
+  selectCallables('user', 'invited', 'member', 'creator').filter(
+    ([name]) => !['createProfile', 'deleteAccount'].includes(name),
+  ),
+)('%s refuses an account whose profile is missing or being deleted', async (name, input) => {
+  const refusal = { reason: 'profileMissing' };
+  await expect(call({ userId: 'no-profile' }, name, input)).rejects.toMatchObject(refusal);
+  await expect(call(deleting, name, input)).rejects.toMatchObject(refusal);
+});
+
+test('leaveGroup changes nothing for a stranger', async () => {
+  await expect(call(stranger, 'leaveGroup', GROUP)).resolves.toBeUndefined();
+});
 
 test.each(selectCallables('member', 'creator'))(
   '%s refuses a stranger and a removed member',

@@ -48,6 +48,7 @@ export async function openSession(
     },
     onRefused: reportRefusal,
     onStorageError: reportStorageError,
+    onDamaged: () => showToast(i18n.t('errors:pageLogsDamaged'), 'error'),
   });
 
   function close(): void {

@@ -3,6 +3,7 @@ import {
   addBlockedUser,
   blockedUsersSchema,
   MAX_BLOCKED_USER_COUNT,
+  mergeBlockedUsers,
   removeBlockedUser,
   type BlockedUsers,
   type NamedUser,
@@ -16,6 +17,7 @@ const BLOCKED_USERS_PREFERENCE: SyncedPreference<BlockedUsers> = {
   name: 'blockedUsers',
   store: useBlockedUsersStore,
   schema: blockedUsersSchema,
+  merge: mergeBlockedUsers,
 };
 
 export function useBlockedUsersSync(): void {

@@ -12,7 +12,7 @@ export type SyncedPreference<State extends { updatedAt: number }> = {
   name: PreferenceName;
   store: StoreApi<State>;
   schema: z.ZodType<State>;
-  /** Must give the same result for either order of its arguments. The default keeps the newer. */
+  /** Two phones that merge each other's results must converge. The default keeps the newer. */
   merge?: (local: State, remote: State) => State;
 };
 

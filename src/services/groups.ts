@@ -47,6 +47,7 @@ export type GroupService = {
   takeRange: (input: TakeRangeInput) => Promise<ChangedUnits>;
   takeNextFreeUnit: (input: TakeNextFreeUnitInput) => Promise<ChangedUnits>;
   splitUnit: (input: SplitUnitInput) => Promise<ChangedUnits>;
+  mergeUnits: (input: UnitReference) => Promise<void>;
   assignUnit: (input: AssignUnitInput) => Promise<ChangedUnits>;
   shareOutUnits: (input: ShareOutUnitsInput) => Promise<ChangedUnits>;
   updateGroup: (input: UpdateGroupInput) => Promise<void>;

@@ -8,22 +8,34 @@ const ONE_PAGE = { unit: { groupId: 'g', unitId: 'u' }, pageCount: 1, pagesRead:
 async function openQueue({ isOnline = true, storage = createMemoryStorage() } = {}) {
   const network = createFakeNetwork(isOnline);
   const logPages = jest.fn(async () => ({ units: [] }));
-  const onRefused = jest.fn();
+  const reports = { onRefused: jest.fn(), onStorageError: jest.fn(), onDamaged: jest.fn() };
   const queue = await openPageLogQueue({
     storage,
     network,
     clock: { now: Date.now, getTimeZone: () => 'UTC' },
     logPages,
     onLogged: async () => undefined,
-    onRefused,
-    onStorageError: jest.fn(),
+    ...reports,
   });
   const getSentInputs = () => logPages.mock.calls.map(([input]) => input);
-  return { queue, network, storage, logPages, onRefused, getSentInputs };
+  return { queue, network, storage, logPages, ...reports, getSentInputs };
+}
+
+/** Stores one page for each of the units '0' to `unitCount - 1`, and returns the storage. */
+async function storeEntries(unitCount) {
+  const { queue, storage } = await openQueue({ isOnline: false });
+  for (let index = 0; index < unitCount; index++) {
+    queue.enqueue({ ...ONE_PAGE, unit: { groupId: 'g', unitId: String(index) } });
+  }
+  queue.stop();
+  return storage;
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 23, 50) }));
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('taps made offline go out as one call when the connection returns', async () => {
   const { queue, network, getSentInputs } = await openQueue({ isOnline: false });
@@ -120,4 +132,77 @@ test('a stopped queue sends nothing more', async () => {
   await jest.advanceTimersByTimeAsync(600_000);
 
   expect(logPages).toHaveBeenCalledTimes(1);
+});
+
+test.each([0, 1, 99, 199])(
+  'a kill during request %i of 200 repeats only that request, unchanged',
+  async killIndex => {
+    const first = await openQueue({ isOnline: false, storage: await storeEntries(200) });
+    first.logPages.mockImplementation(async () => {
+      if (first.logPages.mock.calls.length > killIndex) first.queue.stop();
+      return { units: [] };
+    });
+    first.network.setOnline(true);
+    await first.queue.flush();
+
+    const second = await openQueue({ storage: first.storage });
+    await second.queue.flush();
+
+    const [repeated, ...remaining] = second.getSentInputs();
+    expect(repeated).toEqual(first.getSentInputs().at(-1));
+    expect([...first.getSentInputs(), ...remaining].map(input => Number(input.unitId))).toEqual([
+      ...Array(200).keys(),
+    ]);
+  },
+);
+
+test('a sign-out right after a tap sends nothing, and keeps the page for the next sign-in', async () => {
+  const first = await openQueue();
+  first.queue.enqueue(ONE_PAGE);
+  first.queue.stop();
+  await first.queue.flush();
+
+  const second = await openQueue({ storage: first.storage });
+  await second.queue.flush();
+
+  expect([first.getSentInputs().length, second.getSentInputs().length]).toEqual([0, 1]);
+});
+
+describe('a damaged queue', () => {
+  async function openDamagedQueue(damageText, options) {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const storage = await storeEntries(3);
+    await storage.setItem('pageLogQueue', damageText(await storage.getItem('pageLogQueue')));
+    const opened = await openQueue({ storage, ...options });
+    await opened.queue.flush();
+    return opened;
+  }
+
+  test.each([
+    ['is cut off', text => text.slice(0, -20), ['0', '1']],
+    ['starts with garbage', text => `\0\0${text.slice(2)}`, ['1', '2']],
+    ['has an invalid entry', text => text.replace('"unitId":"1"', '"unitId":1'), ['0', '2']],
+  ])('that %s sends its intact entries and is reported', async (_, damageText, unitIds) => {
+    const { getSentInputs, onDamaged } = await openDamagedQueue(damageText);
+    expect(getSentInputs().map(input => input.unitId)).toEqual(unitIds);
+    expect(onDamaged).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not reported again at the next start', async () => {
+    const { storage } = await openDamagedQueue(text => text.slice(1), { isOnline: false });
+    expect((await openQueue({ storage })).onDamaged).not.toHaveBeenCalled();
+  });
+});
+
+test('a page that a full storage refused is stored at the next flush', async () => {
+  const { queue, storage, onStorageError } = await openQueue({ isOnline: false });
+  const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('The disk is full.'));
+  queue.enqueue(ONE_PAGE);
+  await queue.flush();
+  expect(onStorageError).toHaveBeenCalled();
+
+  setItem.mockRestore();
+  await queue.flush();
+
+  expect((await openQueue({ storage, isOnline: false })).queue.getEntries()).toHaveLength(1);
 });

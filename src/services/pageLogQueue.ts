@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { toLocalDate } from '../features/dates/calendarDate';
 import { isTransientError } from '../features/errors/AppError';
 import type { Unit } from '../features/groups/group';
@@ -13,7 +12,7 @@ import {
 import { createId } from './createId';
 import type { Clock, KeyValueStorage, NetworkService } from './device';
 import type { GroupService } from './groups';
-import { createStoredValue } from './storedValue';
+import { createStoredList } from './storedValue';
 import type { Unsubscribe } from './subscription';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -24,7 +23,7 @@ export type PageLogQueue = {
   subscribe: (listener: () => void) => Unsubscribe;
   /** Adds the log for today's date, stores it and sends it when possible. */
   enqueue: (log: PageLog) => void;
-  /** Sends now; resolves when the queue is empty or has to wait. */
+  /** Repeats a failed write to the storage and sends now; resolves when the queue is empty or has to wait. */
   flush: () => Promise<void>;
   stop: () => void;
 };
@@ -38,30 +37,42 @@ export type PageLogQueueOptions = {
   onLogged: (entry: PageLogEntry, units: Unit[]) => Promise<void>;
   onRefused: (entry: PageLogEntry, error: unknown) => void;
   onStorageError: (error: unknown) => void;
+  /** Some stored entries were unreadable. The others are still sent. */
+  onDamaged: () => void;
 };
 
 /** Loads one account's stored page logs and starts sending them in order. */
 export async function openPageLogQueue(options: PageLogQueueOptions): Promise<PageLogQueue> {
   const { storage, network, clock } = options;
-  const storedEntries = createStoredValue(storage, {
+  const storedEntries = createStoredList(storage, {
     key: 'pageLogQueue',
     version: 1,
-    schema: z.array(pageLogEntrySchema),
+    schema: pageLogEntrySchema,
   });
   const listeners = new Set<() => void>();
 
-  let entries = (await storedEntries.read()) ?? [];
+  const stored = await storedEntries.read();
+  let entries = stored.items;
   // An earlier run may have sent any stored entry, so later taps must not change those either.
   const sentIds = new Set(entries.map(entry => entry.operationId));
   let lastWrite = Promise.resolve();
+  let isStorageStale = stored.isDamaged;
   let activeFlush: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isStopped = false;
 
+  function storeEntries(): void {
+    isStorageStale = false;
+    lastWrite = storedEntries.write(entries).catch(error => {
+      isStorageStale = true;
+      options.onStorageError(error);
+    });
+  }
+
   function setEntries(nextEntries: PageLogEntry[]): void {
     entries = nextEntries;
-    lastWrite = storedEntries.write(entries).catch(options.onStorageError);
+    storeEntries();
     listeners.forEach(listener => listener());
   }
 
@@ -69,6 +80,8 @@ export async function openPageLogQueue(options: PageLogQueueOptions): Promise<Pa
   async function sendEntry(entry: PageLogEntry): Promise<boolean> {
     sentIds.add(entry.operationId);
     await lastWrite;
+    // After a sign-out, the request could carry another account's token.
+    if (isStopped) return false;
     try {
       const { units } = await options.logPages(toLogPagesInput(entry));
       if (isStopped) return false;
@@ -91,6 +104,7 @@ export async function openPageLogQueue(options: PageLogQueueOptions): Promise<Pa
 
   async function sendEntries(): Promise<void> {
     clearTimeout(retryTimer);
+    if (isStorageStale) storeEntries();
     // Yields first, so that activeFlush is assigned before this function can clear it.
     await lastWrite;
     while (entries[0] && network.isOnline() && !isStopped) {
@@ -108,6 +122,7 @@ export async function openPageLogQueue(options: PageLogQueueOptions): Promise<Pa
     return activeFlush;
   }
 
+  if (stored.isDamaged) options.onDamaged();
   const unsubscribeFromNetwork = network.subscribe(flush);
   void flush();
 

@@ -9,16 +9,22 @@ export type StoredValue<T> = {
   write: (value: T) => Promise<void>;
 };
 
-/** One value stored as the JSON `{ version, value }`. */
-export function createStoredValue<T>(
-  storage: Pick<KeyValueStorage, 'getItem' | 'setItem'>,
-  { key, version, schema }: StoredFormat<T>,
-): StoredValue<T> {
+export type StoredList<T> = {
+  /** Resolves to the items that are intact; rejects if the storage fails. */
+  read: () => Promise<{ items: T[]; isDamaged: boolean }>;
+  write: (items: T[]) => Promise<void>;
+};
+
+type TextStorage = Pick<KeyValueStorage, 'getItem' | 'setItem'>;
+
+/** Converts between a value and the JSON `{ version, value }`. Damaged text parses to null. */
+function createCodec<T>({ key, version, schema }: StoredFormat<T>): {
+  parse: (text: string) => T | null;
+  stringify: (value: T) => string;
+} {
   const envelopeSchema = z.object({ version: z.literal(version), value: schema });
   return {
-    read: async () => {
-      const text = await storage.getItem(key);
-      if (text === null) return null;
+    parse: text => {
       try {
         return envelopeSchema.parse(JSON.parse(text)).value;
       } catch (error) {
@@ -26,6 +32,34 @@ export function createStoredValue<T>(
         return null;
       }
     },
-    write: value => storage.setItem(key, JSON.stringify({ version, value })),
+    stringify: value => JSON.stringify({ version, value }),
+  };
+}
+
+export function createStoredValue<T>(
+  storage: TextStorage,
+  format: StoredFormat<T>,
+): StoredValue<T> {
+  const codec = createCodec(format);
+  return {
+    read: async () => {
+      const text = await storage.getItem(format.key);
+      return text === null ? null : codec.parse(text);
+    },
+    write: value => storage.setItem(format.key, codec.stringify(value)),
+  };
+}
+
+/** Stores one item a line, so that damage to one keeps the others. `format` describes an item. */
+export function createStoredList<T>(storage: TextStorage, format: StoredFormat<T>): StoredList<T> {
+  const codec = createCodec(format);
+  return {
+    read: async () => {
+      const text = await storage.getItem(format.key);
+      const lines = text ? text.split('\n') : [];
+      const items = lines.map(codec.parse).filter(item => item !== null);
+      return { items, isDamaged: items.length < lines.length };
+    },
+    write: items => storage.setItem(format.key, items.map(codec.stringify).join('\n')),
   };
 }

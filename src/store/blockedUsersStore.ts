@@ -1,7 +1,7 @@
-import { blockedUsersSchema } from '../features/discover/blockedUsers';
+import { blockedUsersSchema, NO_BLOCKED_USERS } from '../features/discover/blockedUsers';
 import { createPersistedStore } from './createPersistedStore';
 
 export const useBlockedUsersStore = createPersistedStore(
   { key: 'blockedUsers', version: 1, schema: blockedUsersSchema },
-  { userIds: [], displayNames: {}, updatedAt: 0 },
+  NO_BLOCKED_USERS,
 );

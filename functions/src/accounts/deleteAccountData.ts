@@ -1,7 +1,8 @@
 import { getAuth } from 'firebase-admin/auth';
+import { Timestamp } from 'firebase-admin/firestore';
 import { commitWithRetry } from '../database/commitWithRetry';
 import { deleteMatching } from '../database/deleteMatching';
-import { readDocuments } from '../database/readDocuments';
+import { readDocuments, readQuery } from '../database/readDocuments';
 import { collections } from '../database/references';
 import { getAddressId } from '../emailCode/emailCodeDocument';
 import { eraseUserData } from './eraseUserData';
@@ -10,7 +11,8 @@ import { eraseUserData } from './eraseUserData';
 function markProfile(userId: string): Promise<string | undefined> {
   return commitWithRetry(async batch => {
     const [profile] = await readDocuments(collections.users().doc(userId));
-    if (profile) batch.update(profile.ref, { isDeleting: true });
+    if (profile)
+      batch.update(profile.ref, { isDeleting: true, deletionStartedAt: Timestamp.now() });
     return profile?.data.email;
   });
 }
@@ -32,4 +34,10 @@ export async function deleteAccountData(userId: string): Promise<void> {
       if (error.code !== 'auth/user-not-found') throw error;
     });
   await collections.users().doc(userId).delete();
+}
+
+/** Finishes the deletions that began before `cutoffTime`, whose users may never call again. */
+export async function finishStaleDeletions(cutoffTime: Timestamp): Promise<void> {
+  const profiles = await readQuery(collections.users().where('deletionStartedAt', '<', cutoffTime));
+  for (const profile of profiles) await deleteAccountData(profile.id);
 }

@@ -10,6 +10,11 @@ const REASONS_BY_CODE: [FunctionsErrorCode, ErrorReason[]][] = [
   [
     'resource-exhausted',
     [
+      'rateLimited',
+      'emailCodeMinuteLimit',
+      'emailCodeHourLimit',
+      'emailCodeDayLimit',
+      'emailCodeNetworkLimit',
       'groupFull',
       'activeGroupLimit',
       'newGroupLimit',

@@ -4,8 +4,10 @@ import { AppError } from '../../../src/features/errors/AppError';
 
 const BACKOFF_STEP_MS = 25;
 
+export type RetryOptions = { maxAttemptCount: number };
+
 /** For a write that competes with every member of a busy group. */
-export const HIGH_CONTENTION = { maxAttemptCount: 40 };
+export const HIGH_CONTENTION: RetryOptions = { maxAttemptCount: 40 };
 
 const CONFLICT_STATUSES = [
   GrpcStatus.FAILED_PRECONDITION,
@@ -24,7 +26,7 @@ export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
  */
 export async function commitWithRetry<Result>(
   stageWrites: (batch: WriteBatch, attempt: number) => Promise<Result>,
-  { maxAttemptCount } = { maxAttemptCount: 12 },
+  { maxAttemptCount }: RetryOptions = { maxAttemptCount: 12 },
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     const batch = getFirestore().batch();

@@ -10,7 +10,11 @@ type Stored<Model, TimeField extends keyof Model> = Omit<Model, 'id' | TimeField
   [Field in TimeField]: null extends Model[Field] ? Timestamp | null : Timestamp;
 };
 
-export type ProfileDocument = Stored<Profile, 'createdAt'>;
+export type ProfileDocument = Stored<Profile, 'createdAt'> & {
+  /** Set together with `isDeleting`. */
+  deletionStartedAt?: Timestamp;
+};
+
 export type MemberDocument = Stored<Member, 'joinedAt'>;
 export type UnitDocument = Stored<Unit, 'updatedAt'>;
 
@@ -48,10 +52,21 @@ export type ReadingLogDocument = {
 export type NotificationDocument = NotificationPayload & {
   createdAt: Timestamp;
   readAt: Timestamp | null;
+  /** The id of the message that created the document, and those of the takes merged into it. */
+  messageIds: string[];
+};
+
+/** A message that was committed with its cause and has not been sent to every recipient yet. */
+export type OutboxDocument = {
+  recipientIds: string[];
+  payload: NotificationPayload;
+  createdAt: Timestamp;
 };
 
 export type RateLimitDocument = {
   subjectId: string;
   /** Epoch milliseconds of the counted events. */
   eventTimes: number[];
+  /** When the last event leaves the longest window. A TTL policy then deletes the document. */
+  expiresAt: Timestamp;
 };

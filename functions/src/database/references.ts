@@ -10,6 +10,7 @@ import type {
   JoinedSeriesDocument,
   MemberDocument,
   NotificationDocument,
+  OutboxDocument,
   ProfileDocument,
   RateLimitDocument,
   ReadingLogDocument,
@@ -44,6 +45,7 @@ export const collections = {
   readingLogs: () => getCollection<ReadingLogDocument>('readingLogs'),
   rateLimits: () => getCollection<RateLimitDocument>('rateLimits'),
   emailCodes: () => getCollection<EmailCodeDocument>('emailCodes'),
+  outbox: () => getCollection<OutboxDocument>('outbox'),
   reports: () => getCollection<ReportDocument>('reports'),
 };
 
@@ -55,6 +57,11 @@ export function queryMemberships(userId: string): Query<MemberDocument> {
 /** The finished and unfinished units of `userId` in all groups. */
 export function queryHeldUnits(userId: string): Query<UnitDocument> {
   return getCollectionGroup<UnitDocument>('units').where('holderId', '==', userId);
+}
+
+/** The free units of a group, in page order. */
+export function queryFreeUnits(groupId: string): Query<UnitDocument> {
+  return collections.units(groupId).where('status', '==', 'free').orderBy('startPage');
 }
 
 /** The bans of `userId` in all series. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { deleteApp, getApps } from 'firebase/app';
 import { readLastMail } from '../../../dev/emulators/mailbox';
@@ -5,9 +6,12 @@ import { auth, collections, ports } from '../../../dev/testing/admin';
 import { callFunction } from '../../../dev/testing/callFunction';
 import { createTestUser, createUniqueEmail } from '../../../dev/testing/createTestUser';
 import { createWrongCode, readEmailCode } from '../../../dev/testing/readEmailCode';
+import { readAll } from '../../../dev/testing/readState';
 import { signInClient } from '../../../dev/testing/signInClient';
+import { getNetworkId } from '../limits/getNetworkId';
 import { getAddressId } from './emailCodeDocument';
 import { redeemEmailCode } from './redeemEmailCode';
+import { sendEmailCode } from './sendEmailCode';
 
 const MINUTE_MS = 60_000;
 
@@ -102,6 +106,40 @@ test.each([
   await setPreviousRequests(count, ageMs);
   await expect(requestCode()).rejects.toMatchObject({ reason });
   expect(await readLastMail(ports, email)).toBeNull();
+});
+
+test.each([
+  [60, 0],
+  [200, 120 * MINUTE_MS],
+])('a network gets %i codes in its window, for any addresses', async (count, ageMs) => {
+  const networkId = randomUUID();
+  const eventTimes = Array(count).fill(Date.now() - ageMs);
+  await collections.rateLimits().doc(`emailCodeNetwork_${networkId}`).set({ eventTimes });
+  await expect(sendEmailCode(email, 'en', networkId)).rejects.toMatchObject({
+    reason: 'emailCodeNetworkLimit',
+  });
+  expect((await getCodeRef().get()).exists).toBe(false);
+});
+
+test('a request counts for the network that the front end names', async () => {
+  const address = `2001:db8:${randomUUID().slice(9, 18).replace('-', ':')}::1`;
+  await callFunction('requestEmailCode', { email }, { 'X-Forwarded-For': address });
+  const counters = collections.rateLimits().where('subjectId', '==', getNetworkId(address));
+  expect(await readAll(counters)).toMatchObject([{ eventTimes: [expect.any(Number)] }]);
+});
+
+test('the mailed code stays valid when the request is repeated after a lost response', async () => {
+  const code = await requestCode();
+  await expect(requestCode()).rejects.toMatchObject({ reason: 'emailCodeMinuteLimit' });
+  await expect(verifyCode(code)).resolves.toHaveProperty('token');
+});
+
+test('after a lost verification response, a new code signs in to the same account', async () => {
+  await verifyCode(await requestCode());
+  const { uid } = await auth.getUserByEmail(email);
+  await setPreviousRequests(1, 2 * MINUTE_MS);
+  await expect(verifyCode(await requestCode())).resolves.toHaveProperty('token');
+  expect((await auth.getUserByEmail(email)).uid).toBe(uid);
 });
 
 test('the answers are the same for an address with an account and one without', async () => {

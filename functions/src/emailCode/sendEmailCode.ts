@@ -9,7 +9,7 @@ import {
 } from '../../../src/features/accounts/emailCode';
 import type { Language } from '../../../src/features/accounts/profile';
 import { AppError } from '../../../src/features/errors/AppError';
-import { commitWithRetry } from '../database/commitWithRetry';
+import { commitWithRetry, HIGH_CONTENTION } from '../database/commitWithRetry';
 import { collections } from '../database/references';
 import { checkRateLimit, DAY_MS, type RateLimit } from '../limits/rateLimit';
 import { senderEmail, smtpUrl } from '../settings';
@@ -20,7 +20,7 @@ const CODE_LIFETIME_MS = 10 * 60_000;
 const BCRYPT_COST = 10;
 
 // The longest window comes first, so that a refusal names the longest wait.
-const EMAIL_CODE_LIMIT: RateLimit = {
+const ADDRESS_LIMIT: RateLimit = {
   name: 'emailCode',
   windows: [
     { durationMs: DAY_MS, maxCount: 10, reason: 'emailCodeDayLimit' },
@@ -29,20 +29,38 @@ const EMAIL_CODE_LIMIT: RateLimit = {
   ],
 };
 
+// High enough for a congregation that signs up on one Wi-Fi network.
+const NETWORK_LIMIT: RateLimit = {
+  name: 'emailCodeNetwork',
+  windows: [
+    { durationMs: DAY_MS, maxCount: 200, reason: 'emailCodeNetworkLimit' },
+    { durationMs: DAY_MS / 24, maxCount: 60, reason: 'emailCodeNetworkLimit' },
+  ],
+};
+
 /** Replaces the code of `email` and mails it. It never looks up an account, so it reveals none. */
-export async function sendEmailCode(email: string, language: Language): Promise<void> {
+export async function sendEmailCode(
+  email: string,
+  language: Language,
+  networkId: string | null,
+): Promise<void> {
   const addressId = getAddressId(email);
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  const codeHash = await hash(code, BCRYPT_COST);
 
   await commitWithRetry(async batch => {
-    const stageRequest = await checkRateLimit(EMAIL_CODE_LIMIT, addressId);
-    stageRequest(batch);
+    const stageAddressEvent = await checkRateLimit(ADDRESS_LIMIT, addressId);
+    stageAddressEvent(batch);
+    if (networkId) {
+      const stageNetworkEvent = await checkRateLimit(NETWORK_LIMIT, networkId);
+      stageNetworkEvent(batch);
+    }
     batch.set(collections.emailCodes().doc(addressId), {
-      codeHash: await hash(code, BCRYPT_COST),
+      codeHash,
       attemptCount: 0,
       expiresAt: Timestamp.fromMillis(Date.now() + CODE_LIFETIME_MS),
     });
-  });
+  }, HIGH_CONTENTION);
 
   try {
     await createTransport(smtpUrl.value()).sendMail({

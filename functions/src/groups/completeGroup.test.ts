@@ -9,11 +9,10 @@ import {
 } from '../../../dev/testing/createTestGroup';
 import { createTestUsers } from '../../../dev/testing/createTestUser';
 import { readGroup, readNotifications } from '../../../dev/testing/readState';
-import { runCallable } from '../../../dev/testing/runCallable';
+import { callInProcess } from '../../../dev/testing/callInProcess';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { calculatePercent } from '../../../src/features/groups/unitProgress';
 import { inboxPush } from '../push/inboxPush';
-import { logPages } from '../units/logPages';
 import { completeGroup } from './completeGroup';
 
 let creator, first, second;
@@ -40,7 +39,7 @@ async function createFinishedGroup(members) {
 
 function setPagesRead(user, groupId, juz, pagesRead) {
   const log = { operationId: randomUUID(), localDate: '2027-01-10', pagesRead };
-  return runCallable(logPages, user.userId, { ...log, groupId, unitId: getJuzUnitId(juz) });
+  return callInProcess(user, 'logPages', { ...log, groupId, unitId: getJuzUnitId(juz) });
 }
 
 const readInboxes = () =>

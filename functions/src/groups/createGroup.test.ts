@@ -3,9 +3,8 @@ import { assertGroupInvariants } from '../../../dev/testing/assertGroupInvariant
 import { createTestGroup } from '../../../dev/testing/createTestGroup';
 import { createTestUser } from '../../../dev/testing/createTestUser';
 import { readGroup, readMembers, readUnits } from '../../../dev/testing/readState';
-import { runCallable } from '../../../dev/testing/runCallable';
+import { callInProcess } from '../../../dev/testing/callInProcess';
 import { DAY_MS } from '../limits/rateLimit';
-import { createGroup } from './createGroup';
 
 const input = { title: 'Family hatim', type: 'quran', visibility: 'private', splitMode: 'juz' };
 
@@ -45,7 +44,7 @@ test('a Jawshan group has 100 sections in any split mode', async () => {
 });
 
 test('a double tap with one operationId creates one group', async () => {
-  const call = () => runCallable(createGroup, creator.userId, { ...input, operationId: 'tap' });
+  const call = () => callInProcess(creator, 'createGroup', { ...input, operationId: 'tap' });
   const [first, second] = await Promise.all([call(), call()]);
   expect(second).toEqual(first);
 });

@@ -6,9 +6,9 @@ import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
 import { readDocuments } from '../database/readDocuments';
 import { collections } from '../database/references';
+import { assertDueDateNotPast } from '../dates/serverDates';
 import { checkRateLimit } from '../limits/rateLimit';
 import { createFreeUnit } from '../units/unitDocuments';
-import { assertDueDateNotPast } from './dueDate';
 import {
   createMember,
   createRound,

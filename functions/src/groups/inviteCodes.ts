@@ -5,7 +5,8 @@ import { commitWithRetry } from '../database/commitWithRetry';
 import { readDocuments } from '../database/readDocuments';
 import { collections } from '../database/references';
 import { checkRateLimit } from '../limits/rateLimit';
-import { readLatestRound, readOpenRound } from '../rounds/readRounds';
+import { findOpenRound } from '../rounds/findOpenRound';
+import { readLatestRound } from '../rounds/readRounds';
 import { WRONG_INVITE_CODE_LIMIT } from './groupLimits';
 
 /** Every code has a digit, which tells it from the words of a pasted chat message. */
@@ -17,20 +18,26 @@ export function generateInviteCode(): string {
   return /\d/.test(code) ? code : generateInviteCode();
 }
 
+async function countWrongCode(userId: string): Promise<void> {
+  await commitWithRetry(async batch => {
+    const stageWrongCode = await checkRateLimit(WRONG_INVITE_CODE_LIMIT, userId);
+    stageWrongCode(batch);
+  });
+}
+
 /** Returns the id of the open round, or else of the latest. A wrong code counts against `userId`. */
 export async function resolveInviteCode(inviteCode: string, userId: string): Promise<string> {
-  const invite = await commitWithRetry(async batch => {
-    const [stageWrongCode, [invite]] = await Promise.all([
-      checkRateLimit(WRONG_INVITE_CODE_LIMIT, userId),
-      readDocuments(collections.inviteCodes().doc(inviteCode)),
-    ]);
-    if (!invite) stageWrongCode(batch);
-    return invite;
-  });
-  if (!invite) throw new AppError('inviteCodeNotFound');
+  const [[invite]] = await Promise.all([
+    readDocuments(collections.inviteCodes().doc(inviteCode)),
+    checkRateLimit(WRONG_INVITE_CODE_LIMIT, userId),
+  ]);
+  if (!invite) {
+    await countWrongCode(userId);
+    throw new AppError('inviteCodeNotFound');
+  }
 
   const { seriesId } = invite.data;
-  const round = (await readOpenRound(seriesId)) ?? (await readLatestRound(seriesId));
+  const round = (await findOpenRound(seriesId)) ?? (await readLatestRound(seriesId));
   if (!round) throw new AppError('groupNotFound');
   return round.id;
 }

@@ -3,8 +3,7 @@ import { assertGroupInvariants } from '../../../dev/testing/assertGroupInvariant
 import { createReaders, createTestGroup } from '../../../dev/testing/createTestGroup';
 import { createTestUser, createTestUsers } from '../../../dev/testing/createTestUser';
 import { readGroup, readMembers } from '../../../dev/testing/readState';
-import { runCallable } from '../../../dev/testing/runCallable';
-import { joinGroup } from './joinGroup';
+import { callInProcess } from '../../../dev/testing/callInProcess';
 
 let creator, guest, group;
 
@@ -52,7 +51,7 @@ test('ten users who each tap twice at once are counted once each', async () => {
   const users = await createTestUsers(10);
   await Promise.all(
     [...users, ...users].map(({ userId }) =>
-      runCallable(joinGroup, userId, { inviteCode: group.inviteCode }),
+      callInProcess({ userId }, 'joinGroup', { inviteCode: group.inviteCode }),
     ),
   );
   expect((await readGroup(group.groupId)).memberCount).toBe(11);
@@ -105,9 +104,9 @@ test('of five users who join at once as the 2,000th member, one succeeds', async
   const { groupId, inviteCode } = await createTestGroup({ creator, members: createReaders(1998) });
   const users = await createTestUsers(5);
   const results = await Promise.allSettled(
-    users.map(({ userId }) => runCallable(joinGroup, userId, { inviteCode })),
+    users.map(({ userId }) => callInProcess({ userId }, 'joinGroup', { inviteCode })),
   );
-  const reasons = results.flatMap(result => result.reason?.details.reason ?? []);
+  const reasons = results.flatMap(result => result.reason?.reason ?? []);
   expect(reasons).toEqual(Array(4).fill('groupFull'));
   expect((await readGroup(groupId)).memberCount).toBe(2000);
 });

@@ -4,7 +4,7 @@ import { deleteMatching } from '../database/deleteMatching';
 import { readDocuments } from '../database/readDocuments';
 import { collections, queryNotifications } from '../database/references';
 import { runInChunks } from '../database/runInChunks';
-import { stageMemberDeletion } from '../members/stageMemberDeletion';
+import { stageMemberDeletion, stageSeriesAccess } from '../members/stageMemberDeletion';
 import { readLatestRound } from '../rounds/readRounds';
 import { getSeriesId } from './groupDocuments';
 
@@ -43,6 +43,9 @@ export async function purgeGroup(groupId: string, isUnderReview = false): Promis
   ]);
   const members = await collections.members(groupId).select().get();
   await runInChunks(members.docs, member =>
-    commitWithRetry(batch => stageMemberDeletion(batch, groupId, member.id)),
+    commitWithRetry(async batch => {
+      stageMemberDeletion(batch, groupId, member.id);
+      await stageSeriesAccess(batch, groupId, member.id);
+    }),
   );
 }

@@ -1,23 +1,22 @@
 import { AppError } from '../../../src/features/errors/AppError';
 import { memberReferenceSchema } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
-import { commitWithRetry } from '../database/commitWithRetry';
-import { inboxPush } from '../push/inboxPush';
 import { getActorParameters, getGroupParameters } from '../push/notificationParameters';
-import { sendOrLogFailure } from '../push/pushService';
+import { commitAndNotify } from '../push/outbox';
 import { readGroupAsMember, readTargetMember } from './readMembership';
 
 export const transferClosingPrayer = createCallable(
   memberReferenceSchema,
-  async ({ groupId, userId: recipientId }, caller) => {
-    const previousGroup = await commitWithRetry(async batch => {
+  ({ groupId, userId: recipientId }, caller) =>
+    commitAndNotify(async (batch, notify) => {
       const { group } = await readGroupAsMember(groupId, caller.userId);
-      if (group.data.status !== 'completed') throw new AppError('groupNotCompleted');
+      const { status, closingHolderId, creatorId } = group.data;
+      if (status !== 'completed') throw new AppError('groupNotCompleted');
       // A retry after a lost response finds the prayer already handed over.
-      if (group.data.closingHolderId === recipientId) return group;
-      const { closingHolderId, creatorId } = group.data;
-      if (![closingHolderId, creatorId].includes(caller.userId))
+      if (closingHolderId === recipientId) return;
+      if (![closingHolderId, creatorId].includes(caller.userId)) {
         throw new AppError('notClosingHolder');
+      }
 
       const recipient = await readTargetMember(groupId, recipientId);
       batch.update(
@@ -25,14 +24,11 @@ export const transferClosingPrayer = createCallable(
         { closingHolderId: recipientId, closingHolderName: recipient.data.displayName },
         group.precondition,
       );
-      return group;
-    });
-
-    if ([previousGroup.data.closingHolderId, caller.userId].includes(recipientId)) return;
-    await sendOrLogFailure(inboxPush, recipientId, {
-      type: 'closingPrayerReceived',
-      ...getGroupParameters(previousGroup),
-      ...getActorParameters(caller),
-    });
-  },
+      if (recipientId === caller.userId) return;
+      notify([recipientId], {
+        type: 'closingPrayerReceived',
+        ...getGroupParameters(group),
+        ...getActorParameters(caller),
+      });
+    }),
 );

@@ -2,7 +2,7 @@ import { getSearchFields } from '../../../src/features/discover/searchTerms';
 import { updateGroupSchema } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
-import { assertDueDateNotPast } from './dueDate';
+import { assertDueDateNotPast } from '../dates/serverDates';
 import { assertActive, readGroupAsCreator } from './readMembership';
 import { stageSeriesChanges } from './stageSeriesChanges';
 

@@ -1,4 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
+import type { Request } from 'firebase-functions/https';
 import { z } from 'zod';
 import { emailSchema } from '../../../src/features/accounts/credentials';
 import { emailCodeSchema } from '../../../src/features/accounts/emailCode';
@@ -11,6 +12,7 @@ import { settings } from '../../../src/i18n/catalogues/settings';
 import { deleteAccountData } from '../accounts/deleteAccountData';
 import { redeemEmailCode } from '../emailCode/redeemEmailCode';
 import { sendEmailCode } from '../emailCode/sendEmailCode';
+import { getNetworkId } from '../limits/getNetworkId';
 import { getPageTexts } from './getPageTexts';
 import { html, type Html } from './html';
 import { renderPage } from './renderPage';
@@ -66,11 +68,15 @@ export function renderDeletionPage(
   });
 }
 
-async function advanceDeletion(language: Language, form: Form): Promise<string> {
+async function advanceDeletion(
+  language: Language,
+  form: Form,
+  networkId: string | null,
+): Promise<string> {
   const email = emailSchema.safeParse(form.email).data;
   if (!email) throw new AppError('emailInvalid');
   if (form.code === undefined) {
-    await sendEmailCode(email, language);
+    await sendEmailCode(email, language, networkId);
     return renderDeletionPage(language, { email, code: '' });
   }
 
@@ -86,10 +92,10 @@ async function advanceDeletion(language: Language, form: Form): Promise<string> 
 }
 
 /** Handles a posted step of the form, and returns the next page or the same one with its error. */
-export async function submitDeletionForm(language: Language, body: unknown): Promise<string> {
-  const form = formSchema.parse(body);
+export async function submitDeletionForm(language: Language, request: Request): Promise<string> {
+  const form = formSchema.parse(request.body);
   try {
-    return await advanceDeletion(language, form);
+    return await advanceDeletion(language, form, getNetworkId(request.get('X-Forwarded-For')));
   } catch (error) {
     if (error instanceof AppError) return renderDeletionPage(language, form, error.reason);
     throw error;

@@ -48,9 +48,7 @@ export const invitePages = onRequest({ region, secrets: [smtpUrl] }, async (requ
   response.set(HEADERS);
 
   if (request.method === 'POST' && path === 'delete-account') {
-    response
-      .set('Cache-Control', 'no-store')
-      .send(await submitDeletionForm(language, request.body));
+    response.set('Cache-Control', 'no-store').send(await submitDeletionForm(language, request));
     return;
   }
   const resource = getResource(path, language);

@@ -1,4 +1,4 @@
-import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference, type WriteBatch } from 'firebase-admin/firestore';
 import { AppError, type ErrorReason } from '../../../src/features/errors/AppError';
 import type { RateLimitDocument } from '../database/documents';
 import { readDocuments } from '../database/readDocuments';
@@ -39,7 +39,11 @@ export async function checkRateLimit(
 
   return batch => {
     const longestDurationMs = Math.max(...limit.windows.map(window => window.durationMs));
-    const data = { subjectId, eventTimes: [...listEventTimes(longestDurationMs), now] };
+    const data = {
+      subjectId,
+      eventTimes: [...listEventTimes(longestDurationMs), now],
+      expiresAt: Timestamp.fromMillis(now + longestDurationMs),
+    };
     if (counter) batch.update(counterRef, data, counter.precondition);
     else batch.create(counterRef, data);
   };

@@ -1,19 +1,23 @@
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
-import { commitWithRetry, HIGH_CONTENTION } from '../database/commitWithRetry';
+import { HIGH_CONTENTION } from '../database/commitWithRetry';
 import type { GroupDocument, MemberDocument } from '../database/documents';
 import { readDocuments, readQuery, type Loaded } from '../database/readDocuments';
 import { collections } from '../database/references';
+import { getGroupParameters } from '../push/notificationParameters';
+import { commitAndNotify } from '../push/outbox';
 import { stageUnitChanges } from '../units/stageUnitChanges';
 import { createFreeUnit } from '../units/unitDocuments';
-import { stageMemberDeletion } from './stageMemberDeletion';
+import { stageMemberDeletion, stageSeriesAccess } from './stageMemberDeletion';
 
 type Options = {
   keepFinishedUnits?: boolean;
   /** Also bans the user from the series, in the same batch. */
   isBanned?: boolean;
+  /** Tells the user that they were removed. */
+  isNotified?: boolean;
 };
 
-type Outcome = { wasMember: boolean; isGroupDeleted: boolean };
+type Outcome = { isGroupDeleted: boolean };
 
 /** Passes the roles of `userId` to `successor`, and returns the group's changed fields. */
 function stageSuccession(
@@ -41,24 +45,25 @@ function stageSuccession(
 export function endMembership(
   groupId: string,
   userId: string,
-  { keepFinishedUnits = true, isBanned = false }: Options = {},
+  { keepFinishedUnits = true, isBanned = false, isNotified = false }: Options = {},
 ): Promise<Outcome> {
-  return commitWithRetry(async batch => {
+  return commitAndNotify(async (batch, notify) => {
     const [group, member] = await readDocuments(
       collections.groups().doc(groupId),
       collections.members(groupId).doc(userId),
     );
-    if (!group || !member) return { wasMember: false, isGroupDeleted: !group };
+    if (!group || !member) return { isGroupDeleted: !group };
 
     const [firstMembers, heldUnits] = await Promise.all([
       readQuery(collections.members(groupId).orderBy('joinedAt').limit(2)),
       readQuery(collections.units(groupId).where('holderId', '==', userId)),
-      stageMemberDeletion(batch, groupId, userId, member.precondition),
+      stageSeriesAccess(batch, groupId, userId),
     ]);
+    stageMemberDeletion(batch, groupId, userId, member.precondition);
     const successor = firstMembers.find(candidate => candidate.id !== userId);
     if (!successor) {
       batch.delete(group.ref, group.precondition);
-      return { wasMember: true, isGroupDeleted: true };
+      return { isGroupDeleted: true };
     }
 
     const groupChanges = {
@@ -74,6 +79,7 @@ export function endMembership(
       stageUnitChanges(batch, group, changes, groupChanges);
     }
     if (isBanned) batch.set(collections.bans(group.data.seriesId).doc(userId), { userId });
-    return { wasMember: true, isGroupDeleted: false };
+    if (isNotified) notify([userId], { type: 'removedFromGroup', ...getGroupParameters(group) });
+    return { isGroupDeleted: false };
   }, HIGH_CONTENTION);
 }

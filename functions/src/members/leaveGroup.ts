@@ -1,9 +1,8 @@
-import { AppError } from '../../../src/features/errors/AppError';
 import { groupReferenceSchema } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
 import { endMembership } from './endMembership';
 
+/** Succeeds for a caller who is not a member, so that it can be repeated. */
 export const leaveGroup = createCallable(groupReferenceSchema, async ({ groupId }, caller) => {
-  const { wasMember, isGroupDeleted } = await endMembership(groupId, caller.userId);
-  if (!wasMember) throw new AppError(isGroupDeleted ? 'groupNotFound' : 'notMember');
+  await endMembership(groupId, caller.userId);
 });

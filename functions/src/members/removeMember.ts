@@ -4,32 +4,28 @@ import { createCallable } from '../callables/createCallable';
 import { readDocuments } from '../database/readDocuments';
 import { collections } from '../database/references';
 import { readGroupAsCreator } from '../groups/readMembership';
-import { inboxPush } from '../push/inboxPush';
-import { getGroupParameters } from '../push/notificationParameters';
-import { sendOrLogFailure } from '../push/pushService';
 import { listJoinedRoundIds } from '../rounds/readRounds';
 import { endMembership } from './endMembership';
 
 /** Removes a member from the group and from the caller's other active rounds, and bans them. */
 export const removeMember = createCallable(removeMemberSchema, async (input, caller) => {
   const { groupId, userId, keepFinishedUnits = false } = input;
-  const group = await readGroupAsCreator(groupId, caller.userId);
+  const { seriesId } = (await readGroupAsCreator(groupId, caller.userId)).data;
   if (userId === caller.userId) throw new AppError('invalidInput');
 
-  const { wasMember } = await endMembership(groupId, userId, { keepFinishedUnits, isBanned: true });
-  // Also after a retry, in case the first call stopped here. Finished units of these rounds stay.
-  const [ban] = await readDocuments(collections.bans(group.data.seriesId).doc(userId));
-  if (!ban) throw new AppError('targetNotMember');
-  for (const roundId of await listJoinedRoundIds(group.data.seriesId, userId)) {
-    const [round] = await readDocuments(collections.groups().doc(roundId));
-    if (round?.data.status === 'active' && round.data.creatorId === caller.userId) {
-      await endMembership(roundId, userId);
-    }
+  const roundIds = await listJoinedRoundIds(seriesId, userId);
+  if (!roundIds.includes(groupId)) {
+    // A retry after a lost response finds the ban.
+    const [ban] = await readDocuments(collections.bans(seriesId).doc(userId));
+    if (!ban) throw new AppError('targetNotMember');
+    return;
   }
 
-  if (!wasMember) return;
-  await sendOrLogFailure(inboxPush, userId, {
-    type: 'removedFromGroup',
-    ...getGroupParameters(group),
-  });
+  const rounds = await readDocuments(...roundIds.map(id => collections.groups().doc(id)));
+  for (const round of rounds) {
+    if (round?.data.status !== 'active' || round.data.creatorId !== caller.userId) continue;
+    if (round.id !== groupId) await endMembership(round.id, userId, { isBanned: true });
+  }
+  // Last, so that after an interruption the creator still sees the member and can try again.
+  await endMembership(groupId, userId, { keepFinishedUnits, isBanned: true, isNotified: true });
 });

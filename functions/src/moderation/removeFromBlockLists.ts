@@ -2,7 +2,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { removeBlockedUser, type BlockedUsers } from '../../../src/features/discover/blockedUsers';
 import { commitWithRetry } from '../database/commitWithRetry';
 
-/** A step of account deletion: removes the id and name of `userId` from other users' block lists. */
+/**
+ * A step of account deletion: removes `userId` from other users' block lists. The bare id stays as
+ * a removal mark, without which a phone's copy would restore the name.
+ */
 export function removeFromBlockLists(userId: string): Promise<void> {
   return commitWithRetry(async batch => {
     const blockLists = await getFirestore()
@@ -11,9 +14,7 @@ export function removeFromBlockLists(userId: string): Promise<void> {
       .get();
     for (const snapshot of blockLists.docs) {
       const blocked = snapshot.data() as BlockedUsers;
-      // A phone keeps the newer copy, so the time must exceed that of the owner's clock.
-      const updatedAt = Math.max(Date.now(), blocked.updatedAt + 1);
-      batch.update(snapshot.ref, removeBlockedUser(blocked, userId, updatedAt), {
+      batch.update(snapshot.ref, removeBlockedUser(blocked, userId, Date.now()), {
         lastUpdateTime: snapshot.updateTime,
       });
     }

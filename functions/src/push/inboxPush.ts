@@ -7,13 +7,13 @@ import type { PushService } from './pushService';
 
 /** Push without a vendor: each message is a document in the user's inbox, which the app watches. */
 export const inboxPush: PushService = {
-  async send(userId, payload, notificationId = randomUUID()) {
-    if (await mergeTakeNotification(userId, payload)) return;
+  async send(userId, payload, messageId = randomUUID()) {
+    if (await mergeTakeNotification(userId, payload, messageId)) return;
     try {
       await collections
         .notifications(userId)
-        .doc(notificationId)
-        .create({ ...payload, createdAt: Timestamp.now(), readAt: null });
+        .doc(messageId)
+        .create({ ...payload, messageIds: [messageId], createdAt: Timestamp.now(), readAt: null });
     } catch (error) {
       if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
     }

@@ -9,15 +9,23 @@ const MERGE_WINDOW_MS = 10 * 60_000;
 /** Takes by different members get their own notification until this many stand in a row. */
 const MAX_CONSECUTIVE_COUNT = 3;
 
-/** Adds a take to the user's latest notification if it continues a run. Returns whether it did. */
+/**
+ * Adds a take to the user's latest notification if it continues a run. Returns whether a
+ * notification now includes `messageId`.
+ */
 export async function mergeTakeNotification(
   userId: string,
   payload: NotificationPayload,
+  messageId: string,
 ): Promise<boolean> {
   if (payload.type !== 'unitTaken') return false;
-  const recent = await readQuery(
-    collections.notifications(userId).orderBy('createdAt', 'desc').limit(MAX_CONSECUTIVE_COUNT),
-  );
+  const inbox = collections.notifications(userId);
+  const [recent, [earlierDelivery]] = await Promise.all([
+    readQuery(inbox.orderBy('createdAt', 'desc').limit(MAX_CONSECUTIVE_COUNT)),
+    readQuery(inbox.where('messageIds', 'array-contains', messageId)),
+  ]);
+  if (earlierDelivery) return true;
+
   const isInRun = ({ type, groupId, readAt, createdAt }: NotificationDocument): boolean =>
     type === 'unitTaken' &&
     groupId === payload.groupId &&
@@ -31,6 +39,9 @@ export async function mergeTakeNotification(
   if (!isSameActor && !isFullRun) return false;
 
   const countField = isSameActor ? 'unitCount' : 'othersUnitCount';
-  await latest.ref.update({ [countField]: FieldValue.increment(payload.unitCount) });
+  await latest.ref.update({
+    [countField]: FieldValue.increment(payload.unitCount),
+    messageIds: FieldValue.arrayUnion(messageId),
+  });
   return true;
 }

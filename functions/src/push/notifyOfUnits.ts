@@ -3,9 +3,8 @@ import type { UnitNotificationType } from '../../../src/features/notifications/n
 import type { Caller } from '../callables/createCallable';
 import type { GroupDocument } from '../database/documents';
 import type { Loaded } from '../database/readDocuments';
-import { inboxPush } from './inboxPush';
 import { getActorParameters, getGroupParameters } from './notificationParameters';
-import { sendOrLogFailure } from './pushService';
+import type { Notify } from './outbox';
 
 type UnitEvent = {
   type: UnitNotificationType;
@@ -14,12 +13,12 @@ type UnitEvent = {
   units: Pick<Unit, 'index' | 'startPage' | 'endPage'>[];
 };
 
-/** Sends one notification for all `units`, and none for no units or for the user's own action. */
-export async function notifyOfUnits(recipientId: string, event: UnitEvent): Promise<void> {
+/** Adds one message for all `units`, and none for no units or for the recipient's own action. */
+export function notifyOfUnits(notify: Notify, recipientId: string, event: UnitEvent): void {
   const { type, group, actor, units } = event;
   if (!units[0] || recipientId === actor.userId) return;
   const { index, startPage, endPage } = units[0];
-  await sendOrLogFailure(inboxPush, recipientId, {
+  notify([recipientId], {
     type,
     ...getGroupParameters(group),
     ...getActorParameters(actor),

@@ -13,6 +13,7 @@ import {
   readUnits,
 } from '../../../dev/testing/readState';
 import { waitUntil } from '../../../dev/testing/waitUntil';
+import { queryMemberships } from '../database/references';
 import { completeGroup } from '../groups/completeGroup';
 import { inboxPush } from '../push/inboxPush';
 import { queryRounds } from './readRounds';
@@ -90,6 +91,12 @@ describe('takeNextFreeUnit', () => {
     expect((await takeNext(member, 'operation')).units).toMatchObject([{ index: 5 }]);
   });
 
+  test('a repeat that overtakes the first call takes no second juz', async () => {
+    await createGroup();
+    await Promise.all([takeNext(member, 'operation'), takeNext(member, 'operation')]);
+    expect((await readGroup(groupId)).freeUnitCount).toBe(29);
+  });
+
   test('refuses when every juz is taken', async () => {
     await createGroup({ getHolding: holdJuzUpTo(30) });
     await expect(takeNext(member)).rejects.toMatchObject({ reason: 'noFreeUnit' });
@@ -109,6 +116,26 @@ describe('autoStartNextRound', () => {
     await call(member, 'takeUnit', { groupId, unitId: '582' });
     await waitUntil(async () => (await readMembers(secondRoundId)).length > 0);
     expect(await readMembers(secondRoundId)).toMatchObject([{ userId: creator.userId }]);
+  });
+
+  test('the link leads to a new round even before the trigger has started it', async () => {
+    await createGroup({ autoStartNextRound: true, getHolding: holdJuzUpTo(30) });
+    expect(await call(newcomer, 'joinGroup', { inviteCode })).toEqual({ groupId: secondRoundId });
+  });
+
+  test('a member who found no part in a full round moves to the next', async () => {
+    await createGroup({ autoStartNextRound: true, getHolding: holdJuzUpTo(30) });
+    await takeNext(member);
+    expect(await readAll(queryMemberships(member.userId))).toMatchObject([
+      { groupId: secondRoundId, heldUnitIds: ['1'] },
+    ]);
+    await assertGroupInvariants(groupId);
+  });
+
+  test('a member who has a part in the full round stays in it', async () => {
+    await createGroup({ autoStartNextRound: true, getHolding: () => ({ holder: member }) });
+    await takeNext(member);
+    expect(await readAll(queryMemberships(member.userId))).toHaveLength(2);
   });
 
   test('a burst of takes overflows into exactly one new round', async () => {

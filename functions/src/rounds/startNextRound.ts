@@ -1,16 +1,14 @@
 import { startNextRoundSchema } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
-import { commitWithRetry, HIGH_CONTENTION } from '../database/commitWithRetry';
+import { HIGH_CONTENTION } from '../database/commitWithRetry';
 import { readQuery } from '../database/readDocuments';
 import { collections } from '../database/references';
-import { runInChunks } from '../database/runInChunks';
-import { assertDueDateNotPast } from '../groups/dueDate';
+import { assertDueDateNotPast } from '../dates/serverDates';
 import { assertBelowActiveGroupLimit, NEW_GROUP_LIMIT } from '../groups/groupLimits';
 import { readGroupAsCreator } from '../groups/readMembership';
 import { checkRateLimit } from '../limits/rateLimit';
-import { inboxPush } from '../push/inboxPush';
 import { getGroupParameters } from '../push/notificationParameters';
-import { sendOrLogFailure } from '../push/pushService';
+import { commitAndNotify } from '../push/outbox';
 import { readLatestRound, readSeries } from './readRounds';
 import { stageNextRound } from './stageNextRound';
 
@@ -20,10 +18,10 @@ export const startNextRound = createCallable(startNextRoundSchema, async (input,
   const { seriesId } = (await readGroupAsCreator(groupId, caller.userId)).data;
   assertDueDateNotPast(dueDate);
 
-  const { round, newMembers } = await commitWithRetry(async batch => {
+  return commitAndNotify(async (batch, notify) => {
     const series = await readSeries(seriesId);
     const latestRound = await readLatestRound(seriesId);
-    if (latestRound && latestRound.id !== groupId) return { round: latestRound, newMembers: [] };
+    if (latestRound && latestRound.id !== groupId) return { groupId: latestRound.id };
 
     const source = await readGroupAsCreator(groupId, caller.userId);
     const [members, units, stageNewGroupEvent] = await Promise.all([
@@ -33,21 +31,16 @@ export const startNextRound = createCallable(startNextRoundSchema, async (input,
       assertBelowActiveGroupLimit(caller.userId),
     ]);
     stageNewGroupEvent(batch);
-    return {
-      newMembers: members.filter(member => member.id !== caller.userId),
-      round: stageNextRound(batch, {
-        series,
-        source,
-        isSourceGuarded: true,
-        dueDate,
-        members: members.map(member => member.data),
-        unitsToRotate: units?.map(unit => unit.data),
-      }),
-    };
+    const round = stageNextRound(batch, {
+      series,
+      source,
+      isSourceGuarded: true,
+      dueDate,
+      members: members.map(member => member.data),
+      unitsToRotate: units?.map(unit => unit.data),
+    });
+    const recipientIds = members.map(member => member.id).filter(id => id !== caller.userId);
+    notify(recipientIds, { type: 'roundStarted', ...getGroupParameters(round) });
+    return { groupId: round.id };
   }, HIGH_CONTENTION);
-
-  await runInChunks(newMembers, member =>
-    sendOrLogFailure(inboxPush, member.id, { type: 'roundStarted', ...getGroupParameters(round) }),
-  );
-  return { groupId: round.id };
 });

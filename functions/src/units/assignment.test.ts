@@ -88,8 +88,15 @@ describe('releaseUnit by the creator', () => {
     ]);
   });
 
-  test('refuses a finished juz', async () => {
+  test('changes nothing in a finished juz', async () => {
     await holdJuz5(ALL_PAGES);
-    await expect(release()).rejects.toMatchObject({ reason: 'notHolder' });
+    expect((await release()).units).toMatchObject([{ status: 'done', revision: 1 }]);
+  });
+
+  test('refuses to reset a finished juz', async () => {
+    await holdJuz5(ALL_PAGES);
+    await expect(call(creator, 'releaseUnit', { groupId, unitId: '82' })).rejects.toMatchObject({
+      reason: 'notHolder',
+    });
   });
 });

@@ -4,9 +4,9 @@ import { assertGroupInvariants } from '../../../dev/testing/assertGroupInvariant
 import { ALL_PAGES, createTestGroup, getJuzUnitId } from '../../../dev/testing/createTestGroup';
 import { createTestUsers } from '../../../dev/testing/createTestUser';
 import { readAll, readGroup } from '../../../dev/testing/readState';
-import { runCallable } from '../../../dev/testing/runCallable';
+import { callInProcess } from '../../../dev/testing/callInProcess';
+import { listDatesBefore, seedReadingDates } from '../../../dev/testing/seedReadingDates';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-import { logPages } from './logPages';
 
 const unitId = getJuzUnitId(5);
 const localDate = '2027-01-10';
@@ -57,7 +57,7 @@ test('a log that is sent again after a lost response counts once', async () => {
 
 test('logs from two phones at once, each sent twice, count once each', async () => {
   const logs = [createLog({ pageDelta: 1 }), createLog({ pageDelta: 2 })];
-  await Promise.all([...logs, ...logs].map(log => runCallable(logPages, holder.userId, log)));
+  await Promise.all([...logs, ...logs].map(log => callInProcess(holder, 'logPages', log)));
   expect((await readGroup(groupId)).pagesRead).toBe(13);
   await assertGroupInvariants(groupId);
 });
@@ -92,6 +92,12 @@ test.each(['2027-01-09', '1970-01-01', '2099-12-31'])(
     expect(await readDates()).toEqual([date]);
   },
 );
+
+test('with 30,000 reading dates, a page still counts but adds no date', async () => {
+  await seedReadingDates(holder.userId, listDatesBefore(localDate, 30_000));
+  expect((await send(createLog({ pageDelta: 1 }))).units).toMatchObject([{ pagesRead: 11 }]);
+  expect((await readDates()).length).toBe(30_000);
+});
 
 test('an undo adds no reading date', async () => {
   await send(createLog({ pageDelta: -1 }));

@@ -17,6 +17,9 @@ import { toUnit } from './unitDocuments';
 
 const RECENT_OPERATION_COUNT = 10;
 
+/** Over 80 years of daily reading, and a third of Firestore's 1 MiB for a document. */
+const MAX_READING_DATE_COUNT = 30_000;
+
 type UnitLogInput = Extract<LogPagesInput, { unitId: string }>;
 type LogEffect = ChangedUnits & Pick<ReadingLogDocument, 'groupId' | 'unitId' | 'pages'>;
 
@@ -66,7 +69,9 @@ export const logPages = createCallable(logPagesSchema, async (input, { userId })
     // localDate is not compared with the server's clock: a wrong phone clock must not lose pages.
     batch.create(logRef, { ...effect, userId, date: input.localDate, createdAt: Timestamp.now() });
     // A known date is not written again, so that the badge trigger runs once a day.
-    if (effect.pages > 0 && !summary?.data.readingDates.includes(input.localDate)) {
+    const knownDates = summary?.data.readingDates ?? [];
+    const isNewDate = effect.pages > 0 && !knownDates.includes(input.localDate);
+    if (isNewDate && knownDates.length < MAX_READING_DATE_COUNT) {
       const readingDates = FieldValue.arrayUnion(input.localDate);
       batch.set(summaryRef, { readingDates }, { merge: true });
     }

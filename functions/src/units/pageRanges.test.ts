@@ -47,6 +47,38 @@ describe('splitUnit', () => {
   });
 });
 
+describe('mergeUnits', () => {
+  const merge = unitId => call(creator, 'mergeUnits', { groupId, unitId });
+  const readJuz5 = async () => (await readUnits(groupId)).filter(unit => unit.index === 5);
+
+  test('undoes a split, and leaves the adjoining juz alone', async () => {
+    await splitJuz5([82, 84], [85, 90], [91, 101]);
+    await merge('85');
+    expect(await readJuz5()).toMatchObject([{ startPage: 82, endPage: 101, status: 'free' }]);
+  });
+
+  test('stops at a taken range', async () => {
+    await splitJuz5([82, 84], [85, 90], [91, 95], [96, 101]);
+    await takeRange(member, 91, 95);
+    await merge('82');
+    expect((await readJuz5()).map(unit => unit.endPage)).toEqual([90, 95, 101]);
+  });
+
+  test('refuses a taken unit', async () => {
+    await takeRange(member, 82, 84);
+    await expect(merge('82')).rejects.toMatchObject({ reason: 'alreadyTaken' });
+  });
+
+  test('a later split gives a deleted id a higher revision', async () => {
+    await splitJuz5([82, 84], [85, 101]);
+    await takeRange(member, 85, 101);
+    const [released] = (await call(member, 'releaseUnit', { groupId, unitId: '85' })).units;
+    await merge('82');
+    const { units } = await splitJuz5([82, 84], [85, 101]);
+    expect(units[1].revision).toBeGreaterThan(released.revision);
+  });
+});
+
 describe('takeRange', () => {
   test('takes pages from the middle of a juz and leaves the rest free', async () => {
     expect((await takeRange(member, 600, 602)).units).toMatchObject([

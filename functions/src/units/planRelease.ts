@@ -1,10 +1,12 @@
 import type { UnitDocument } from '../database/documents';
 import { createFreeUnit } from './unitDocuments';
 
-/** Returns what replaces a released `unit`. With `keepPagesRead`, its read pages stay done. */
+/**
+ * Returns what replaces a released `unit`. With `keepPagesRead` it must be unfinished, and its
+ * read pages stay done.
+ */
 export function planRelease(unit: UnitDocument, keepPagesRead: boolean): UnitDocument[] {
   if (!keepPagesRead || unit.pagesRead === 0) return [createFreeUnit(unit.groupId, unit)];
-  if (unit.status === 'done') return [unit];
   const firstUnreadPage = unit.startPage + unit.pagesRead;
   return [
     { ...unit, endPage: firstUnreadPage - 1, status: 'done' },

@@ -7,12 +7,13 @@ import { assertActive } from '../groups/readMembership';
 import { diffUnitCounters } from './unitCounters';
 import { getUnitId, toUnit } from './unitDocuments';
 
-/** `parts` replace `unit` and cover its pages exactly; more than one part is a split. */
+/** `parts` replace `unit`. Several parts split it; none deletes it, for a merge into another unit. */
 export type UnitChange = { unit: Loaded<UnitDocument>; parts: UnitDocument[] };
 
-function stageUnitChange(batch: WriteBatch, { unit, parts }: UnitChange): Unit[] {
+function stageUnitChange(batch: WriteBatch, { unit, parts }: UnitChange, revision: number): Unit[] {
+  if (parts.length === 0) batch.delete(unit.ref, unit.precondition);
   return parts.map(part => {
-    const data = { ...part, revision: unit.data.revision + 1, updatedAt: Timestamp.now() };
+    const data = { ...part, revision, updatedAt: Timestamp.now() };
     if (getUnitId(data) === unit.id) batch.update(unit.ref, data, unit.precondition);
     else batch.create(collections.units(data.groupId).doc(getUnitId(data)), data);
     return toUnit(data);
@@ -63,7 +64,9 @@ export function stageUnitChanges(
 ): Unit[] {
   assertActive(group);
   stageGroupCounters(batch, group, changes, groupChanges);
-  return changes.flatMap(change => stageUnitChange(batch, change));
+  // Higher than that of any deleted unit, whose id a later split can use again.
+  const revision = Math.max(...changes.map(({ unit }) => unit.data.revision)) + 1;
+  return changes.flatMap(change => stageUnitChange(batch, change, revision));
 }
 
 /** Updates `heldUnitIds` under the member's precondition, so a take cannot outlive a removal. */

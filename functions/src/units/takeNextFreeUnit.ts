@@ -5,16 +5,17 @@ import {
   type ChangedUnits,
 } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
-import { commitWithRetry, HIGH_CONTENTION } from '../database/commitWithRetry';
+import { HIGH_CONTENTION } from '../database/commitWithRetry';
 import type { GroupDocument, UnitDocument } from '../database/documents';
 import { readDocuments, readQuery, type Loaded } from '../database/readDocuments';
-import { collections } from '../database/references';
+import { collections, queryFreeUnits } from '../database/references';
 import { createMember } from '../groups/groupDocuments';
-import { readGroupAsMember } from '../groups/readMembership';
+import { readMembership } from '../groups/readMembership';
 import { stageJoin } from '../members/stageJoin';
+import { stageLeaveFullRound } from '../members/stageLeaveFullRound';
 import { notifyOfUnits } from '../push/notifyOfUnits';
-import { readLatestRound, readOpenRound } from '../rounds/readRounds';
-import { startAutomaticRound } from '../rounds/startAutomaticRound';
+import { commitAndNotify } from '../push/outbox';
+import { findOpenRound } from '../rounds/findOpenRound';
 import { assertBelowOpenUnitLimit, readOpenUnits } from './openUnitLimit';
 import { stageHeldUnitIds, stageUnitChanges } from './stageUnitChanges';
 import { createTakenUnit, toUnit } from './unitDocuments';
@@ -22,57 +23,60 @@ import { createTakenUnit, toUnit } from './unitDocuments';
 /** After a conflict, callers choose at random among this many free units, to stop colliding. */
 const RETRY_CANDIDATE_COUNT = 30;
 
-/** Each lookup after the first follows a round that others filled in the meantime. */
-const MAX_LOOKUP_COUNT = 10;
-
 type FreeUnit = { group: Loaded<GroupDocument>; unit: Loaded<UnitDocument> };
 
-async function findFreeUnit(seriesId: string, candidateCount: number): Promise<FreeUnit> {
-  for (let lookup = 1; lookup <= MAX_LOOKUP_COUNT; lookup++) {
-    const group = await readOpenRound(seriesId);
-    if (group) {
-      const freeUnits = collections.units(group.id).where('status', '==', 'free');
-      const units = await readQuery(freeUnits.orderBy('startPage').limit(candidateCount));
-      const unit = units[randomInt(Math.max(units.length, 1))];
-      if (unit) return { group, unit };
-    } else if ((await readLatestRound(seriesId))?.data.autoStartNextRound) {
-      await startAutomaticRound(seriesId);
-    } else {
-      throw new AppError('noFreeUnit');
-    }
-  }
-  throw new AppError('unavailable');
+async function findFreeUnit(seriesId: string, candidateCount: number): Promise<FreeUnit | null> {
+  const group = await findOpenRound(seriesId);
+  if (!group) return null;
+  const units = await readQuery(queryFreeUnits(group.id).limit(candidateCount));
+  const unit = units[randomInt(Math.max(units.length, 1))];
+  // Without a unit, others have filled the round since it was read.
+  return unit ? { group, unit } : findFreeUnit(seriesId, candidateCount);
 }
 
 /** Takes the first free unit of the series' open round, and joins that round if necessary. */
 export const takeNextFreeUnit = createCallable(
   takeNextFreeUnitSchema,
-  async ({ groupId, operationId }, caller): Promise<ChangedUnits> => {
-    const { userId } = caller;
-    const { seriesId } = (await readGroupAsMember(groupId, userId)).group.data;
-    const openUnits = await readOpenUnits(seriesId, userId);
-    const earlierResult = openUnits.find(unit => unit.recentOperationIds.includes(operationId));
-    if (earlierResult) return { units: [toUnit(earlierResult)] };
+  ({ groupId, operationId }, caller) =>
+    commitAndNotify<ChangedUnits>(async (batch, notify, attempt) => {
+      const { userId } = caller;
+      const origin = await readMembership(groupId, userId);
+      const { seriesId } = origin.group.data;
+      const candidateCount = attempt > 1 ? RETRY_CANDIDATE_COUNT : 1;
+      const free = origin.member && (await findFreeUnit(seriesId, candidateCount));
+      const [member = null] = free
+        ? await readDocuments(collections.members(free.group.id).doc(userId))
+        : [];
 
-    const { group, units } = await commitWithRetry(async (batch, attempt) => {
-      const { group, unit } = await findFreeUnit(seriesId, attempt > 1 ? RETRY_CANDIDATE_COUNT : 1);
-      const [member] = await readDocuments(collections.members(group.id).doc(userId));
+      // Read after `member`: a concurrent call with this id shows here or fails its precondition.
+      const openUnits = await readOpenUnits(seriesId, userId);
+      const earlierResult = openUnits.find(unit => unit.recentOperationIds.includes(operationId));
+      if (earlierResult) return { units: [toUnit(earlierResult)] };
+      if (!origin.member) throw new AppError('notMember');
+      if (!free) throw new AppError('noFreeUnit');
+
+      const { group, unit } = free;
       await assertBelowOpenUnitLimit(group.data, userId, 1);
-      if (!member) {
-        const newMember = { ...createMember(group.id, caller, 'member'), heldUnitIds: [unit.id] };
-        await stageJoin(batch, group, newMember);
-      }
-
       const takenUnit = {
         ...createTakenUnit(group.id, unit.data, caller),
         recentOperationIds: [operationId],
       };
       const units = stageUnitChanges(batch, group, [{ unit, parts: [takenUnit] }]);
-      if (member) stageHeldUnitIds(batch, member, units);
-      return { group, units };
-    }, HIGH_CONTENTION);
-
-    await notifyOfUnits(group.data.creatorId, { type: 'unitTaken', group, actor: caller, units });
-    return { units };
-  },
+      if (member) {
+        stageHeldUnitIds(batch, member, units);
+      } else {
+        const newMember = { ...createMember(group.id, caller, 'member'), heldUnitIds: [unit.id] };
+        await stageJoin(batch, group, newMember);
+        if (group.data.roundNumber > origin.group.data.roundNumber) {
+          stageLeaveFullRound(batch, origin.group, origin.member);
+        }
+      }
+      notifyOfUnits(notify, group.data.creatorId, {
+        type: 'unitTaken',
+        group,
+        actor: caller,
+        units,
+      });
+      return { units };
+    }, HIGH_CONTENTION),
 );

@@ -2,13 +2,12 @@ import { assertGroupInvariants } from '../../../dev/testing/assertGroupInvariant
 import { createTestGroup, getJuzUnitId } from '../../../dev/testing/createTestGroup';
 import { createTestUser, createTestUsers } from '../../../dev/testing/createTestUser';
 import { readGroup, readMembers, readNotifications } from '../../../dev/testing/readState';
-import { runCallable } from '../../../dev/testing/runCallable';
-import { takeUnit } from './takeUnit';
+import { callInProcess } from '../../../dev/testing/callInProcess';
 
 let creator, member, groupId;
 
 const getJuz = juz => ({ groupId, unitId: getJuzUnitId(juz) });
-const takeInProcess = (user, juz) => runCallable(takeUnit, user.userId, getJuz(juz));
+const takeInProcess = (user, juz) => callInProcess(user, 'takeUnit', getJuz(juz));
 
 beforeEach(async () => {
   [creator, member] = await createTestUsers(2);

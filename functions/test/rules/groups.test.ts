@@ -1,50 +1,36 @@
 import {
   collection,
   collectionGroup,
-  deleteDoc,
   doc,
-  getDoc,
-  getDocs,
   limit,
   orderBy,
   query,
   setDoc,
-  updateDoc,
   where,
 } from 'firebase/firestore';
 import { collections, firestore } from '../../../dev/testing/admin';
-import { createRulesEnvironment } from './rulesEnvironment';
+import { setUpRulesEnvironment, SIGNED_IN } from './rulesEnvironment';
 
 const MEMBERS = ['member', 'owner', 'creator'];
-const SIGNED_IN = ['stranger', ...MEMBERS];
 
-let rules;
-
-const listReaders = path => rules.listAllowedRoles(client => getDoc(doc(client, path)));
-const listQueryRoles = createQuery =>
-  rules.listAllowedRoles((client, userId) => getDocs(createQuery(client, userId)));
+const rules = setUpRulesEnvironment();
+const { listReaders, listQueryRoles, listSetters, listUpdaters, listDeleters } = rules;
 
 /** Returns the roles that may overwrite, change or delete `path`, or create a sibling. */
 async function listWriters(path, changes) {
   return [
-    ...(await rules.listAllowedRoles(client => setDoc(doc(client, path), changes))),
-    ...(await rules.listAllowedRoles(client => setDoc(doc(client, `${path}-new`), changes))),
-    ...(await rules.listAllowedRoles(client => updateDoc(doc(client, path), changes))),
-    ...(await rules.listAllowedRoles(client => deleteDoc(doc(client, path)))),
+    ...(await listSetters(path, changes)),
+    ...(await listSetters(`${path}-new`, changes)),
+    ...(await listUpdaters(path, changes)),
+    ...(await listDeleters(path)),
   ];
 }
 
-beforeAll(async () => {
-  rules = await createRulesEnvironment();
-});
-
-afterAll(() => rules.stop());
-
 describe.each([
-  ['privateGroup', MEMBERS],
-  ['publicGroup', SIGNED_IN],
-])('%s', (name, groupReaders) => {
-  const getPath = (suffix = '') => `groups/${rules[name].groupId}${suffix}`;
+  ['private', MEMBERS],
+  ['public', SIGNED_IN],
+])('a %s group', (name, groupReaders) => {
+  const getPath = (suffix = '') => `groups/${rules.groups[name].groupId}${suffix}`;
 
   test(`is read by ${groupReaders}`, async () => {
     expect(await listReaders(getPath())).toEqual(groupReaders);
@@ -67,7 +53,7 @@ describe.each([
   });
 
   test('shows its series to members only', async () => {
-    expect(await listReaders(`series/${rules[name].seriesId}`)).toEqual(MEMBERS);
+    expect(await listReaders(`series/${rules.groups[name].seriesId}`)).toEqual(MEMBERS);
   });
 
   test('nobody writes a counter or the status', async () => {
@@ -91,7 +77,9 @@ describe.each([
   });
 
   test('nobody writes the series', async () => {
-    expect(await listWriters(`series/${rules[name].seriesId}`, { inviteCode: 'A' })).toEqual([]);
+    expect(await listWriters(`series/${rules.groups[name].seriesId}`, { inviteCode: 'A' })).toEqual(
+      [],
+    );
   });
 });
 
@@ -125,9 +113,19 @@ describe('queries across groups', () => {
     expect(roles).toEqual(SIGNED_IN);
   });
 
+  test('nobody lists their own finished units across groups', async () => {
+    const roles = await listQueryRoles((client, userId) =>
+      query(collectionGroup(client, 'units'), where('holderId', '==', userId)),
+    );
+    expect(roles).toEqual([]);
+  });
+
   test('nobody finds a private group by querying its invite code', async () => {
     const roles = await listQueryRoles(client =>
-      query(collection(client, 'groups'), where('inviteCode', '==', rules.privateGroup.inviteCode)),
+      query(
+        collection(client, 'groups'),
+        where('inviteCode', '==', rules.groups.private.inviteCode),
+      ),
     );
     expect(roles).toEqual([]);
   });
@@ -139,17 +137,21 @@ test.each([
   'rateLimits/newGroup_{owner}',
   'series/{series}/bans/{owner}',
   'reports/{owner}',
+  'outbox/{owner}',
   'users/{owner}/joinedSeries/another-series',
 ])('%s is closed to every client', async template => {
   const { owner } = rules.userIds;
-  const path = template.replace('{owner}', owner).replace('{series}', rules.privateGroup.seriesId);
+  const path = template
+    .replace('{owner}', owner)
+    .replace('{series}', rules.groups.private.seriesId);
   await firestore.doc(path).set({ userId: owner });
   expect(await listReaders(path)).toEqual([]);
   expect(await listWriters(path, { userId: owner })).toEqual([]);
+  await firestore.doc(path).delete();
 });
 
 test('a former member reads neither the group nor its series', async () => {
-  const { groupId, seriesId } = rules.privateGroup;
+  const { groupId, seriesId } = rules.groups.private;
   const memberRef = collections.members(groupId).doc(rules.userIds.member);
   const member = (await memberRef.get()).data();
   await memberRef.delete();

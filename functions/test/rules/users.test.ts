@@ -1,38 +1,21 @@
 import {
   addDoc,
   collection,
-  deleteDoc,
   doc,
   getDoc,
-  getDocs,
   limit,
   orderBy,
   query,
   serverTimestamp,
   setDoc,
-  updateDoc,
   where,
 } from 'firebase/firestore';
 import { firestore } from '../../../dev/testing/admin';
-import { createRulesEnvironment, ROLES } from './rulesEnvironment';
+import { ROLES, setUpRulesEnvironment, SIGNED_IN } from './rulesEnvironment';
 
-const SIGNED_IN = ['stranger', 'member', 'owner', 'creator'];
-
-let rules, ownerPath;
-
-const listReaders = path => rules.listAllowedRoles(client => getDoc(doc(client, path)));
-const listSetters = (path, data) =>
-  rules.listAllowedRoles(client => setDoc(doc(client, path), data));
-const listUpdaters = (path, data) =>
-  rules.listAllowedRoles(client => updateDoc(doc(client, path), data));
-const listDeleters = path => rules.listAllowedRoles(client => deleteDoc(doc(client, path)));
-
-beforeAll(async () => {
-  rules = await createRulesEnvironment();
-  ownerPath = `users/${rules.userIds.owner}`;
-});
-
-afterAll(() => rules.stop());
+const rules = setUpRulesEnvironment();
+const { listReaders, listQueryRoles, listSetters, listUpdaters, listDeleters } = rules;
+const ownerPath = `users/${rules.userIds.owner}`;
 
 describe('profile', () => {
   test('only the owner reads it', async () => {
@@ -45,9 +28,7 @@ describe('profile', () => {
   });
 
   test('nobody lists profiles', async () => {
-    expect(await rules.listAllowedRoles(client => getDocs(collection(client, 'users')))).toEqual(
-      [],
-    );
+    expect(await listQueryRoles(client => collection(client, 'users'))).toEqual([]);
   });
 
   test.each([
@@ -68,6 +49,8 @@ describe('profile', () => {
     { language: 'fr' },
     { theme: 'sepia' },
     { pushToken: 7 },
+    { pushToken: 'a'.repeat(513) },
+    { deletionStartedAt: 0 },
     { email: 'other@example.com' },
     { isDeleting: true },
     { role: 'admin' },
@@ -95,7 +78,11 @@ describe('preferences', () => {
     bookmarks: { entries: { '2:255': 1 } },
     plan: { startDate: '2027-02-08', endDate: '2027-03-08', startPage: 1, nextPage: 605 },
     jawshan: { entries: createMap(101), lastSection: 101 },
-    blockedUsers: { userIds: ['someone'], displayNames: { someone: 'Name' } },
+    blockedUsers: {
+      entries: { someone: 1 },
+      userIds: ['someone'],
+      displayNames: { someone: 'Name' },
+    },
   };
   const getPath = name => `${ownerPath}/preferences/${name}`;
   const listWriters = (name, changes = {}) =>
@@ -120,15 +107,31 @@ describe('preferences', () => {
   test.each([
     ['position', { mode: 'audio' }],
     ['position', { surah: 115 }],
+    ['position', { surah: 1.5 }],
+    ['position', { verse: 287 }],
     ['position', { page: 605 }],
+    ['bookmarks', { entries: [] }],
     ['bookmarks', { entries: createMap(6237) }],
     ['plan', { endDate: 'soon' }],
+    ['plan', { startDate: 20270208 }],
     ['plan', { startPage: 0 }],
+    ['plan', { nextPage: 606 }],
+    ['jawshan', { entries: [] }],
+    ['jawshan', { lastSection: 102 }],
     ['jawshan', { entries: createMap(102) }],
     ['blockedUsers', { userIds: createList(501) }],
+    ['blockedUsers', { entries: createMap(5001) }],
+    ['blockedUsers', { displayNames: { unlisted: 'Name' } }],
+    ['blockedUsers', { entries: [] }],
+    ['blockedUsers', { userIds: 'someone' }],
+    ['blockedUsers', { displayNames: [] }],
     ['premium', {}],
   ])('%s is refused with an invalid value (case %#)', async (name, changes) => {
     expect(await listWriters(name, changes)).toEqual([]);
+  });
+
+  test('jawshan is accepted without a last section', async () => {
+    expect(await listWriters('jawshan', { lastSection: null })).toEqual(['owner']);
   });
 
   test('only the owner stops the plan', async () => {
@@ -142,8 +145,7 @@ describe('preferences', () => {
   test('a marked or deleted account cannot write its own', async () => {
     const roles = await rules.listAllowedRoles((client, userId) =>
       setDoc(doc(client, `users/${userId}/preferences/blockedUsers`), {
-        userIds: [],
-        displayNames: {},
+        ...PREFERENCES.blockedUsers,
         updatedAt: 1,
       }),
     );
@@ -177,21 +179,19 @@ describe.each([
 });
 
 test('only the owner lists their reading logs', async () => {
-  const roles = await rules.listAllowedRoles(client =>
-    getDocs(query(collection(client, 'readingLogs'), where('userId', '==', rules.userIds.owner))),
+  const roles = await listQueryRoles(client =>
+    query(collection(client, 'readingLogs'), where('userId', '==', rules.userIds.owner)),
   );
   expect(roles).toEqual(['owner']);
 });
 
+test.each(['habits', 'preferences'])('only the owner lists their %s', async name => {
+  expect(await listQueryRoles(client => collection(client, ownerPath, name))).toEqual(['owner']);
+});
+
 test('only the owner lists their inbox', async () => {
-  const roles = await rules.listAllowedRoles(client =>
-    getDocs(
-      query(
-        collection(client, ownerPath, 'notifications'),
-        orderBy('createdAt', 'desc'),
-        limit(50),
-      ),
-    ),
+  const roles = await listQueryRoles(client =>
+    query(collection(client, ownerPath, 'notifications'), orderBy('createdAt', 'desc'), limit(50)),
   );
   expect(roles).toEqual(['owner']);
 });
@@ -226,10 +226,19 @@ describe('feedback', () => {
     },
   );
 
+  test('only its author repeats the write, and only with the server time', async () => {
+    const feedback = { userId: rules.userIds.owner, text: 'Thank you' };
+    const { path } = await firestore.collection('feedback').add(feedback);
+    expect(await listSetters(path, { ...feedback, createdAt: serverTimestamp() })).toEqual([
+      'owner',
+    ]);
+    expect(await listSetters(path, { ...feedback, createdAt: new Date(0) })).toEqual([]);
+  });
+
   test('nobody reads, changes or deletes it', async () => {
     const { path } = await firestore.collection('feedback').add({ userId: rules.userIds.owner });
     expect(await listReaders(path)).toEqual([]);
-    expect(await listUpdaters(path, { text: 'Changed' })).toEqual([]);
+    expect(await listUpdaters(path, { text: 'Changed', createdAt: serverTimestamp() })).toEqual([]);
     expect(await listDeleters(path)).toEqual([]);
   });
 });

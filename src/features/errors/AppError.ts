@@ -12,6 +12,7 @@ const REFUSAL_REASONS = [
   'invalidInput',
   'permissionDenied',
   'storageFailed',
+  'pageLogsDamaged',
   'contentUnavailable',
   // Accounts
   'emailInvalid',
@@ -30,6 +31,7 @@ const REFUSAL_REASONS = [
   'emailCodeMinuteLimit',
   'emailCodeHourLimit',
   'emailCodeDayLimit',
+  'emailCodeNetworkLimit',
   // Groups
   'titleRequired',
   'titleTooLong',
@@ -52,7 +54,6 @@ const REFUSAL_REASONS = [
   'reminderLimit',
   // Units
   'unitNotFound',
-  'unitChanged',
   'alreadyTaken',
   'notHolder',
   'noFreeUnit',

@@ -11,6 +11,8 @@ export const errors = defineCatalogue({
     invalidInput: 'Please check what you entered.',
     permissionDenied: 'This is no longer available to you.',
     storageFailed: 'Halqa couldn’t save on this phone. Free up some space and keep the app open.',
+    pageLogsDamaged:
+      'Some pages that you logged offline couldn’t be recovered. Please check your page counts.',
     contentUnavailable: 'This content couldn’t be opened. If it happens again, reinstall Halqa.',
     emailInvalid: 'Enter an e-mail address like name@example.com.',
     emailInUse: 'This address already has an account. Sign in instead.',
@@ -28,6 +30,8 @@ export const errors = defineCatalogue({
     emailCodeMinuteLimit: 'You can ask for one code a minute. Please wait a moment.',
     emailCodeHourLimit: 'You can ask for 5 codes an hour. Please try later.',
     emailCodeDayLimit: 'You can ask for 10 codes a day. Please try tomorrow.',
+    emailCodeNetworkLimit:
+      'Too many codes have been requested from this network. Try later, or switch between Wi-Fi and mobile data.',
     titleRequired: 'Give the group a name.',
     titleTooLong: 'A group’s name can have up to 60 characters.',
     descriptionTooLong: 'This text can have up to 500 characters.',
@@ -48,7 +52,6 @@ export const errors = defineCatalogue({
     notClosingHolder: 'The closing prayer is now with someone else.',
     reminderLimit: 'This member has already been reminded today.',
     unitNotFound: 'This part no longer exists.',
-    unitChanged: 'This part has just changed. Please look again.',
     alreadyTaken: 'Already taken. Someone was just ahead of you; please choose another part.',
     notHolder: 'This part is no longer yours.',
     noFreeUnit: 'Every part is already taken.',
@@ -66,6 +69,8 @@ export const errors = defineCatalogue({
     invalidInput: 'Lütfen girdiğiniz bilgileri kontrol edin.',
     permissionDenied: 'Buna artık erişiminiz yok.',
     storageFailed: 'Halqa bu telefona kaydedemedi. Biraz yer açın ve uygulamayı açık tutun.',
+    pageLogsDamaged:
+      'Çevrimdışıyken kaydettiğiniz bazı sayfalar kurtarılamadı. Lütfen sayfa sayılarınızı kontrol edin.',
     contentUnavailable: 'Bu içerik açılamadı. Tekrar ederse Halqa’yı yeniden yükleyin.',
     emailInvalid: 'ad@ornek.com biçiminde bir e-posta adresi girin.',
     emailInUse: 'Bu adresle zaten bir hesap var. Giriş yapın.',
@@ -83,6 +88,8 @@ export const errors = defineCatalogue({
     emailCodeMinuteLimit: 'Dakikada bir kod isteyebilirsiniz. Lütfen biraz bekleyin.',
     emailCodeHourLimit: 'Saatte 5 kod isteyebilirsiniz. Lütfen daha sonra deneyin.',
     emailCodeDayLimit: 'Günde 10 kod isteyebilirsiniz. Lütfen yarın deneyin.',
+    emailCodeNetworkLimit:
+      'Bu ağdan çok fazla kod istendi. Daha sonra deneyin veya Wi-Fi ile mobil veri arasında geçiş yapın.',
     titleRequired: 'Gruba bir ad verin.',
     titleTooLong: 'Grup adı en fazla 60 karakter olabilir.',
     descriptionTooLong: 'Bu metin en fazla 500 karakter olabilir.',
@@ -103,13 +110,12 @@ export const errors = defineCatalogue({
     notClosingHolder: 'Hatim duası artık başka bir üyede.',
     reminderLimit: 'Bu üyeye bugün zaten hatırlatıldı.',
     unitNotFound: 'Bu bölüm artık mevcut değil.',
-    unitChanged: 'Bu bölüm az önce değişti. Lütfen tekrar bakın.',
-    alreadyTaken: 'Bu bölüm az önce alındı. Lütfen başka bir bölüm seçin.',
+    alreadyTaken: 'Bu bölümü az önce başkası aldı. Lütfen başka bir bölüm seçin.',
     notHolder: 'Bu bölüm artık sizde değil.',
     noFreeUnit: 'Bütün bölümler alınmış.',
     invalidRange: 'Sayfa aralıkları cüzü boşluksuz ve çakışmadan kapsamalı.',
     openUnitLimit:
-      'Bu grupta bir üyenin alabileceği bitmemiş bölüm sayısı sınırlı. Önce birini bitirin veya bırakın; ya da daha az alın.',
+      'Bu grupta bir üyenin alabileceği bitmemiş bölüm sayısı sınırlı. Önce birini bitirin, bırakın ya da daha az bölüm alın.',
   },
   ar: {
     offline: 'يلزم الاتصال بالإنترنت. اتصل ثم حاول مجددًا.',
@@ -121,6 +127,7 @@ export const errors = defineCatalogue({
     invalidInput: 'يُرجى مراجعة ما أدخلته.',
     permissionDenied: 'لم يعد هذا متاحًا لك.',
     storageFailed: 'تعذّر الحفظ على هذا الهاتف. حرّر بعض المساحة وأبقِ التطبيق مفتوحًا.',
+    pageLogsDamaged: 'تعذّر استرجاع بعض الصفحات التي سجّلتها دون اتصال. يُرجى مراجعة عدد صفحاتك.',
     contentUnavailable: 'تعذّر فتح هذا المحتوى. إن تكرر ذلك فأعد تثبيت التطبيق.',
     emailInvalid: 'أدخل بريدًا إلكترونيًا مثل name@example.com',
     emailInUse: 'لهذا البريد حساب بالفعل. سجّل الدخول.',
@@ -138,6 +145,8 @@ export const errors = defineCatalogue({
     emailCodeMinuteLimit: 'يمكنك طلب رمز واحد كل دقيقة. يُرجى الانتظار قليلًا.',
     emailCodeHourLimit: 'يمكنك طلب 5 رموز في الساعة. حاول لاحقًا.',
     emailCodeDayLimit: 'يمكنك طلب 10 رموز في اليوم. حاول غدًا.',
+    emailCodeNetworkLimit:
+      'طُلبت رموز كثيرة من هذه الشبكة. حاول لاحقًا أو بدّل بين الواي فاي وبيانات الهاتف.',
     titleRequired: 'اكتب اسمًا للختمة.',
     titleTooLong: 'لا يزيد اسم الختمة على 60 حرفًا.',
     descriptionTooLong: 'لا يزيد هذا النص على 500 حرف.',
@@ -153,16 +162,15 @@ export const errors = defineCatalogue({
     newGroupLimit: 'يمكنك إنشاء 30 ختمة في اليوم. حاول غدًا.',
     notMember: 'لست عضوًا في هذه الختمة.',
     targetNotMember: 'لم يعد هذا الشخص في الختمة.',
-    notCreator: 'لا يمكن فعل ذلك إلا لمنشئ الختمة.',
+    notCreator: 'هذا الإجراء لمنشئ الختمة وحده.',
     banned: 'تمت إزالتك من هذه الختمة. اطلب من منشئها السماح لك بالعودة.',
     notClosingHolder: 'دعاء الختم الآن مع عضو آخر.',
     reminderLimit: 'تم تذكير هذا العضو اليوم بالفعل.',
     unitNotFound: 'هذا الورد لم يعد موجودًا.',
-    unitChanged: 'تغيّر هذا الورد للتو. يُرجى المراجعة.',
     alreadyTaken: 'سبقك أحدهم إلى هذا الورد. يُرجى اختيار غيره.',
     notHolder: 'هذا الورد لم يعد لك.',
     noFreeUnit: 'جميع الأوراد محجوزة.',
-    invalidRange: 'يجب أن تغطي الصفحات الجزء كاملًا دون فراغ أو تداخل.',
+    invalidRange: 'يجب أن تغطي نطاقات الصفحات الجزء كاملًا دون فراغ أو تداخل.',
     openUnitLimit:
       'في هذه الختمة حدّ لعدد الأوراد غير المكتملة لكل عضو. أتمّ وردًا أو اتركه أولًا، أو خذ عددًا أقل.',
   },
@@ -178,6 +186,8 @@ export const errors = defineCatalogue({
     permissionDenied: 'Darauf hast du keinen Zugriff mehr.',
     storageFailed:
       'Halqa konnte auf diesem Handy nicht speichern. Gib Speicherplatz frei und lass die App geöffnet.',
+    pageLogsDamaged:
+      'Einige offline eingetragene Seiten ließen sich nicht wiederherstellen. Bitte prüfe deinen Lesestand.',
     contentUnavailable:
       'Dieser Inhalt ließ sich nicht öffnen. Passiert das wieder, installiere Halqa neu.',
     emailInvalid: 'Gib eine E-Mail-Adresse wie name@beispiel.de ein.',
@@ -196,6 +206,8 @@ export const errors = defineCatalogue({
     emailCodeMinuteLimit: 'Du kannst einen Code pro Minute anfordern. Bitte warte kurz.',
     emailCodeHourLimit: 'Du kannst 5 Codes pro Stunde anfordern. Versuche es später.',
     emailCodeDayLimit: 'Du kannst 10 Codes pro Tag anfordern. Versuche es morgen.',
+    emailCodeNetworkLimit:
+      'Aus diesem Netzwerk wurden zu viele Codes angefordert. Versuche es später oder wechsle zwischen WLAN und mobilen Daten.',
     titleRequired: 'Gib der Gruppe einen Namen.',
     titleTooLong: 'Der Gruppenname darf höchstens 60 Zeichen haben.',
     descriptionTooLong: 'Dieser Text darf höchstens 500 Zeichen haben.',
@@ -204,7 +216,7 @@ export const errors = defineCatalogue({
       'Ein Einladungscode hat 8 Buchstaben und Ziffern, aber nie 0, 1, I, L oder O.',
     inviteCodeNotFound:
       'Zu diesem Code gibt es keine Gruppe. Prüfe ihn oder bitte um eine neue Einladung.',
-    inviteCodeLimit: 'Du hast heute 30 falsche Codes versucht. Versuche es morgen wieder.',
+    inviteCodeLimit: 'Du hast heute 30 falsche Codes eingegeben. Versuche es morgen wieder.',
     groupNotFound: 'Diese Gruppe gibt es nicht mehr.',
     groupFull: 'Diese Gruppe hat die Grenze von 2.000 Mitgliedern erreicht.',
     groupCompleted: 'Diese Gruppe hat ihre Lesung schon abgeschlossen.',
@@ -213,15 +225,14 @@ export const errors = defineCatalogue({
     newGroupLimit: 'Du kannst 30 Gruppen pro Tag erstellen. Versuche es morgen.',
     notMember: 'Du bist kein Mitglied dieser Gruppe.',
     targetNotMember: 'Diese Person ist nicht mehr in der Gruppe.',
-    notCreator: 'Das kann nur, wer die Gruppe erstellt hat.',
+    notCreator: 'Das kann nur die Gruppenleitung.',
     banned:
       'Du wurdest aus dieser Gruppe entfernt. Bitte die Gruppenleitung, dich wieder zuzulassen.',
     notClosingHolder: 'Das Abschlussgebet liegt jetzt bei jemand anderem.',
     reminderLimit: 'Dieses Mitglied wurde heute schon erinnert.',
     unitNotFound: 'Diesen Teil gibt es nicht mehr.',
-    unitChanged: 'Dieser Teil hat sich gerade geändert. Bitte sieh noch einmal nach.',
     alreadyTaken: 'Schon vergeben. Jemand war etwas schneller; bitte wähle einen anderen Teil.',
-    notHolder: 'Dieser Teil ist nicht mehr deiner.',
+    notHolder: 'Dieser Teil ist dir nicht mehr zugeteilt.',
     noFreeUnit: 'Alle Teile sind schon vergeben.',
     invalidRange:
       'Die Seitenbereiche müssen den Dschuz lückenlos und ohne Überschneidung abdecken.',
@@ -239,6 +250,8 @@ export const errors = defineCatalogue({
     permissionDenied: 'Ya no tienes acceso a esto.',
     storageFailed:
       'Halqa no pudo guardar en este teléfono. Libera espacio y deja la aplicación abierta.',
+    pageLogsDamaged:
+      'No se pudieron recuperar algunas páginas que anotaste sin conexión. Revisa tus páginas leídas.',
     contentUnavailable: 'No se pudo abrir este contenido. Si se repite, reinstala Halqa.',
     emailInvalid: 'Escribe un correo como nombre@ejemplo.com.',
     emailInUse: 'Este correo ya tiene una cuenta. Inicia sesión.',
@@ -256,6 +269,8 @@ export const errors = defineCatalogue({
     emailCodeMinuteLimit: 'Puedes pedir un código por minuto. Espera un momento.',
     emailCodeHourLimit: 'Puedes pedir 5 códigos por hora. Inténtalo más tarde.',
     emailCodeDayLimit: 'Puedes pedir 10 códigos al día. Inténtalo mañana.',
+    emailCodeNetworkLimit:
+      'Se han pedido demasiados códigos desde esta red. Inténtalo más tarde o cambia entre wifi y datos móviles.',
     titleRequired: 'Ponle un nombre al grupo.',
     titleTooLong: 'El nombre del grupo puede tener hasta 60 caracteres.',
     descriptionTooLong: 'Este texto puede tener hasta 500 caracteres.',
@@ -276,7 +291,6 @@ export const errors = defineCatalogue({
     notClosingHolder: 'La súplica final la tiene ahora otra persona.',
     reminderLimit: 'Este miembro ya ha recibido un recordatorio hoy.',
     unitNotFound: 'Esta parte ya no existe.',
-    unitChanged: 'Esta parte acaba de cambiar. Vuelve a mirarla.',
     alreadyTaken: 'Ya está tomada. Alguien se te adelantó; elige otra parte.',
     notHolder: 'Esta parte ya no es tuya.',
     noFreeUnit: 'Todas las partes están tomadas.',
@@ -295,6 +309,8 @@ export const errors = defineCatalogue({
     permissionDenied: 'この内容にはアクセスできなくなりました。',
     storageFailed:
       'この端末に保存できませんでした。空き容量を確保し、アプリは開いたままにしてください。',
+    pageLogsDamaged:
+      'オフラインで記録したページの一部を復元できませんでした。読んだページ数をご確認ください。',
     contentUnavailable:
       'この内容を開けませんでした。繰り返す場合はHalqaを再インストールしてください。',
     emailInvalid: 'name@example.com の形式で入力してください。',
@@ -313,6 +329,8 @@ export const errors = defineCatalogue({
     emailCodeMinuteLimit: 'コードの取得は1分に1回までです。少しお待ちください。',
     emailCodeHourLimit: 'コードの取得は1時間に5回までです。後でお試しください。',
     emailCodeDayLimit: 'コードの取得は1日10回までです。明日お試しください。',
+    emailCodeNetworkLimit:
+      'このネットワークからのコード取得が多すぎます。後でお試しになるか、Wi-Fiとモバイル通信を切り替えてください。',
     titleRequired: 'グループ名を入力してください。',
     titleTooLong: 'グループ名は60文字以内で入力してください。',
     descriptionTooLong: '500文字以内で入力してください。',
@@ -325,7 +343,8 @@ export const errors = defineCatalogue({
     groupFull: 'このグループは上限の2,000人に達しています。',
     groupCompleted: 'このグループはすでに読了しています。',
     groupNotCompleted: 'このグループはまだ読了していません。',
-    activeGroupLimit: '参加できる進行中のグループは200までです。先にどれかを退出してください。',
+    activeGroupLimit:
+      '参加できる進行中のグループは200までです。先にいずれかのグループから退出してください。',
     newGroupLimit: 'グループの作成は1日30件までです。明日お試しください。',
     notMember: 'このグループのメンバーではありません。',
     targetNotMember: 'その人はもうこのグループにいません。',
@@ -334,7 +353,6 @@ export const errors = defineCatalogue({
     notClosingHolder: '締めくくりのドゥアーは別の人の担当になりました。',
     reminderLimit: 'このメンバーには本日すでにリマインダーを送っています。',
     unitNotFound: 'この担当範囲は存在しません。',
-    unitChanged: 'この担当範囲は変更されました。もう一度ご確認ください。',
     alreadyTaken: 'すでに他の人が担当しています。別の範囲を選んでください。',
     notHolder: 'この範囲はもうあなたの担当ではありません。',
     noFreeUnit: 'すべての範囲に担当者がいます。',

@@ -7,7 +7,9 @@ import {
   signInWithEmailAndPassword,
   signOut,
   updatePassword,
+  type UserCredential,
 } from 'firebase/auth';
+import type { Credentials } from '../../features/accounts/credentials';
 import type { VerifiedEmailCode } from '../../features/accounts/emailCode';
 import { AppError, getErrorReason } from '../../features/errors/AppError';
 import type { AuthService } from '../accounts';
@@ -15,15 +17,28 @@ import type { FirebaseClient } from './client';
 import { awaitRequest } from './errors';
 
 export function createAuthService({ auth, callFunction }: FirebaseClient): AuthService {
+  /** Signs in if the account exists with these credentials, as it does after a lost response. */
+  async function createUser({ email, password }: Credentials): Promise<UserCredential> {
+    try {
+      return await awaitRequest(createUserWithEmailAndPassword(auth, email, password));
+    } catch (error) {
+      if (getErrorReason(error) !== 'emailInUse') throw error;
+      return awaitRequest(signInWithEmailAndPassword(auth, email, password)).catch(() =>
+        Promise.reject(error),
+      );
+    }
+  }
+
   return {
     watchAccount: listener =>
       onAuthStateChanged(auth, user =>
         listener(user && { userId: user.uid, email: user.email ?? '' }),
       ),
 
-    signUp: async ({ email, password }, language) => {
+    signUp: async (credentials, language) => {
       auth.languageCode = language;
-      const { user } = await awaitRequest(createUserWithEmailAndPassword(auth, email, password));
+      const { user } = await createUser(credentials);
+      if (user.emailVerified) return;
       sendEmailVerification(user).catch(error =>
         console.warn('Sending the verification e-mail failed.', error),
       );

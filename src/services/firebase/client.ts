@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { getErrorReason } from '../../features/errors/AppError';
 import type { ReleaseSettings } from '../releaseSettings';
 import { awaitRequest } from './errors';
 
@@ -48,7 +49,16 @@ export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
 
   async function callFunction<Result>(name: string, input: object): Promise<Result> {
     const callable = httpsCallable<object, Result>(functions, name);
-    return (await awaitRequest(callable(omitUndefinedFields(input)))).data;
+    const send = async (): Promise<Result> =>
+      (await awaitRequest(callable(omitUndefinedFields(input)))).data;
+    try {
+      return await send();
+    } catch (error) {
+      if (getErrorReason(error) !== 'signedOut' || !auth.currentUser) throw error;
+      // The SDK judges a token's expiry by the phone's clock, and sends none if a refresh fails.
+      await awaitRequest(auth.currentUser.getIdToken(true));
+      return send();
+    }
   }
 
   return { auth, firestore, callFunction };

@@ -56,6 +56,7 @@ export function createGroupService({ firestore, callFunction }: FirebaseClient):
     takeRange: input => callFunction('takeRange', input),
     takeNextFreeUnit: input => callFunction('takeNextFreeUnit', input),
     splitUnit: input => callFunction('splitUnit', input),
+    mergeUnits: input => callFunction('mergeUnits', input),
     assignUnit: input => callFunction('assignUnit', input),
     shareOutUnits: input => callFunction('shareOutUnits', input),
     updateGroup: input => callFunction('updateGroup', input),

@@ -13,7 +13,7 @@ export const english: PageTexts = {
   deletedData:
     'Your name, address, reading history, badges, bookmarks, notifications, feedback and reports are erased at once.',
   deletionDone:
-    'No Halqa account uses this address any more. Remove the app from your phone to erase its copy too.',
+    'No Halqa account uses this address any more. Remove the app from your phone to erase the data there too.',
   privacy: [
     {
       heading: 'In short',
@@ -37,7 +37,7 @@ export const english: PageTexts = {
     },
     {
       heading: 'How long we keep it',
-      text: 'Until you delete your account. Parts that you finished then stay in their groups, without your name. Technical logs are kept for a limited time.',
+      text: 'Until you delete your account. Parts that you finished then stay in their groups, without your name. Technical logs are kept for a limited time. When you ask for a code, we keep a hash of your IP address for about a day to prevent abuse.',
     },
     {
       heading: 'Your rights',

@@ -7,14 +7,14 @@ export const german: PageTexts = {
   installHint:
     'Installiere die App kostenlos. Öffne dann diesen Link noch einmal oder wähle unter Gruppen „Code eingeben“.',
   notFound:
-    'Diese Seite gibt es nicht. Falls du eine Einladung geöffnet hast, bitte noch einmal um den Link.',
+    'Diese Seite gibt es nicht. Falls du eine Einladung geöffnet hast, lass dir den Link noch einmal schicken.',
   publisher: 'Anbieter',
   deletionHint:
     'Öffne in der App „Mehr“ und wähle „Konto löschen“. Es geht auch hier: Wir senden dir per E-Mail einen Code, der bestätigt, dass das Konto dir gehört.',
   deletedData:
     'Name, E-Mail-Adresse, Leseverlauf, Abzeichen, Lesezeichen, Mitteilungen, Feedback und Meldungen werden sofort gelöscht.',
   deletionDone:
-    'Zu dieser Adresse gibt es kein Halqa-Konto mehr. Entferne die App von deinem Handy, um auch ihre Kopie zu löschen.',
+    'Zu dieser Adresse gibt es kein Halqa-Konto mehr. Entferne die App von deinem Handy, um auch die Daten dort zu löschen.',
   privacy: [
     {
       heading: 'Kurz gesagt',
@@ -26,7 +26,7 @@ export const german: PageTexts = {
     },
     {
       heading: 'Was andere sehen',
-      text: 'Mitglieder deiner Gruppen sehen deinen Namen, deine Teile und deinen Fortschritt, nie deine E-Mail-Adresse. Alle Angemeldeten sehen Name, Beschreibung, Fortschritt und Ersteller einer öffentlichen Gruppe und können ihr beitreten.',
+      text: 'Mitglieder deiner Gruppen sehen deinen Namen, deine Teile und deinen Fortschritt, nie deine E-Mail-Adresse. Alle Angemeldeten sehen Name, Beschreibung, Fortschritt und Leitung einer öffentlichen Gruppe und können ihr beitreten.',
     },
     {
       heading: 'Dein Standort',
@@ -38,7 +38,7 @@ export const german: PageTexts = {
     },
     {
       heading: 'Wie lange wir speichern',
-      text: 'Bis du dein Konto löschst. Fertig gelesene Teile bleiben danach ohne deinen Namen in ihren Gruppen. Technische Protokolle werden für begrenzte Zeit aufbewahrt.',
+      text: 'Bis du dein Konto löschst. Fertig gelesene Teile bleiben danach ohne deinen Namen in ihren Gruppen. Technische Protokolle werden für begrenzte Zeit aufbewahrt. Wenn du einen Code anforderst, speichern wir etwa einen Tag lang einen Hashwert deiner IP-Adresse, um Missbrauch zu verhindern.',
     },
     {
       heading: 'Deine Rechte',

@@ -13,7 +13,7 @@ export const spanish: PageTexts = {
   deletedData:
     'Tu nombre, correo, historial de lectura, insignias, marcadores, notificaciones, opiniones y denuncias se borran de inmediato.',
   deletionDone:
-    'Ya no hay ninguna cuenta de Halqa con esta dirección. Desinstala la aplicación para borrar también su copia.',
+    'Ya no hay ninguna cuenta de Halqa con esta dirección. Desinstala la aplicación para borrar también los datos de tu teléfono.',
   privacy: [
     {
       heading: 'En resumen',
@@ -37,7 +37,7 @@ export const spanish: PageTexts = {
     },
     {
       heading: 'Cuánto tiempo',
-      text: 'Hasta que elimines tu cuenta. Las partes que terminaste quedan después en sus grupos, sin tu nombre. Los registros técnicos se conservan un tiempo limitado.',
+      text: 'Hasta que elimines tu cuenta. Las partes que terminaste quedan después en sus grupos, sin tu nombre. Los registros técnicos se conservan un tiempo limitado. Cuando pides un código, guardamos un hash de tu dirección IP durante un día, aproximadamente, para evitar abusos.',
     },
     {
       heading: 'Tus derechos',
@@ -51,7 +51,7 @@ export const spanish: PageTexts = {
     },
     {
       heading: 'Respeto a los demás',
-      text: 'Los nombres, títulos y descripciones no pueden ser ofensivos, de odio, engañosos, ilícitos ni publicitarios. No se tolera el acoso. Eres responsable de lo que escribes y nos permites mostrarlo a las personas a las que va dirigido.',
+      text: 'Los nombres, títulos y descripciones no pueden ser ofensivos, engañosos, ilícitos ni publicitarios, ni incitar al odio. No se tolera el acoso. Eres responsable de lo que escribes y nos permites mostrarlo a las personas a las que va dirigido.',
     },
     {
       heading: 'Denuncias',

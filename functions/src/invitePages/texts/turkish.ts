@@ -25,7 +25,7 @@ export const turkish: PageTexts = {
     },
     {
       heading: 'Başkaları neyi görür',
-      text: 'Gruplarınızın üyeleri adınızı, bölümlerinizi ve ilerlemenizi görür; e-posta adresinizi asla görmez. Giriş yapan herkes açık bir grubun adını, açıklamasını, ilerlemesini ve kurucusunu görebilir ve gruba katılabilir.',
+      text: 'Gruplarınızın üyeleri adınızı, bölümlerinizi ve ilerlemenizi görür; e-posta adresinizi asla görmez. Giriş yapan her kullanıcı, herkese açık bir grubun adını, açıklamasını, ilerlemesini ve kurucusunu görebilir ve gruba katılabilir.',
     },
     {
       heading: 'Konumunuz',
@@ -37,7 +37,7 @@ export const turkish: PageTexts = {
     },
     {
       heading: 'Ne kadar süre saklıyoruz',
-      text: 'Hesabınızı silene kadar. Bitirdiğiniz bölümler bundan sonra adınız olmadan gruplarında kalır. Teknik kayıtlar sınırlı bir süre tutulur.',
+      text: 'Hesabınızı silene kadar. Bitirdiğiniz bölümler bundan sonra adınız olmadan gruplarında kalır. Teknik kayıtlar sınırlı bir süre tutulur. Kod istediğinizde, kötüye kullanımı önlemek için IP adresinizin özetini (hash) yaklaşık bir gün saklarız.',
     },
     {
       heading: 'Haklarınız',
@@ -55,14 +55,14 @@ export const turkish: PageTexts = {
     },
     {
       heading: 'Şikâyetler',
-      text: 'Uygulamada bir grubu veya üyeyi şikâyet edebilir, bir kişiyi engelleyebilirsiniz. Üç kullanıcının şikâyet ettiği açık grup, biz inceleyene kadar Keşfet’te gizlenir. Bu koşullara aykırı içerikleri kaldırabilir ve hesapları kapatabiliriz.',
+      text: 'Uygulamada bir grubu veya üyeyi şikâyet edebilir, bir kişiyi engelleyebilirsiniz. Üç kullanıcının şikâyet ettiği herkese açık bir grup, biz inceleyene kadar Keşfet’te gizlenir. Bu koşullara aykırı içerikleri kaldırabilir ve hesapları kapatabiliriz.',
     },
     {
       heading: 'Namaz vakitleri ve metinler',
       text: 'Namaz vakitleri ve hicri tarihler caminizinkinden farklı olabilir; tereddüt ederseniz caminize uyun. Mealler anlamı aktarır, Arapça metnin yerini tutmaz. Kaynaklar uygulamada belirtilmiştir.',
     },
     {
-      heading: 'Erişilebilirlik',
+      heading: 'Hizmetin sürekliliği',
       text: 'Özenle çalışıyoruz, ancak Halqa’nın her zaman erişilebilir veya hatasız olacağını garanti edemeyiz. Yasal haklarınız saklıdır.',
     },
     {
