@@ -3,12 +3,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
+import { Column } from '../atoms/Column';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Row';
 
+/** With less room beside them, the buttons move below the text. */
+const MIN_TEXT_WIDTH = 96;
+
 type Props = {
   label: string;
+  subtitle?: string;
   value: number;
   /** Defaults to the bare number. */
   valueText?: string;
@@ -20,6 +26,7 @@ type Props = {
 
 export function Stepper({
   label,
+  subtitle,
   value,
   valueText,
   min,
@@ -28,11 +35,17 @@ export function Stepper({
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useTheme();
   return (
     <Row isWrapping style={styles.stepper}>
-      <AppText variant="bodyStrong" style={styles.label}>
-        {label}
-      </AppText>
+      <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
       <Row gap="xs">
         <IconButton
           icon={Minus}
@@ -58,6 +71,6 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { minHeight: 56, alignContent: 'center' },
-  label: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   value: { minWidth: 36 },
 });
