@@ -1,3 +1,5 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json');
+
 // Anyone can read these values in the shipped app. Importing another name from '@env' fails the build.
 const PUBLIC_SETTINGS = [
   'HALQA_APP_STORE_URL',
@@ -12,7 +14,8 @@ const PUBLIC_SETTINGS = [
 ];
 
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the runtime's version, Babel copies its newer helpers into each module that uses one.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }]],
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
