@@ -1,18 +1,27 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { relative, sep } from 'node:path';
+import { promisify } from 'node:util';
 import { findBundleViolations, type ReleaseBundle } from '../phone/bundleChecks';
-import { runReactNativeCli } from '../phone/runReactNativeCli';
+import { REACT_NATIVE_CLI_PATH } from '../phone/runReactNativeCli';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../ports';
 import { TEST_PASSWORD } from '../testing/createTestUser';
+import { runCommand } from './runCommand';
 
+const PLATFORMS = ['android', 'ios'];
+/** The platforms build at the same time, because hermesc uses one core, as Metro does on two. */
+const WORKERS_PER_PLATFORM = Math.ceil(availableParallelism() / PLATFORMS.length);
 const OUTPUT_DIRECTORY = 'build/bundle';
 const DEV_VALUES = [EMULATOR_PROJECT_ID, TEST_PASSWORD, LOOPBACK_HOST];
+const HERMESC_OPTIONS = ['-w', '-O', '-output-source-map', '-emit-binary'];
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
+
+const runProgram = promisify(execFile);
 
 type SourceMap = { sources: string[]; sourcesContent: string[] };
 
@@ -25,36 +34,31 @@ function readModules(sourceMapPath: string): ReleaseBundle['modules'] {
 }
 
 /** Uses the Metro and hermesc options of the Gradle and Xcode release builds. */
-function buildBundle(platform: string): ReleaseBundle {
+async function buildBundle(platform: string): Promise<ReleaseBundle> {
   const codePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
-  runReactNativeCli([
+  await runProgram(process.execPath, [
+    REACT_NATIVE_CLI_PATH,
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
     '--reset-cache',
+    `--max-workers=${WORKERS_PER_PLATFORM}`,
     `--bundle-output=${codePath}`,
     `--sourcemap-output=${codePath}.map`,
-    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
   ]);
-  execFileSync(
-    `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
-    ['-w', '-O', '-output-source-map', '-emit-binary', '-out', bytecodePath, codePath],
-    { stdio: 'inherit' },
-  );
-  return {
-    bytecode: readFileSync(bytecodePath),
-    modules: readModules(`${codePath}.map`),
-  };
+  await runProgram(`node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`, [
+    ...HERMESC_OPTIONS,
+    `-out=${bytecodePath}`,
+    codePath,
+  ]);
+  return { bytecode: readFileSync(bytecodePath), modules: readModules(`${codePath}.map`) };
 }
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-
-for (const platform of ['android', 'ios']) {
-  const bundle = buildBundle(platform);
+async function checkBundle(platform: string): Promise<void> {
+  const bundle = await buildBundle(platform);
   const megabytes = (bundle.bytecode.length / 1_000_000).toFixed(2);
   console.log(`${platform}: ${megabytes} MB of Hermes bytecode, ${bundle.modules.length} modules`);
   for (const violation of findBundleViolations(bundle, DEV_VALUES)) {
@@ -62,3 +66,10 @@ for (const platform of ['android', 'ios']) {
     process.exitCode = 1;
   }
 }
+
+runCommand(async () => {
+  rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  console.log('Building the release bundles; this takes a few minutes.');
+  await Promise.all(PLATFORMS.map(checkBundle));
+});
