@@ -29,7 +29,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/native/**/*.test.ts'],
       modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
-      resolver: 'react-native-worklets/jest/resolver',
+      resolver: 'react-native-reanimated/jest/resolver',
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         'node_modules/(?![^/]*react-native|@react-navigation|@[^/]+/(react-native|flash-list))',
