@@ -1,6 +1,6 @@
 import { createTestGroup } from '../dev/testing/createTestGroup';
 import { createTestUser } from '../dev/testing/createTestUser';
-import { createFamily, createFamilyWithJuz5, openGroupAs } from './support/groupSteps';
+import { createFamily, createFamilyWithJuz5, openGroupAs, openJuzAs } from './support/groupSteps';
 import { openPhone } from './support/openPhone';
 
 test('the next free juz opens with its counter', async () => {
@@ -96,4 +96,14 @@ test('sharing out to everyone without a part passes over a member who has one', 
   await phone.press('Share out to 1 member');
 
   await phone.waitForControl('Juz 30, Taken, You');
+});
+
+test('the creator joins the ranges of a split juz again', async () => {
+  const { creator } = await createFamily(() => ({ splitMode: 'pageRange', pagesPerUnit: 10 }));
+  const phone = await openJuzAs(creator, 5);
+
+  await phone.press('Options: Juz 5 · Pages 92–101');
+  await phone.press('Join with the free pages beside it');
+
+  await phone.waitForControl('Take: Juz 5');
 });

@@ -13,7 +13,7 @@ export async function seedNotifications(
   const writes = payloads.map((payload, index) => {
     const createdAt = Timestamp.fromMillis(Date.now() - index * INTERVAL_MS);
     const readAt = index < unreadCount ? null : createdAt;
-    return collections.notifications(userId).add({ ...payload, createdAt, readAt });
+    return collections.notifications(userId).add({ ...payload, createdAt, readAt, messageIds: [] });
   });
   await Promise.all(writes);
 }

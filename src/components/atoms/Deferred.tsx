@@ -1,12 +1,9 @@
 import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 
 /**
- * Renders `fallback` in a screen's first commit and `children` right after it, in a render that
- * React can interrupt. The screen's transition thus starts without waiting for `children`.
+ * Leaves `children` out of a screen's first commit and renders them right after it, in a render
+ * that React can interrupt. The screen's transition thus starts without waiting for them.
  */
-export function Deferred({
-  fallback = null,
-  children,
-}: PropsWithChildren<{ fallback?: ReactNode }>): ReactNode {
-  return useDeferredValue(true, false) ? children : fallback;
+export function Deferred({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(true, false) && children;
 }

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ErrorBanner } from '../../components/molecules/ErrorBanner';
 import { FormField } from '../../components/molecules/FormField';
 import { DiscardGuard } from '../../components/organisms/DiscardGuard';
@@ -70,10 +71,12 @@ export function CreateGroupScreen({ route }: Props): ReactElement {
         label={t('title')}
         placeholder={t('titlePlaceholder')}
       />
-      <ReadingFields control={control} />
-      <FormProvider {...form}>
-        <SettingsFields />
-      </FormProvider>
+      <Deferred>
+        <ReadingFields control={control} />
+        <FormProvider {...form}>
+          <SettingsFields />
+        </FormProvider>
+      </Deferred>
       <DiscardGuard hasChanges={formState.isDirty && !groupId} />
     </Screen>
   );

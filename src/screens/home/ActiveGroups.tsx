@@ -5,14 +5,16 @@ import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Column';
+import { QueryView } from '../../components/molecules/QueryView';
 import { SectionHeader } from '../../components/molecules/SectionHeader';
 import { GroupCard } from '../../components/organisms/GroupCard';
 import type { Group } from '../../features/groups/group';
+import { useMyGroups } from '../../hooks/useGroups';
 import { useToday } from '../../hooks/useToday';
 
 const MAX_GROUP_COUNT = 3;
 
-export function ActiveGroups({ groups }: { groups: Group[] }): ReactElement {
+function ActiveGroupList({ groups }: { groups: Group[] }): ReactElement {
   const { t } = useTranslation(['home', 'groups', 'common']);
   const navigation = useNavigation();
   const today = useToday();
@@ -45,5 +47,13 @@ export function ActiveGroups({ groups }: { groups: Group[] }): ReactElement {
         </Card>
       )}
     </Column>
+  );
+}
+
+export function ActiveGroups(): ReactElement {
+  return (
+    <QueryView query={useMyGroups()} skeletonHeights={[104, 104]}>
+      {groups => <ActiveGroupList groups={groups} />}
+    </QueryView>
   );
 }

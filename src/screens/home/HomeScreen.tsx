@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Deferred } from '../../components/atoms/Deferred';
 import { Row } from '../../components/atoms/Row';
-import { QueryView } from '../../components/molecules/QueryView';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
 import { Screen } from '../../components/organisms/Screen';
 import { getFridayMessage } from '../../features/friday/fridayMessages';
 import { wasPlanFinishedBefore } from '../../features/habits/readingPlan';
-import { useMyGroups } from '../../hooks/useGroups';
 import { useToday } from '../../hooks/useToday';
 import { selectPlan, usePlanStore } from '../../store/planStore';
 import { PlanCard } from '../habits/PlanCard';
@@ -22,7 +20,6 @@ import { RamadanTile } from './RamadanTile';
 import { StreakTile } from './StreakTile';
 
 export function HomeScreen(): ReactElement {
-  const myGroups = useMyGroups();
   const plan = usePlanStore(selectPlan);
   const today = useToday();
   const fridayMessage = getFridayMessage(today);
@@ -32,7 +29,7 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <Greeting />
       <NextPrayerCard />
-      {myGroups.data && <MyParts groups={myGroups.data} />}
+      <MyParts />
       <Row isWrapping style={styles.tiles}>
         <StreakTile />
         <RamadanTile />
@@ -41,9 +38,7 @@ export function HomeScreen(): ReactElement {
       <Deferred>
         {plan && !wasPlanFinishedBefore(plan, today) && <PlanCard plan={plan} />}
         {fridayMessage && <FridayCard message={fridayMessage} />}
-        <QueryView query={myGroups} skeletonHeights={[104, 104]}>
-          {groups => <ActiveGroups groups={groups} />}
-        </QueryView>
+        <ActiveGroups />
         <ContinueReadingCard />
         <JawshanCard />
       </Deferred>

@@ -3,11 +3,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
 import { FinishGroupSheet } from '../../components/organisms/FinishGroupSheet';
-import type { Group } from '../../features/groups/group';
 import { listMyParts, type MyPart } from '../../features/groups/myParts';
 import { getUnitKey } from '../../features/groups/unitRevisions';
 import { arrangeHomeParts } from '../../features/home/homeParts';
-import { useMyUnits } from '../../hooks/useGroups';
+import { useMyGroups, useMyUnits } from '../../hooks/useGroups';
 import { useOnForeground } from '../../hooks/useOnForeground';
 import { usePageLogger } from '../../hooks/usePageLogger';
 import { PartCard } from './PartCard';
@@ -15,15 +14,19 @@ import { PartCard } from './PartCard';
 /** The limit also bounds the rendering that one tap causes. */
 const MAX_PART_COUNTS = { collapsed: 3, expanded: 12 };
 
-export function MyParts({ groups }: { groups: Group[] }): ReactElement {
+/** One identity, so that leaving Home without a tap renders nothing. */
+const NO_PARTS: MyPart[] = [];
+
+export function MyParts(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const groups = useMyGroups().data ?? [];
   const myUnits = useMyUnits().data ?? [];
   const [isExpanded, setIsExpanded] = useState(false);
   // A tap pins the cards until the user leaves, or a repeated tap could hit another part.
-  const [pinnedParts, setPinnedParts] = useState<MyPart[]>([]);
-  useFocusEffect(useCallback(() => () => setPinnedParts([]), []));
-  useOnForeground(() => setPinnedParts([]));
+  const [pinnedParts, setPinnedParts] = useState(NO_PARTS);
+  useFocusEffect(useCallback(() => () => setPinnedParts(NO_PARTS), []));
+  useOnForeground(() => setPinnedParts(NO_PARTS));
 
   const finishedUnits = pinnedParts.map(part => part.unit).filter(unit => unit.status === 'done');
   const { visibleParts, hiddenCount } = arrangeHomeParts(

@@ -3,25 +3,16 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
-import { Deferred } from '../../components/atoms/Deferred';
-import { PageTitle } from '../../components/molecules/PageTitle';
 import { FinishGroupSheet } from '../../components/organisms/FinishGroupSheet';
 import { OfflineBanner } from '../../components/organisms/OfflineBanner';
 import type { Unit } from '../../features/groups/group';
-import { getJuzPages } from '../../features/quran/juzPages';
 import type { GroupWithUnits } from '../../hooks/useGroups';
-import { useGroupText } from '../../hooks/useGroupText';
 import { usePageLogger } from '../../hooks/usePageLogger';
 import { useSession } from '../../hooks/useSession';
 import { FreeJuz } from './FreeJuz';
 import { FreePartCard } from './FreePartCard';
 import { HeldPartCard } from './HeldPartCard';
 import { MyPartCard } from './MyPartCard';
-
-/** Keeps "Pages 102–121" on one line, with a no-break space and word joiners. */
-function preventLineBreak(text: string): string {
-  return text.replace(' ', '\u00a0').replace('–', '\u2060–\u2060');
-}
 
 /** The parts of the juz or section `index`. The user's own come first. */
 export function JuzParts({
@@ -32,12 +23,10 @@ export function JuzParts({
   const { t } = useTranslation('groupTools');
   const navigation = useNavigation();
   const { userId } = useSession();
-  const { getIndexName, getPagesName, getVersesName } = useGroupText();
   const { logChange, confirmation } = usePageLogger();
   const units = groupUnits.filter(unit => unit.index === index);
   const myUnits = units.filter(unit => unit.holderId === userId && group.status === 'active');
   const otherUnits = units.filter(unit => !myUnits.includes(unit));
-  const pages = group.type === 'quran' ? getJuzPages(index) : undefined;
 
   function renderOtherUnit(unit: Unit): ReactElement {
     if (unit.status !== 'free') return <HeldPartCard key={unit.id} group={group} unit={unit} />;
@@ -47,10 +36,6 @@ export function JuzParts({
 
   return (
     <>
-      <PageTitle
-        title={getIndexName(group.type, index)}
-        subtitle={pages && `${getVersesName(pages)} · ${preventLineBreak(getPagesName(pages))}`}
-      />
       {myUnits.map(unit => (
         <MyPartCard
           key={unit.id}
@@ -60,7 +45,7 @@ export function JuzParts({
           onChange={change => logChange(group, unit, change)}
         />
       ))}
-      <Deferred>{otherUnits.map(renderOtherUnit)}</Deferred>
+      {otherUnits.map(renderOtherUnit)}
       {group.type === 'jawshan' && (
         <Button
           variant="tonal"

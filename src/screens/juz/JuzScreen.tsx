@@ -1,9 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Deferred } from '../../components/atoms/Deferred';
 import { QueryView } from '../../components/molecules/QueryView';
 import { Screen } from '../../components/organisms/Screen';
 import { useGroupWithUnits } from '../../hooks/useGroups';
 import { JuzParts } from './JuzParts';
+import { JuzTitle } from './JuzTitle';
 
 /** One juz of a Quran group, or one section of a Jawshan group. */
 export function JuzScreen({
@@ -14,7 +16,14 @@ export function JuzScreen({
   return (
     <Screen header={{ title: query.data?.group.title }}>
       <QueryView query={query} skeletonHeights={[64, 320, 84]}>
-        {data => <JuzParts {...data} index={index} />}
+        {data => (
+          <>
+            <JuzTitle type={data.group.type} index={index} />
+            <Deferred>
+              <JuzParts {...data} index={index} />
+            </Deferred>
+          </>
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/atoms/Deferred';
 import { Screen } from '../../components/organisms/Screen';
 import type { Member } from '../../features/groups/group';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -31,13 +32,15 @@ export function MembersScreen({ route }: StaticScreenProps<{ groupId: string }>)
       header={{ title: t('members'), subtitle, actions: group && <InviteButton group={group} /> }}
       hasOwnScroll
     >
-      <MemberList
-        groupId={groupId}
-        header={group?.creatorId === userId && <RemovedMembers group={group} />}
-        getRowProps={member =>
-          member.userId === userId ? undefined : { onPress: () => openMenu(member) }
-        }
-      />
+      <Deferred>
+        <MemberList
+          groupId={groupId}
+          header={group?.creatorId === userId && <RemovedMembers group={group} />}
+          getRowProps={member =>
+            member.userId === userId ? undefined : { onPress: () => openMenu(member) }
+          }
+        />
+      </Deferred>
       {data && selectedMember && (
         <MemberMenu key={selectedMember.userId} {...data} member={selectedMember} menu={menu} />
       )}
