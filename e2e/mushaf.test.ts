@@ -66,3 +66,20 @@ test('at 200% text size, the page keeps its size as a part is logged to its end 
   await phone.waitForText('Pending');
   expect(new Set(heights).size).toBe(1);
 });
+
+test('the page stays the same when the window widens', async () => {
+  const phone = await openReaderAt('page 1', /^Page 1/);
+  await chooseSettings(phone, 'Mushaf pages');
+  await waitForMushafPage(phone, 1);
+  await phone.page.clock.install();
+
+  await phone.page.setViewportSize({ width: 430, height: 932 });
+  await phone.page.waitForFunction(
+    () => document.querySelector('[data-testid=mushaf-page-1]')?.offsetWidth > 390,
+  );
+  // Delivers the scroll-end event of the replaced pager.
+  await phone.page.clock.runFor(1_000);
+
+  await phone.waitForText('Page 1 · Juz 1');
+  await waitForMushafPage(phone, 1);
+});

@@ -114,6 +114,7 @@ test('"Listen to my part" plays from the first unread page to the end of the par
 
   await phone.press('Listen to my part');
 
+  await phone.waitForControl('Page read');
   await phone.press(/^Open the player: An-Nisa 4:95/);
   await phone.waitForText('PLAYS UP TO 4:147');
   await waitForPosition(phone, 600_000);

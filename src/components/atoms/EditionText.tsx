@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Text, useWindowDimensions } from 'react-native';
 import type { Language } from '../../features/accounts/profile';
 import type { ColorName } from '../../theme/colors';
 import { getTextStyle } from '../../theme/typography';
@@ -14,10 +14,14 @@ type Props = PropsWithChildren<{
   isCentered?: boolean;
 }>;
 
+/** The window width, in points, that each unit of text scale needs for long words to fit a line. */
+const WIDTH_PER_SCALE = 200;
+
 /** A translation or commentary, in the font and direction of its own language. */
 export function EditionText(props: Props): ReactElement {
   const { language, color = 'text', minScale = 1, isCentered, children } = props;
   const { colors, fontScale } = useTheme();
+  const maxScale = useWindowDimensions().width / WIDTH_PER_SCALE;
   const direction = language === 'ar' ? 'rtl' : 'ltr';
   return (
     <DirectionView direction={direction}>
@@ -25,7 +29,7 @@ export function EditionText(props: Props): ReactElement {
         allowFontScaling={false}
         accessibilityLanguage={language}
         style={[
-          getTextStyle('body', language, Math.max(fontScale, minScale)),
+          getTextStyle('body', language, Math.min(Math.max(fontScale, minScale), maxScale)),
           { color: colors[color], writingDirection: direction },
           isCentered && { textAlign: 'center' },
         ]}

@@ -14,7 +14,7 @@ import type { VerseKey } from './verses';
 export const MUSHAF_INK_OVERHANG = 1;
 
 /** In em: the font's highest mark (1.22) plus its lowest (0.62), so that lines never touch. */
-export const MUSHAF_MIN_LINE_HEIGHT = 1.85;
+const MUSHAF_MIN_LINE_HEIGHT = 1.85;
 
 /** In points, on both sides of the lines. */
 export const MUSHAF_PAGE_MARGIN = 16;

@@ -27,7 +27,7 @@ export const CLOSING_PASSAGES: readonly PassageReference[] = [
 ];
 
 /** Returns "255" or "1–5". */
-export function formatVerseSpan({ firstVerse, lastVerse }: Omit<Passage, 'text'>): string {
+function formatVerseSpan({ firstVerse, lastVerse }: Omit<Passage, 'text'>): string {
   return firstVerse === lastVerse ? String(firstVerse) : `${firstVerse}–${lastVerse}`;
 }
 

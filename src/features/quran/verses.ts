@@ -101,12 +101,7 @@ export function getPageVerseRange(page: number, endPage: number = page): VerseRa
   };
 }
 
-/** Follows the juz marks. Juz 4, 7, 11 and 26 start inside a page, unlike in `getJuzOfPage`. */
-export function getJuzOfVerse(key: VerseKey): number {
-  return findDivision(JUZ_FIRST_VERSE_INDEXES, getVerseIndex(key));
-}
-
-/** Follows the juz marks, like `getJuzOfVerse`. For a group's unit, use `getPageVerseRange`. */
+/** Follows the juz marks, four of which are inside a page. A group's unit follows the pages. */
 export function getJuzVerseRange(juz: number): VerseRange {
   return getDivisionRange(JUZ_FIRST_VERSE_INDEXES, juz, 'juz');
 }

@@ -4,7 +4,7 @@ import { foldCharacters } from '../text/foldForSearch';
 import { createWordClass, encodePhrase, type SearchCorpus } from './searchCorpus';
 
 /** Longer than the longest verse in any searched text, so that a pasted verse is accepted. */
-export const MAX_WORD_QUERY_LENGTH = 2500;
+const MAX_WORD_QUERY_LENGTH = 2500;
 /** Each word costs one scan of the vocabulary, so later words count only toward the exact phrase. */
 const MAX_PARTIAL_WORD_COUNT = 12;
 

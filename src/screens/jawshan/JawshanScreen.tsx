@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/molecules/QueryView';
 import { ItemList } from '../../components/organisms/ItemList';
 import { Screen } from '../../components/organisms/Screen';
-import { findHeldSection, listHeldSections } from '../../features/jawshan/jawshanProgress';
+import { findHeldSection, listHeldSections } from '../../features/jawshan/heldSections';
 import { useMyGroups, useMyUnits } from '../../hooks/useGroups';
 import { useJawshanPreviews } from '../../hooks/useJawshan';
 import { ProgressHero } from './ProgressHero';

@@ -1,10 +1,7 @@
 import { useRef, useState } from 'react';
 import type { MyPart } from '../../features/groups/myParts';
-import {
-  findHeldSection,
-  listHeldSections,
-  setSectionRead,
-} from '../../features/jawshan/jawshanProgress';
+import { findHeldSection, listHeldSections } from '../../features/jawshan/heldSections';
+import { setSectionRead } from '../../features/jawshan/jawshanProgress';
 import { createSoloLog } from '../../features/pageLog/pageLogEntries';
 import type { DisplayedUnit } from '../../features/pageLog/pendingProgress';
 import { hasMark } from '../../features/preferences/markSet';

@@ -26,7 +26,8 @@ export function PositionHero(): ReactElement {
           <AppText variant="label" color="heroAccent">
             {t('verseName', { verse })}
           </AppText>
-          <AppText variant="headline" color="onHero">
+          {/* Katakana names are too long for a headline. */}
+          <AppText variant={language === 'ja' ? 'title' : 'headline'} color="onHero">
             {getSurahName(surah, language)}
           </AppText>
           <AppText variant="caption" color="onHeroMuted">

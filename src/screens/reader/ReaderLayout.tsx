@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Type from 'lucide-react-native/icons/type';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column } from '../../components/atoms/Column';
 import { IconButton } from '../../components/atoms/IconButton';
 import { MiniPlayer } from '../../components/organisms/MiniPlayer';
@@ -31,10 +31,14 @@ type Props = {
   partBar?: ReactNode;
 };
 
+/** The window width, in points at the normal text size, at which both numbers fit the header. */
+const FULL_LOCATION_WIDTH = 360;
+
 export function ReaderLayout(props: Props): ReactElement {
   const { cursor, mode, onModeChange, isDwellCounted, partBar } = props;
   const { t } = useTranslation('quran');
-  const { language, isLargeText } = useTheme();
+  const { language, fontScale } = useTheme();
+  const isHeaderNarrow = useWindowDimensions().width / fontScale < FULL_LOCATION_WIDTH;
   const { getJuzName, getPageName } = useQuranNames();
   const startPlayback = useStartPlayback();
   const settingsSheet = useDisclosure();
@@ -50,14 +54,14 @@ export function ReaderLayout(props: Props): ReactElement {
   );
   const viewProps = { cursor, isDwellCounted, onSelect: selectVerse };
 
-  // The more precise number comes first, because large text leaves room for only one.
+  // The more precise number comes first, because a narrow header has room for only one.
   const location =
     mode === 'mushaf'
       ? [getPageName(cursor.page), getJuzName(getJuzOfPage(cursor.page))]
       : [t('verseName', { verse: cursor.verse.verse }), getPageName(cursor.page)];
   const header = {
     title: getSurahName(cursor.verse.surah, language),
-    subtitle: isLargeText ? location[0] : location.join(' · '),
+    subtitle: isHeaderNarrow ? location[0] : location.join(' · '),
     actions: (
       <>
         {mode === 'mushaf' ? (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
 import type { Group, Unit } from '../../features/groups/group';
+import { getPageOfVerse } from '../../features/quran/verses';
 import { getListeningRange } from '../../features/recitation/playbackPlan';
 import { useStartPlayback } from '../../hooks/useStartPlayback';
 
@@ -19,7 +20,11 @@ export function ListenToPartButton({ group, unit }: Props): ReactElement | null 
   function listenToPart(): void {
     const range = getListeningRange(unit);
     startPlayback(range);
-    navigation.navigate('Reader', range.first);
+    navigation.navigate('Reader', {
+      groupId: unit.groupId,
+      unitId: unit.id,
+      page: getPageOfVerse(range.first),
+    });
   }
 
   return (

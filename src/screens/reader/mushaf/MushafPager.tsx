@@ -57,7 +57,10 @@ export function MushafPager({
   }, [page, width, isMotionReduced]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const pageInView = getPageAtOffset(event.nativeEvent.contentOffset.x, width);
+    const { contentOffset, layoutMeasurement } = event.nativeEvent;
+    // While the window is resized, the offset does not correspond to pages of `width`.
+    if (Math.abs(layoutMeasurement.width - width) > 1) return;
+    const pageInView = getPageAtOffset(contentOffset.x, width);
     if (pageInView === targetPage.current) targetPage.current = null;
     if (targetPage.current !== null || pageInView === scrolledPage.current) return;
     scrolledPage.current = pageInView;

@@ -71,7 +71,7 @@ export function PartBar({ group, unit, isHolder, cursor, mode }: Props): ReactEl
 
   return (
     <Row gap="xs" style={isLargeText && styles.stacked}>
-      <PartProgress group={group} unit={unit} />
+      <PartProgress group={group} unit={unit} isCompact={canUndo && !isLargeText} />
       <Row gap="xs" style={[styles.actions, isTextBesideProgress && styles.finished]}>
         {canUndo && (
           <IconButton

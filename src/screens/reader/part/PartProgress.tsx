@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Column } from '../../../components/atoms/Column';
 import { Icon } from '../../../components/atoms/Icon';
@@ -14,8 +14,13 @@ import { useTheme } from '../../../theme/useTheme';
 
 const MAX_TEXT_SCALE = 1.5;
 
+type Props = MyPart & {
+  /** Leaves out the title and the pending mark's text. */
+  isCompact: boolean;
+};
+
 /** One line and a bar. The pending mark replaces the group's title, so the height never changes. */
-export function PartProgress({ group, unit }: MyPart): ReactElement {
+export function PartProgress({ group, unit, isCompact }: Props): ReactElement {
   const { t } = useTranslation('groups');
   const { isLargeText } = useTheme();
   const isPending = useIsPendingVisible(unit.confirmed !== undefined);
@@ -23,16 +28,22 @@ export function PartProgress({ group, unit }: MyPart): ReactElement {
   return (
     <Column gap="xxs" isFlexible={!isLargeText}>
       <Row gap="xxs">
-        {isPending && <Icon icon={Clock} color="accent" size={16} />}
-        <AppText
-          variant="caption"
-          color={isPending ? 'accent' : 'textMuted'}
-          numberOfLines={1}
-          maxScale={MAX_TEXT_SCALE}
-          style={styles.title}
-        >
-          {isPending ? t('pending') : group.title}
-        </AppText>
+        {isPending && (
+          <View accessible role="img" aria-label={t('pending')}>
+            <Icon icon={Clock} color="accent" size={16} />
+          </View>
+        )}
+        {!isCompact && (
+          <AppText
+            variant="caption"
+            color={isPending ? 'accent' : 'textMuted'}
+            numberOfLines={1}
+            maxScale={MAX_TEXT_SCALE}
+            style={styles.title}
+          >
+            {isPending ? t('pending') : group.title}
+          </AppText>
+        )}
         <AppText
           aria-live="polite"
           variant="captionStrong"

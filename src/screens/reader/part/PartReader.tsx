@@ -14,7 +14,8 @@ import { ReaderLayout } from '../ReaderLayout';
 import { useReaderCursor } from '../useReaderCursor';
 import { PartBar } from './PartBar';
 
-export type PartParams = { groupId: string; unitId: string };
+/** `page` defaults to the part's next unread page. */
+export type PartParams = { groupId: string; unitId: string; page?: number };
 
 /** Offline, the phone may hold only Home's copy of the part or only the group's, so either serves. */
 function usePart({ groupId, unitId }: PartParams): LiveQuery<MyPart> {
@@ -37,12 +38,12 @@ function usePart({ groupId, unitId }: PartParams): LiveQuery<MyPart> {
   };
 }
 
-function LoadedPartReader({ group, unit }: MyPart): ReactElement {
+function LoadedPartReader({ group, unit, page }: MyPart & Pick<PartParams, 'page'>): ReactElement {
   const { userId } = useSession();
   // A mushaf page cannot grow with the system text size.
   const defaultMode = useTheme().isLargeText ? 'text' : 'mushaf';
   const mode = useReaderSettingsStore(settings => settings.partMode) ?? defaultMode;
-  const cursor = useReaderCursor(getPageVerseRange(getResumePage(unit)).first);
+  const cursor = useReaderCursor(getPageVerseRange(page ?? getResumePage(unit)).first);
   const isHolder = unit.holderId === userId;
   return (
     <ReaderLayout
@@ -60,7 +61,7 @@ function LoadedPartReader({ group, unit }: MyPart): ReactElement {
 /** Reading a group's part. It leaves the position of the user's own reading where it is. */
 export function PartReader(params: PartParams): ReactElement {
   const query = usePart(params);
-  if (query.data) return <LoadedPartReader {...query.data} />;
+  if (query.data) return <LoadedPartReader {...query.data} page={params.page} />;
   return (
     <Screen header={{}}>
       <QueryView query={query} skeletonHeights={[520, 56]}>
