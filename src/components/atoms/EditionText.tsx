@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Text, useWindowDimensions } from 'react-native';
 import type { Language } from '../../features/accounts/profile';
+import { limitTranslationScale } from '../../features/text/fontSizeRange';
 import type { ColorName } from '../../theme/colors';
 import { getTextStyle } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
@@ -14,14 +15,11 @@ type Props = PropsWithChildren<{
   isCentered?: boolean;
 }>;
 
-/** The window width, in points, that each unit of text scale needs for long words to fit a line. */
-const WIDTH_PER_SCALE = 200;
-
 /** A translation or commentary, in the font and direction of its own language. */
 export function EditionText(props: Props): ReactElement {
   const { language, color = 'text', minScale = 1, isCentered, children } = props;
   const { colors, fontScale } = useTheme();
-  const maxScale = useWindowDimensions().width / WIDTH_PER_SCALE;
+  const scale = limitTranslationScale(Math.max(fontScale, minScale), useWindowDimensions().width);
   const direction = language === 'ar' ? 'rtl' : 'ltr';
   return (
     <DirectionView direction={direction}>
@@ -29,7 +27,7 @@ export function EditionText(props: Props): ReactElement {
         allowFontScaling={false}
         accessibilityLanguage={language}
         style={[
-          getTextStyle('body', language, Math.min(Math.max(fontScale, minScale), maxScale)),
+          getTextStyle('body', language, scale),
           { color: colors[color], writingDirection: direction },
           isCentered && { textAlign: 'center' },
         ]}

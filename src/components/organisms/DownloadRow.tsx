@@ -88,7 +88,7 @@ export function DownloadRow(props: Props): ReactElement {
       <Row>
         {props.leading}
         <Column isFlexible>
-          <AppText variant="bodyStrong" maxScale={1.6}>
+          <AppText variant="bodyStrong" maxScale={1.4}>
             {props.title}
           </AppText>
           {!isLargeText && status}

@@ -15,3 +15,11 @@ export function selectFontSize(
 export function getTranslationScale(fontSize: number, { initial }: FontSizeRange): number {
   return Math.max(fontSize / initial, 1);
 }
+
+/** The window width, in points, that each unit of text scale needs for long words to fit a line. */
+const WIDTH_PER_SCALE = 200;
+const MAX_SCALE = 2;
+
+export function limitTranslationScale(scale: number, windowWidth: number): number {
+  return Math.min(scale, MAX_SCALE, windowWidth / WIDTH_PER_SCALE);
+}

@@ -27,7 +27,6 @@ export const jawshan = defineCatalogue({
       'This version of the app lacks the Arabic text. The transliteration and translation are shown.',
     editionNote:
       'This is the edition read in Turkey. Its final prayer names Said Nursi and the students of the Risale-i Nur.',
-    pendingFor: 'Counts for “{{title}}” once you are online.',
   },
   tr: {
     title: 'Cevşenü’l-Kebîr',
@@ -53,7 +52,6 @@ export const jawshan = defineCatalogue({
     arabicMissing: 'Uygulamanın bu sürümünde Arapça metin yok. Okunuş ve meal gösteriliyor.',
     editionNote:
       'Bu, Türkiye’de okunan nüshadır. Duasında Said Nursî ve Risale-i Nur talebeleri anılır.',
-    pendingFor: 'Bağlantı gelince “{{title}}” grubuna sayılır.',
   },
   ar: {
     title: 'الجوشن الكبير',
@@ -79,11 +77,10 @@ export const jawshan = defineCatalogue({
       'النص العربي غير متوفر في هذه النسخة من التطبيق. يُعرض النطق بالحروف اللاتينية والترجمة الإنجليزية.',
     editionNote:
       'هذه هي النسخة المقروءة في تركيا، ويُذكر في دعائها الختامي سعيد النورسي وطلبة رسائل النور.',
-    pendingFor: 'يُحتسب في «{{title}}» عند عودة الاتصال.',
   },
   de: {
     title: 'Dschauschan al-Kabir',
-    finalPrayer: 'Abschlussgebet',
+    finalPrayer: 'Abschluss-Dua',
     yourReading: 'Deine Lesung',
     startReading: 'Jetzt lesen',
     continueAt: 'Weiter: {{name}}',
@@ -106,8 +103,7 @@ export const jawshan = defineCatalogue({
     arabicMissing:
       'In dieser Version der App fehlt der arabische Text. Umschrift und Übersetzung werden angezeigt.',
     editionNote:
-      'Dies ist die in der Türkei gelesene Fassung. Ihr Abschlussgebet nennt Said Nursi und die Schüler der Risale-i Nur.',
-    pendingFor: 'Zählt für „{{title}}“, sobald du online bist.',
+      'Dies ist die in der Türkei gelesene Fassung. Ihr Abschluss-Dua nennt Said Nursi und die Schüler der Risale-i Nur.',
   },
   es: {
     title: 'Yaushan al-Kabir',
@@ -135,7 +131,6 @@ export const jawshan = defineCatalogue({
       'Esta versión de la app no incluye el texto árabe. Se muestran la transliteración y la traducción.',
     editionNote:
       'Esta es la edición que se lee en Turquía. Su súplica final menciona a Said Nursi y a los estudiantes de Risale-i Nur.',
-    pendingFor: 'Contará para «{{title}}» cuando haya conexión.',
   },
   ja: {
     title: 'ジャウシャン・カビール',
@@ -161,6 +156,5 @@ export const jawshan = defineCatalogue({
       'このバージョンのアプリにはアラビア語の本文がありません。ローマ字表記と翻訳を表示しています。',
     editionNote:
       'トルコで読まれている版です。結びのドゥアーでは、サイード・ヌルスィーと『リサーレイ・ヌール』の学徒たちに言及します。',
-    pendingFor: '接続後に「{{title}}」に記録されます。',
   },
 });

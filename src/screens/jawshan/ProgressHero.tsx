@@ -48,7 +48,7 @@ export function ProgressHero({ onOpen }: { onOpen: (section: number) => void }):
         <PercentRing percent={calculatePercent(counts)} segments={segments} />
         <Column isFlexible={!isLargeText}>
           <AppText variant="label" color="heroAccent">
-            {nextSection === null ? t('groups:jawshanComplete') : t('yourReading')}
+            {t('yourReading')}
           </AppText>
           <AppText variant="title" color="onHero">
             {t('groups:progress', counts)}

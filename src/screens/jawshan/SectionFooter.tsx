@@ -32,8 +32,14 @@ export function SectionFooter({ section, groupId, isTextMissing, onOpen }: Props
   const { t } = useTranslation(['jawshan', 'groups']);
   const { colors } = useTheme();
   const { isRead, part, isLoading, setRead, confirmation } = useSectionMark(section, groupId);
-  const loggedKey = useIsOnline() ? 'loggedFor' : 'pendingFor';
-  const groupNote = part && t(isRead ? loggedKey : 'countsFor', { title: part.group.title });
+  const isOnline = useIsOnline();
+
+  function getNote(): string {
+    if (!part) return t('blessing');
+    const { title } = part.group;
+    if (!isRead) return t('countsFor', { title });
+    return isOnline ? t('loggedFor', { title }) : `${t('groups:pending')} · ${title}`;
+  }
 
   return (
     <>
@@ -47,7 +53,7 @@ export function SectionFooter({ section, groupId, isTextMissing, onOpen }: Props
             maxScale={MAX_TEXT_SCALE}
             style={styles.noteText}
           >
-            {groupNote ?? t('blessing')}
+            {getNote()}
           </AppText>
           {isRead && (
             <Tappable onPress={() => setRead(false)} style={styles.undo}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { selectLineTexts, type JawshanLine } from '../../features/jawshan/jawshanText';
-import { getTranslationScale } from '../../features/text/fontSizeRange';
+import { getTranslationScale, limitTranslationScale } from '../../features/text/fontSizeRange';
 import { JAWSHAN_FONT_SIZE, useJawshanDisplayStore } from '../../store/jawshanStore';
 import { spacing } from '../../theme/spacing';
 import { ARABIC_FONT } from '../../theme/typography';
@@ -11,7 +11,6 @@ import { useTheme } from '../../theme/useTheme';
 import { useJawshanFontSize } from './useJawshanFontSize';
 
 const TRANSLATION_FONT_SIZE = 16;
-const MAX_TRANSLATION_SCALE = 2;
 
 function getSizeStyle(fontSize: number, lineHeightRatio: number): TextStyle {
   return { fontSize, lineHeight: Math.round(fontSize * lineHeightRatio) };
@@ -22,13 +21,14 @@ type Props = { line: JawshanLine; isOnHero?: boolean };
 /** One line in Arabic, transliteration and translation, at the reader's size. */
 export function SectionLine({ line, isOnHero }: Props): ReactElement {
   const { language, fontScale } = useTheme();
+  const { width } = useWindowDimensions();
   const fontSize = useJawshanFontSize();
   const display = useJawshanDisplayStore();
   const { arabic, transliteration, translation } = selectLineTexts(line, language, display);
   const arabicSize = getSizeStyle(fontSize, 2);
   const translationScale = Math.max(getTranslationScale(fontSize, JAWSHAN_FONT_SIZE), fontScale);
   const translationSize = getSizeStyle(
-    TRANSLATION_FONT_SIZE * Math.min(translationScale, MAX_TRANSLATION_SCALE),
+    TRANSLATION_FONT_SIZE * limitTranslationScale(translationScale, width),
     1.5,
   );
 

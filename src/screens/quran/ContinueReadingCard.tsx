@@ -11,17 +11,19 @@ import { IconBadge } from '../../components/atoms/IconBadge';
 import { Row } from '../../components/atoms/Row';
 import { useQuranNames } from '../../hooks/useQuranNames';
 import { usePositionStore } from '../../store/positionStore';
+import { useTheme } from '../../theme/useTheme';
 
 /** Opens the reader at the saved position. It loads no Quran text. */
 export function ContinueReadingCard(): ReactElement {
   const { t } = useTranslation('quran');
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const position = usePositionStore();
   const { getVerseName, getPageLocation } = useQuranNames();
   return (
     <Card onPress={() => navigation.navigate('Reader')}>
       <Row>
-        <IconBadge icon={BookOpen} />
+        {!isLargeText && <IconBadge icon={BookOpen} />}
         <Column isFlexible>
           <AppText variant="label" color="accent">
             {t(position.updatedAt === 0 ? 'startReading' : 'continueReading')}

@@ -3,20 +3,20 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { ArabicSurahName } from '../../components/atoms/ArabicSurahName';
 import { Card } from '../../components/atoms/Card';
 import { Column } from '../../components/atoms/Column';
-import { Icon } from '../../components/atoms/Icon';
+import { IconBadge } from '../../components/atoms/IconBadge';
+import { NumberBadge } from '../../components/atoms/NumberBadge';
 import { Row } from '../../components/atoms/Row';
 import { getSurahName } from '../../features/quran/surahs';
 import { getPageOfVerse, type VerseKey } from '../../features/quran/verses';
 import { getFirstVerse, type QuranReference } from '../../features/quranSearch/parseQuranReference';
 import { useQuranNames } from '../../hooks/useQuranNames';
 import { useSurahSummary } from '../../hooks/useSurahSummary';
-import { radius } from '../../theme/radius';
-import { MIN_TARGET_SIZE, spacing } from '../../theme/spacing';
+import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 
 type LinkProps = {
@@ -29,19 +29,10 @@ type LinkProps = {
 
 function ReaderLink({ badge, title, subtitle, target, trailing }: LinkProps): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   return (
     <Card onPress={() => navigation.navigate('Reader', target)} style={styles.card}>
       <Row>
-        <View style={[styles.badge, { backgroundColor: colors.section }]}>
-          {typeof badge === 'number' ? (
-            <AppText variant="captionStrong" color="brand" maxScale={1.3}>
-              {badge}
-            </AppText>
-          ) : (
-            <Icon icon={badge} size={20} />
-          )}
-        </View>
+        {typeof badge === 'number' ? <NumberBadge number={badge} /> : <IconBadge icon={badge} />}
         <Column isFlexible>
           <AppText variant="subtitle">{title}</AppText>
           <AppText variant="caption" color="textMuted">
@@ -107,11 +98,4 @@ export function ReferenceRow({ reference }: { reference: QuranReference }): Reac
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
-  badge: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
 });

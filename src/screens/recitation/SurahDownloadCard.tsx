@@ -2,9 +2,9 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../components/atoms/Avatar';
 import { Card } from '../../components/atoms/Card';
 import { IconButton } from '../../components/atoms/IconButton';
+import { NumberBadge } from '../../components/atoms/NumberBadge';
 import { DownloadRow } from '../../components/organisms/DownloadRow';
 import { getSurahName } from '../../features/quran/surahs';
 import type { DownloadKey } from '../../features/recitation/downloads';
@@ -43,7 +43,7 @@ export function SurahDownloadCard(props: Props): ReactElement {
       <DownloadRow
         {...props}
         title={name}
-        leading={isStored ? playButton : <Avatar text={String(surah)} />}
+        leading={isStored ? playButton : <NumberBadge number={surah} fill="background" />}
       />
     </Card>
   );

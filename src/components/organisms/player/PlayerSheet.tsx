@@ -12,10 +12,10 @@ import { useRecitationStore } from '../../../store/recitationStore';
 import { spacing } from '../../../theme/spacing';
 import { useTheme } from '../../../theme/useTheme';
 import { AppText } from '../../atoms/AppText';
-import { Button } from '../../atoms/Button';
 import { IconBadge } from '../../atoms/IconBadge';
 import { Row } from '../../atoms/Row';
 import { Banner } from '../../molecules/Banner';
+import { ButtonRow } from '../../molecules/ButtonRow';
 import { HeroCard } from '../../molecules/HeroCard';
 import { ListSection } from '../../molecules/ListSection';
 import { DownloadRow } from '../DownloadRow';
@@ -81,24 +81,12 @@ function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement 
           />
         </View>
       </ListSection>
-      <Row isWrapping gap="xs">
-        <Button
-          variant="tonal"
-          size="small"
-          icon={BookOpen}
-          label={t('showVerse')}
-          onPress={openReader}
-          style={styles.action}
-        />
-        <Button
-          variant="tonal"
-          size="small"
-          icon={Square}
-          label={t('stop')}
-          onPress={playback.stop}
-          style={styles.action}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          { icon: BookOpen, label: t('showVerse'), onPress: openReader },
+          { icon: Square, label: t('stop'), onPress: playback.stop },
+        ]}
+      />
     </>
   );
 }
@@ -115,5 +103,4 @@ export function PlayerSheet({ verse, isOpen, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   controls: { justifyContent: 'center' },
   download: { paddingVertical: spacing.xs },
-  action: { flexGrow: 1 },
 });
