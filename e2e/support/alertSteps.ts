@@ -1,9 +1,9 @@
 import type { SystemAlerts } from '../../dev/preview/alerts';
 import { getIstanbulTimestamp, ISTANBUL_PRAYER_STATE } from '../../dev/testing/istanbul';
 import type { Credentials } from '../../src/features/accounts/credentials';
-import { PRAYER_STATE_FORMAT } from '../../src/services/prayerTimetable';
 import { openPhone } from './openPhone';
 import type { Phone } from './Phone';
+import { storePrayerLocation } from './storePrayerLocation';
 
 /** Opens the alert settings in İstanbul at 14:00. */
 export async function openAlertSettings(user: Credentials): Promise<Phone> {
@@ -11,12 +11,7 @@ export async function openAlertSettings(user: Credentials): Promise<Phone> {
     timeZone: ISTANBUL_PRAYER_STATE.location.timeZone,
     now: getIstanbulTimestamp('14:00'),
   });
-  const { key, version } = PRAYER_STATE_FORMAT;
-  await phone.page.evaluate(entry => sessionStorage.setItem(entry.key, entry.text), {
-    key,
-    text: JSON.stringify({ version, value: ISTANBUL_PRAYER_STATE }),
-  });
-  await phone.restart();
+  await storePrayerLocation(phone, ISTANBUL_PRAYER_STATE.location);
   await phone.signIn(user);
   await phone.openLink('halqa://alerts');
   await phone.waitForControl('Will it ring?');

@@ -536,7 +536,7 @@ export const prayer = defineCatalogue({
       'Elige tu localidad para ver sus horarios. Tu ubicación no sale de este teléfono.',
     chooseLocation: 'Elegir ubicación',
     changeLocation: 'Ubicación: {{name}}',
-    diyanetTable: 'Calendario de Diyanet',
+    diyanetTable: 'Según Diyanet',
     withChanges: '{{source}}, con ajustes',
     calculated: 'Calculado',
     estimated: 'Estimado',

@@ -3,7 +3,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
@@ -12,6 +11,7 @@ import { Icon } from '../../components/atoms/Icon';
 import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Row } from '../../components/atoms/Row';
 import { Tappable } from '../../components/atoms/Tappable';
+import { ButtonRow } from '../../components/molecules/ButtonRow';
 import { countPagesFrom, getPlanStatus, type ReadingPlan } from '../../features/habits/readingPlan';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGroupText } from '../../hooks/useGroupText';
@@ -61,23 +61,16 @@ export function PlanCard({ plan }: { plan: ReadingPlan }): ReactElement {
       </Tappable>
       {target && <ProgressBar fraction={1 - unreadPageCount / target.pageCount} />}
       {target ? (
-        <Row isWrapping gap="xs">
-          <Button
-            variant="tonal"
-            size="small"
-            icon={BookOpen}
-            label={t('readPage', { page: plan.nextPage })}
-            onPress={() => navigation.navigate('Reader', { page: plan.nextPage })}
-            style={styles.button}
-          />
-          <Button
-            variant="plain"
-            size="small"
-            label={t('logPlanPages')}
-            onPress={logSheet.open}
-            style={styles.button}
-          />
-        </Row>
+        <ButtonRow
+          buttons={[
+            {
+              icon: BookOpen,
+              label: t('readPage', { page: plan.nextPage }),
+              onPress: () => navigation.navigate('Reader', { page: plan.nextPage }),
+            },
+            { variant: 'plain', label: t('logPlanPages'), onPress: logSheet.open },
+          ]}
+        />
       ) : (
         <Button
           variant="tonal"
@@ -90,7 +83,3 @@ export function PlanCard({ plan }: { plan: ReadingPlan }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

@@ -49,7 +49,7 @@ function NoOptions({ queries }: Pick<Props, 'queries'>): ReactElement {
 /** One step of the location picker: a search field above a list. */
 export function PickerList(props: Props): ReactElement {
   const { searchLabel, searchText, onSearch, options, queries, header } = props;
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const list = useRef<FlashListRef<PickerOption>>(null);
 
   function search(text: string): void {
@@ -74,8 +74,9 @@ export function PickerList(props: Props): ReactElement {
             <ListRow
               title={title}
               subtitle={subtitle}
-              leading={isTown && <Icon icon={MapPin} size={20} />}
-              trailing={isTown ? null : undefined}
+              // With large text, long names need the icons' width.
+              leading={isTown && !isLargeText && <Icon icon={MapPin} size={20} />}
+              trailing={isTown || isLargeText ? null : undefined}
               onPress={onPress}
             />
           </View>

@@ -31,7 +31,8 @@ export function AdjustmentSection({ location, settings }: TimetableInput): React
       {DAILY_TIMES.map(name => (
         <Stepper
           key={name}
-          label={`${getTimeName(name)}\n${day ? formatZonedTime(day[name], timeFormat) : ''}`}
+          label={getTimeName(name)}
+          subtitle={day && formatZonedTime(day[name], timeFormat)}
           value={adjustments[name]}
           valueText={formatSignedNumber(adjustments[name])}
           min={-MAX_ADJUSTMENT_MINUTES}

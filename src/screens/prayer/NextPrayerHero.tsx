@@ -88,7 +88,7 @@ export function NextPrayerHero({ timetable }: { timetable: Timetable }): ReactEl
 const styles = StyleSheet.create({
   // As tall with a long name as with a short one, so that a new prayer moves nothing below it.
   summary: { minHeight: 64, justifyContent: 'space-between', alignContent: 'center', rowGap: 0 },
-  details: { alignItems: 'flex-end', maxWidth: '100%' },
+  details: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },
   shrinking: { flexShrink: 1 },
   pill: {
     minHeight: 48,

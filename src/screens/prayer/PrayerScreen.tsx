@@ -23,14 +23,14 @@ import { TODAY_SKELETON_HEIGHTS, TodayTimes } from './TodayTimes';
 export function PrayerScreen(): ReactElement {
   const { t } = useTranslation(['prayer', 'ramadan']);
   const navigation = useNavigation();
-  const { language, isLargeText } = useTheme();
+  const { language, fontScale } = useTheme();
   const { location, settings } = usePrayerStore();
   const query = useUpcomingTimetable();
   const today = useLocationToday();
   const dates = [formatDate(today, 'weekdayDayMonth', language), useHijriDate(today)];
   return (
     <Screen>
-      <PageTitle title={t('title')} subtitle={dates.join(isLargeText ? '\n' : ' · ')} />
+      <PageTitle title={t('title')} subtitle={dates.join(fontScale > 1 ? '\n' : ' · ')} />
       {location ? (
         <>
           <QueryView query={query} skeletonHeights={TODAY_SKELETON_HEIGHTS}>

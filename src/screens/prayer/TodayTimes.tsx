@@ -4,11 +4,10 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/atoms/Button';
 import { Column } from '../../components/atoms/Column';
-import { Row } from '../../components/atoms/Row';
 import { Skeleton } from '../../components/atoms/Skeleton';
 import { Banner } from '../../components/molecules/Banner';
+import { ButtonRow } from '../../components/molecules/ButtonRow';
 import { SectionHeader } from '../../components/molecules/SectionHeader';
 import type { CalendarDate } from '../../features/dates/calendarDate';
 import { DAILY_TIMES } from '../../features/prayerTimes/prayerDay';
@@ -67,24 +66,16 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
         ))}
       </Column>
       {day.isEstimated && <Banner message={t('estimatedNotice')} />}
-      <Row isWrapping>
-        <Button
-          variant="tonal"
-          size="small"
-          icon={CalendarDays}
-          label={t('thirtyDays')}
-          onPress={() => navigation.navigate('PrayerMonth')}
-          style={styles.link}
-        />
-        <Button
-          variant="tonal"
-          size="small"
-          icon={Moon}
-          label={t('ramadan:title')}
-          onPress={() => navigation.navigate('Ramadan')}
-          style={styles.link}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          {
+            icon: CalendarDays,
+            label: t('thirtyDays'),
+            onPress: () => navigation.navigate('PrayerMonth'),
+          },
+          { icon: Moon, label: t('ramadan:title'), onPress: () => navigation.navigate('Ramadan') },
+        ]}
+      />
       <Column gap="xs">
         <SectionHeader title={t('voluntaryPrayers')} />
         {!hasFajrBegun && <TimeRow name="tahajjud" timeText={formatTime(day.tahajjud)} />}
@@ -102,5 +93,4 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
 const styles = StyleSheet.create({
   // The chips' targets are taller than the chips.
   summary: { marginTop: -spacing.sm },
-  link: { flexGrow: 1 },
 });

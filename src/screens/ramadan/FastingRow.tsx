@@ -50,7 +50,8 @@ export function FastingRow(props: Props): ReactElement {
   const accentColor = isToday ? 'heroAccent' : 'accent';
   const dateText = t('shortDate', {
     weekday: formatDate(day.date, 'shortWeekday', language),
-    date: formatDate(day.date, 'shortDayMonth', language),
+    // A narrow row breaks after the weekday, not between the day and the month.
+    date: formatDate(day.date, 'shortDayMonth', language).replace(' ', '\u00a0'),
   });
   const cells = [
     { label: t('suhurEnds'), time: formatShortZonedTime(day.imsak, timeFormat) },
