@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { relative, sep } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
+import { buildContent } from '../../content/buildContent';
 import { findBundleViolations, type ReleaseBundle } from '../phone/bundleChecks';
 import { REACT_NATIVE_CLI_PATH } from '../phone/runReactNativeCli';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../ports';
@@ -33,6 +34,16 @@ function readModules(sourceMapPath: string): ReleaseBundle['modules'] {
   }));
 }
 
+function sumFileBytes(directory: string): number {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .map(path => statSync(join(directory, path)))
+    .reduce((total, stats) => total + (stats.isFile() ? stats.size : 0), 0);
+}
+
+function formatMegabytes(bytes: number): string {
+  return `${(bytes / 1_000_000).toFixed(2)} MB`;
+}
+
 /** Uses the Metro and hermesc options of the Gradle and Xcode release builds. */
 async function buildBundle(platform: string): Promise<ReleaseBundle> {
   const codePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
@@ -54,13 +65,18 @@ async function buildBundle(platform: string): Promise<ReleaseBundle> {
     `-out=${bytecodePath}`,
     codePath,
   ]);
-  return { bytecode: readFileSync(bytecodePath), modules: readModules(`${codePath}.map`) };
+  return {
+    bytecode: readFileSync(bytecodePath),
+    modules: readModules(`${codePath}.map`),
+    assetBytes: sumFileBytes('build/assets') + sumFileBytes(`build/sounds/${platform}`),
+  };
 }
 
 async function checkBundle(platform: string): Promise<void> {
   const bundle = await buildBundle(platform);
-  const megabytes = (bundle.bytecode.length / 1_000_000).toFixed(2);
-  console.log(`${platform}: ${megabytes} MB of Hermes bytecode, ${bundle.modules.length} modules`);
+  const bytecodeSize = formatMegabytes(bundle.bytecode.length);
+  const assetSize = formatMegabytes(bundle.assetBytes);
+  console.log(`${platform}: ${bytecodeSize} of Hermes bytecode, ${assetSize} of assets`);
   for (const violation of findBundleViolations(bundle, DEV_VALUES)) {
     console.error(`The ${platform} release bundle ${violation}.`);
     process.exitCode = 1;
@@ -70,6 +86,7 @@ async function checkBundle(platform: string): Promise<void> {
 runCommand(async () => {
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  await buildContent();
   console.log('Building the release bundles; this takes a few minutes.');
   await Promise.all(PLATFORMS.map(checkBundle));
 });

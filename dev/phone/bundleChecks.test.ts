@@ -1,11 +1,12 @@
-import { findBundleViolations, MAX_BYTECODE_BYTES } from './bundleChecks';
+import { findBundleViolations, MAX_ASSET_BYTES, MAX_BYTECODE_BYTES } from './bundleChecks';
 
 const cleanBundle = {
   modules: [{ path: 'src/app/App.tsx', source: 'start()' }],
   bytecode: Buffer.alloc(MAX_BYTECODE_BYTES),
+  assetBytes: MAX_ASSET_BYTES,
 };
 
-test('accepts a clean bundle at the size limit', () => {
+test('accepts a clean bundle at the size limits', () => {
   expect(findBundleViolations(cleanBundle, ['demo-halqa'])).toEqual([]);
 });
 
@@ -38,4 +39,9 @@ test('refuses a dev value that was inlined from the environment', () => {
 test('refuses bytecode one byte over the limit', () => {
   const bundle = { ...cleanBundle, bytecode: Buffer.alloc(MAX_BYTECODE_BYTES + 1) };
   expect(findBundleViolations(bundle, [])).toEqual([expect.stringContaining('7000001 bytes')]);
+});
+
+test('refuses assets one byte over the limit', () => {
+  const bundle = { ...cleanBundle, assetBytes: MAX_ASSET_BYTES + 1 };
+  expect(findBundleViolations(bundle, [])).toEqual([expect.stringContaining('50000001 bytes')]);
 });

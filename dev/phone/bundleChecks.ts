@@ -1,4 +1,5 @@
 export const MAX_BYTECODE_BYTES = 7_000_000;
+export const MAX_ASSET_BYTES = 50_000_000;
 
 const LOCAL_HOST = /127\.0\.0\.1|10\.0\.2\.2|localhost/;
 
@@ -7,6 +8,8 @@ export type ReleaseBundle = {
   bytecode: Buffer;
   /** Paths are relative to the repository root, with forward slashes. */
   modules: { path: string; source: string }[];
+  /** The content, fonts and sounds that the platform packages. */
+  assetBytes: number;
 };
 
 /**
@@ -30,6 +33,9 @@ export function findBundleViolations(bundle: ReleaseBundle, devValues: string[])
     violations.push(
       `has ${bundle.bytecode.length} bytes of bytecode; the limit is ${MAX_BYTECODE_BYTES}`,
     );
+  }
+  if (bundle.assetBytes > MAX_ASSET_BYTES) {
+    violations.push(`has ${bundle.assetBytes} bytes of assets; the limit is ${MAX_ASSET_BYTES}`);
   }
   return violations;
 }
