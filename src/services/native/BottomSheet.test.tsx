@@ -1,7 +1,8 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { act, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { createRef, useContext } from 'react';
 import { Text } from 'react-native';
+import { IsSheetOpeningContext } from '../sheetOpening';
 import { BottomSheet } from './BottomSheet';
 
 jest.mock('@lodev09/react-native-true-sheet', () =>
@@ -60,6 +61,14 @@ test("gives screen readers its title and none of the library's English strings",
     accessibilityOptions: { paneTitle: 'Release' },
     grabber: false,
   });
+});
+
+test('tells its content when the opening animation has ended', () => {
+  const Content = () => (useContext(IsSheetOpeningContext) ? 'opening' : 'open');
+  render(<Sheet isOpen label={<Content />} />);
+  expect(screen.getByText('opening')).toBeOnTheScreen();
+  act(() => getSheet().props.onDidPresent());
+  expect(screen.getByText('open')).toBeOnTheScreen();
 });
 
 test('keeps its content until the closing animation ends', async () => {

@@ -2,8 +2,9 @@ import { TrueSheet, type SheetDetent } from '@lodev09/react-native-true-sheet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BottomSheetProps } from '../device';
+import { IsSheetOpeningContext } from '../sheetOpening';
 
-type Phase = 'hidden' | 'shown' | 'hiding';
+type Phase = 'hidden' | 'opening' | 'shown' | 'hiding';
 
 const DETENTS: SheetDetent[] = ['auto'];
 
@@ -23,18 +24,19 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement | null {
   const sheetRef = useRef<TrueSheet>(null);
   const [phase, setPhase] = useState<Phase>('hidden');
+  const isPresented = phase === 'opening' || phase === 'shown';
 
   useEffect(() => {
-    if (isOpen && phase === 'hidden') setPhase('shown');
-    if (!isOpen && phase === 'shown') {
+    if (isOpen && phase === 'hidden') setPhase('opening');
+    if (!isOpen && isPresented) {
       setPhase('hiding');
       void sheetRef.current?.dismiss().finally(() => setPhase('hidden'));
     }
-  }, [isOpen, phase]);
+  }, [isOpen, isPresented, phase]);
 
-  // In the phase 'shown', the cause is a drag, a press on the backdrop or Android's back button.
+  // While the sheet is presented, the cause is a drag, a press on the backdrop or Android's back button.
   function handleDidDismiss(): void {
-    if (phase !== 'shown') return;
+    if (!isPresented) return;
     setPhase('hidden');
     onClose();
   }
@@ -55,9 +57,10 @@ export function BottomSheet({
       // iOS 26 treats `backgroundColor` as a tint on glass; this layer is opaque.
       backgroundStyle={{ backgroundColor }}
       cornerRadius={cornerRadius}
+      onDidPresent={() => setPhase(current => (current === 'opening' ? 'shown' : current))}
       onDidDismiss={handleDidDismiss}
     >
-      {children}
+      <IsSheetOpeningContext value={phase === 'opening'}>{children}</IsSheetOpeningContext>
     </TrueSheet>
   );
 }
