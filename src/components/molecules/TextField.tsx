@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
+import { IsSheetOpeningContext } from '../../services/sheetOpening';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import { getTextStyle } from '../../theme/typography';
@@ -27,6 +28,9 @@ export function TextField(props: TextFieldProps): ReactElement {
   // A line height shifts the text of a single-line input on iOS.
   const { lineHeight, ...textStyle } = getTextStyle('body', language, fontScale);
   const idleBorderColor = isFocused ? colors.brand : colors.track;
+  // A keyboard that opens during a sheet's animation breaks its layout, so the input mounts again after it.
+  const isSheetOpening = useContext(IsSheetOpeningContext);
+  const autoFocus = inputProps.autoFocus && !isSheetOpening;
   useErrorAnnouncement(error);
 
   return (
@@ -45,7 +49,9 @@ export function TextField(props: TextFieldProps): ReactElement {
       >
         {leading}
         <TextInput
+          key={String(autoFocus)}
           {...inputProps}
+          autoFocus={autoFocus}
           aria-label={label}
           allowFontScaling={false}
           placeholderTextColor={colors.placeholder}
