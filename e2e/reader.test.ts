@@ -177,6 +177,7 @@ test('the search key of the keyboard opens a verse', async () => {
   await openSearch(phone);
 
   await phone.fill(SEARCH_FIELD, 'kahf 10');
+  await phone.waitForControl(/^Al-Kahf 18:10/);
   await phone.page.keyboard.press('Enter');
 
   await waitForTopVerse(phone, '18:10');

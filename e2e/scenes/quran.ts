@@ -82,8 +82,9 @@ export const runScene: Scene = async capture => {
   await phone.press('Back');
   await capture(phone, 'bookmarks');
 
-  await damageContent(phone, 'quran/search/*.json');
   await phone.press('Search the Quran');
+  await phone.waitForText('2:255');
+  await damageContent(phone, 'quran/search/*.json');
   await phone.fill(SEARCH_FIELD, 'patience');
   await phone.waitForControl('Try again');
   await capture(phone, 'search-error');

@@ -3,6 +3,7 @@ import {
   getMushafPagePath,
   getSearchCorpusPath,
   getSurahFilePath,
+  NAME_INDEX_PATH,
   type SearchSourceId,
   type SurahDirectory,
 } from '../features/quran/contentPaths';
@@ -32,6 +33,7 @@ import {
   type EncodedCorpus,
   type SearchCorpus,
 } from '../features/quranSearch/searchCorpus';
+import type { NameIndex } from '../features/quranSearch/surahNameIndex';
 import type { ContentService } from './content';
 import { loadContentJson } from './contentFiles';
 
@@ -152,6 +154,14 @@ export async function loadWordGlosses(
     meaning,
     transliteration: requireValue(transliterations[index]),
   }));
+}
+
+export function loadNameIndex(content: ContentService): Promise<NameIndex> {
+  return loadContentJson<NameIndex>(
+    content,
+    NAME_INDEX_PATH,
+    ({ exactKeys, looseKeys }) => isStringArray(exactKeys) && isStringArray(looseKeys),
+  );
 }
 
 export async function loadSearchCorpus(

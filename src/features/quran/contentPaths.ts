@@ -13,6 +13,8 @@ export type SurahDirectory =
   | 'gloss/meaning'
   | 'gloss/transliteration';
 
+export const NAME_INDEX_PATH = 'quran/search/surahNames.json';
+
 export function getSurahFilePath(directory: SurahDirectory, surah: number): string {
   return `quran/${directory}/${surah}.json`;
 }

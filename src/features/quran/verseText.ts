@@ -23,7 +23,7 @@ export type SurahText = {
 export type WordGloss = { meaning: string; transliteration: string };
 
 export function decodeVerseText(encodedText: string): string {
-  return encodedText.split(WORD_DELIMITER).join('');
+  return encodedText.replaceAll(WORD_DELIMITER, '');
 }
 
 /** Splits on demand, so that opening a surah allocates no words for verses that are not shown. */

@@ -3,10 +3,13 @@ import { LANGUAGES } from '../accounts/profile';
 import { getSurahName } from '../quran/surahs';
 import { isValidVerse, SURAH_NUMBERS } from '../quran/verses';
 import { parseQuranReference, searchQuranReferences } from './parseQuranReference';
+import { createNameIndex } from './surahNameIndex';
+
+const nameIndex = createNameIndex();
 
 describe('parseQuranReference', () => {
   test('reads Arabic-Indic digits in typing order', () => {
-    expect(parseQuranReference('٨:٥')).toEqual([{ type: 'verse', surah: 8, verse: 5 }]);
+    expect(parseQuranReference('٨:٥', nameIndex)).toEqual([{ type: 'verse', surah: 8, verse: 5 }]);
   });
 
   test.each([
@@ -29,7 +32,9 @@ describe('parseQuranReference', () => {
     '第2章255節',
     '雌牛章255',
   ])('reads "%s" as 2:255', query => {
-    expect(parseQuranReference(query)).toEqual([{ type: 'verse', surah: 2, verse: 255 }]);
+    expect(parseQuranReference(query, nameIndex)).toEqual([
+      { type: 'verse', surah: 2, verse: 255 },
+    ]);
   });
 
   test.each([
@@ -50,13 +55,13 @@ describe('parseQuranReference', () => {
     ],
     ['604', [{ type: 'page', page: 604 }]],
   ])('offers each valid reading of "%s"', (query, expected) => {
-    expect(parseQuranReference(query)).toEqual(expected);
+    expect(parseQuranReference(query, nameIndex)).toEqual(expected);
   });
 
   test.each(['page 22', 'p.22', '22. SAYFA', 'Seite 22', 'página 22', 'صفحة ٢٢', '22ページ'])(
     'reads "%s" as a page',
     query => {
-      expect(parseQuranReference(query)).toEqual([{ type: 'page', page: 22 }]);
+      expect(parseQuranReference(query, nameIndex)).toEqual([{ type: 'page', page: 22 }]);
     },
   );
 
@@ -70,7 +75,7 @@ describe('parseQuranReference', () => {
     'الجزء ٣٠',
     '第30ジュズ',
   ])('reads "%s" as a juz', query => {
-    expect(parseQuranReference(query)).toEqual([{ type: 'juz', juz: 30 }]);
+    expect(parseQuranReference(query, nameIndex)).toEqual([{ type: 'juz', juz: 30 }]);
   });
 
   test.each([
@@ -86,11 +91,13 @@ describe('parseQuranReference', () => {
     'xyzzy 5',
     '9'.repeat(400),
   ])('finds nothing for "%s"', query => {
-    expect(parseQuranReference(query)).toEqual([]);
+    expect(parseQuranReference(query, nameIndex)).toEqual([]);
   });
 
   test.each(['Şûrâ 38', 'sura suresi 38'])('reads "%s" as a verse of surah 42', query => {
-    expect(parseQuranReference(query)).toEqual([{ type: 'verse', surah: 42, verse: 38 }]);
+    expect(parseQuranReference(query, nameIndex)).toEqual([
+      { type: 'verse', surah: 42, verse: 38 },
+    ]);
   });
 
   test('returns only verses that exist, for any input', () => {
@@ -100,7 +107,7 @@ describe('parseQuranReference', () => {
     );
     fc.assert(
       fc.property(fc.array(fragments), parts =>
-        parseQuranReference(parts.join('')).every(
+        parseQuranReference(parts.join(''), nameIndex).every(
           match => match.type !== 'verse' || isValidVerse(match),
         ),
       ),
@@ -134,19 +141,21 @@ describe('searchQuranReferences', () => {
     ['nas', 114],
     ['kah', 18],
   ])('lists first for "%s" surah %i', (query, surah) => {
-    expect(searchQuranReferences(query).matches[0]).toEqual({ type: 'surah', surah });
+    expect(searchQuranReferences(query, nameIndex).matches[0]).toEqual({ type: 'surah', surah });
   });
 
   test.each(LANGUAGES)('lists each surah first for its own name in %s', language => {
     const names = SURAH_NUMBERS.map(surah => getSurahName(surah, language));
     const misranked = names.filter(
-      (name, index) => searchQuranReferences(name).matches[0]?.surah !== index + 1,
+      (name, index) => searchQuranReferences(name, nameIndex).matches[0]?.surah !== index + 1,
     );
     expect(misranked).toEqual([]);
   });
 
   test.each(['Ayetel Kürsi', 'ayatul kursi', 'آية الكرسي'])('finds the verse named "%s"', query => {
-    expect(searchQuranReferences(query).matches).toEqual([{ type: 'verse', surah: 2, verse: 255 }]);
+    expect(searchQuranReferences(query, nameIndex).matches).toEqual([
+      { type: 'verse', surah: 2, verse: 255 },
+    ]);
   });
 
   test.each([
@@ -156,10 +165,10 @@ describe('searchQuranReferences', () => {
     ['page 605', { type: 'page', max: 604 }],
     ['cüz 31', { type: 'juz', max: 30 }],
   ])('names the valid range for "%s"', (query, problem) => {
-    expect(searchQuranReferences(query)).toEqual({ matches: [], problems: [problem] });
+    expect(searchQuranReferences(query, nameIndex)).toEqual({ matches: [], problems: [problem] });
   });
 
   test.each(['', ' ', '-', 'surah', 'xyzzy'])('finds nothing for "%s"', query => {
-    expect(searchQuranReferences(query)).toEqual({ matches: [], problems: [] });
+    expect(searchQuranReferences(query, nameIndex)).toEqual({ matches: [], problems: [] });
   });
 });

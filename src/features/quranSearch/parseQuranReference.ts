@@ -7,6 +7,7 @@ import {
   type VerseKey,
 } from '../quran/verses';
 import { type QueryTokens, tokenizeQuery } from './queryTokens';
+import type { NameIndex } from './surahNameIndex';
 import { findNamedVerses, resolveSurahName, searchSurahNames } from './surahNameSearch';
 
 export type QuranReference =
@@ -58,14 +59,17 @@ function findRangeProblem(reference: QuranReference): RangeProblem | null {
 }
 
 /** Returns what the numbers could mean, whether or not they are in range. */
-function listCandidates({ numbers, kinds, name }: QueryTokens): QuranReference[] {
+function listCandidates(
+  { numbers, kinds, name }: QueryTokens,
+  nameIndex: NameIndex,
+): QuranReference[] {
   const [first, second] = numbers;
   if (first === undefined || numbers.length > 2) {
     return [];
   }
   const isDivision = kinds.includes('page') || kinds.includes('juz');
   if (second !== undefined) {
-    const isNameConsistent = name === '' || resolveSurahName(name).includes(first);
+    const isNameConsistent = name === '' || resolveSurahName(nameIndex, name).includes(first);
     const isVerseFirst = kinds[0] === 'verse' && kinds[1] === 'surah';
     const [surah, verse] = isVerseFirst ? [second, first] : [first, second];
     return isNameConsistent && !isDivision ? [{ type: 'verse', surah, verse }] : [];
@@ -73,7 +77,7 @@ function listCandidates({ numbers, kinds, name }: QueryTokens): QuranReference[]
   if (name !== '') {
     const verses = isDivision
       ? []
-      : resolveSurahName(name).flatMap((surah): QuranReference[] => [
+      : resolveSurahName(nameIndex, name).flatMap((surah): QuranReference[] => [
           ...(surah === first && !kinds.includes('verse')
             ? [{ type: 'surah', surah } as const]
             : []),
@@ -90,8 +94,8 @@ function listCandidates({ numbers, kinds, name }: QueryTokens): QuranReference[]
   return candidates.filter(({ type }) => kinds.length === 0 || kinds.includes(type));
 }
 
-function resolveNumbers(tokens: QueryTokens): ReferenceSearchResult {
-  const candidates = listCandidates(tokens);
+function resolveNumbers(tokens: QueryTokens, nameIndex: NameIndex): ReferenceSearchResult {
+  const candidates = listCandidates(tokens, nameIndex);
   const matches = candidates.filter(candidate => findRangeProblem(candidate) === null);
   const problems =
     matches.length > 0 ? [] : candidates.flatMap(candidate => findRangeProblem(candidate) ?? []);
@@ -99,22 +103,24 @@ function resolveNumbers(tokens: QueryTokens): ReferenceSearchResult {
 }
 
 /** Returns the valid readings of a query with a number: "36", "2:255", "bakara 255", "page 42". */
-export function parseQuranReference(query: string): QuranReference[] {
-  return query.length > MAX_REFERENCE_LENGTH ? [] : resolveNumbers(tokenizeQuery(query)).matches;
+export function parseQuranReference(query: string, nameIndex: NameIndex): QuranReference[] {
+  return query.length > MAX_REFERENCE_LENGTH
+    ? []
+    : resolveNumbers(tokenizeQuery(query), nameIndex).matches;
 }
 
 /** Like `parseQuranReference`, but also finds names alone and explains numbers that are out of range. */
-export function searchQuranReferences(query: string): ReferenceSearchResult {
+export function searchQuranReferences(query: string, nameIndex: NameIndex): ReferenceSearchResult {
   if (query.length > MAX_REFERENCE_LENGTH) {
     return { matches: [], problems: [] };
   }
   const tokens = tokenizeQuery(query);
   if (tokens.numbers.length > 0) {
-    return resolveNumbers(tokens);
+    return resolveNumbers(tokens, nameIndex);
   }
   const matches: QuranReference[] = [
     ...findNamedVerses(query).map(key => ({ type: 'verse' as const, ...key })),
-    ...searchSurahNames(tokens.name).map(surah => ({ type: 'surah' as const, surah })),
+    ...searchSurahNames(nameIndex, tokens.name).map(surah => ({ type: 'surah' as const, surah })),
   ];
   return { matches, problems: [] };
 }

@@ -29,15 +29,12 @@ export function decodeCorpus({ words, verses }: EncodedCorpus): SearchCorpus {
   return { words: words.split(' '), verses };
 }
 
-/** Returns a regular expression class of the packed indexes of the words that pass `isMatch`. */
-export function createWordClass(
-  { words }: SearchCorpus,
-  isMatch: (word: string) => boolean,
-): string {
+/** Returns a regular expression class of the packed indexes of the words that contain `text`. */
+export function createWordClass({ words }: SearchCorpus, text: string, isPrefix: boolean): string {
   const indexes: number[] = [];
-  for (let index = 0; index < words.length; index++) {
-    if (isMatch(words[index] ?? '')) indexes.push(index);
-  }
+  words.forEach((word, index) => {
+    if (isPrefix ? word.startsWith(text) : word.includes(text)) indexes.push(index);
+  });
   return `[${packIntegers(indexes).replace(/[\\\]^-]/g, '\\$&')}]`;
 }
 

@@ -29,12 +29,6 @@ export function mustStartWord(foldedText: string): boolean {
   return LATIN_START.test(foldedText);
 }
 
-function createWordMatcher(queryWord: string): (word: string) => boolean {
-  return mustStartWord(queryWord)
-    ? word => word.startsWith(queryWord)
-    : word => word.includes(queryWord);
-}
-
 export function splitQueryWords(query: string): string[] {
   return foldText(query).trim().split(' ');
 }
@@ -65,7 +59,7 @@ export function findMatchingVerses(corpus: SearchCorpus, query: string): number[
   const exactPhrase = encodePhrase(corpus, queryWords);
   const wordClasses = queryWords
     .slice(0, MAX_PARTIAL_WORD_COUNT)
-    .map(word => createWordClass(corpus, createWordMatcher(word)));
+    .map(word => createWordClass(corpus, word, mustStartWord(word)));
   const phraseExpression = new RegExp(wordClasses.join(''));
   // The smallest class is the most selective, so it is tested first.
   const wordExpressions = [...wordClasses]

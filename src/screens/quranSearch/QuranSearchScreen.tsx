@@ -1,97 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
-import { Skeleton } from '../../components/atoms/Skeleton';
-import { Banner } from '../../components/molecules/Banner';
-import { EmptyState } from '../../components/molecules/EmptyState';
 import { ErrorState } from '../../components/molecules/ErrorState';
 import { SearchField } from '../../components/molecules/SearchField';
-import { ItemList } from '../../components/organisms/ItemList';
 import { Screen } from '../../components/organisms/Screen';
-import { getSurahName } from '../../features/quran/surahs';
-import {
-  getFirstVerse,
-  parseQuranReference,
-  type QuranReference,
-  type RangeProblem,
-} from '../../features/quranSearch/parseQuranReference';
+import { getFirstVerse, parseQuranReference } from '../../features/quranSearch/parseQuranReference';
+import { useContentQuery } from '../../hooks/useContentQuery';
+import { loadNameIndex } from '../../services/quranContent';
 import { SCREEN_PADDING, spacing } from '../../theme/spacing';
-import { useTheme } from '../../theme/useTheme';
-import { ReferenceRow } from '../quran/ReferenceRow';
-import { SearchExamples } from './SearchExamples';
-import { useQuranSearch, type QuranSearch } from './useQuranSearch';
-import { WordMatchRow, type WordMatch } from './WordMatchRow';
-
-type ResultRow = QuranReference | { type: 'count'; count: number } | ({ type: 'word' } & WordMatch);
-
-function listRows({ references, words }: QuranSearch): ResultRow[] {
-  if (!words.data?.verseIndexes.length) return references.matches;
-  const { verseIndexes, sourceId, query } = words.data;
-  return [
-    ...references.matches,
-    { type: 'count', count: verseIndexes.length },
-    ...verseIndexes.map(verseIndex => ({ type: 'word' as const, verseIndex, sourceId, query })),
-  ];
-}
-
-function ResultRowView({ row }: { row: ResultRow }): ReactElement {
-  const { t } = useTranslation('quranSearch');
-  if (row.type === 'word') return <WordMatchRow {...row} />;
-  if (row.type !== 'count') return <ReferenceRow reference={row} />;
-  return (
-    <AppText role="heading" aria-live="polite" variant="label" color="accent">
-      {t('resultCount', { count: row.count })}
-    </AppText>
-  );
-}
-
-function RangeBanner({ problem }: { problem: RangeProblem }): ReactElement {
-  const { t } = useTranslation('quranSearch');
-  const { language } = useTheme();
-  const name = problem.type === 'verse' ? getSurahName(problem.surah, language) : '';
-  return <Banner tone="warning" message={t(`${problem.type}Range`, { name, max: problem.max })} />;
-}
-
-type NoResultsProps = { search: QuranSearch; onSearch: (query: string) => void };
-
-function NoResults({ search, onSearch }: NoResultsProps): ReactElement {
-  const { t } = useTranslation(['quranSearch', 'common']);
-  const { query, references, words } = search;
-  if (query === '') return <SearchExamples onSearch={onSearch} />;
-  if (references.problems.length > 0) {
-    return (
-      <Column gap="sm">
-        {references.problems.map((problem, index) => (
-          <RangeBanner key={index} problem={problem} />
-        ))}
-      </Column>
-    );
-  }
-  if (words.error) return <ErrorState error={words.error} onRetry={words.refetch} />;
-  if (words.isFetching) return <Skeleton heights={[112, 112, 112]} />;
-  return (
-    <EmptyState
-      icon={SearchX}
-      title={t('noResultsTitle')}
-      message={t('noResults')}
-      action={{ label: t('common:clear'), variant: 'tonal', onPress: () => onSearch('') }}
-    />
-  );
-}
+import { SearchResults } from './SearchResults';
 
 export function QuranSearchScreen(): ReactElement {
   const { t } = useTranslation('quranSearch');
-  const [typedText, setTypedText] = useState('');
-  const search = useQuranSearch(typedText);
   const navigation = useNavigation();
+  const [typedText, setTypedText] = useState('');
+  const { data: nameIndex, error, refetch } = useContentQuery(['nameIndex'], loadNameIndex);
 
-  // A name is left to the list, because it can also be a word to search for.
+  // A name alone is left to the list, because it can also be a word to search for.
   function openOnlyReference(): void {
-    const [reference, ...others] = parseQuranReference(typedText.trim());
+    const [reference, ...others] = nameIndex
+      ? parseQuranReference(typedText.trim(), nameIndex)
+      : [];
     if (reference && others.length === 0) navigation.navigate('Reader', getFirstVerse(reference));
   }
 
@@ -106,14 +37,10 @@ export function QuranSearchScreen(): ReactElement {
           autoFocus
         />
       </Column>
-      {/* The key returns the list to its top for each new result. */}
-      <ItemList
-        key={search.words.data?.query}
-        data={listRows(search)}
-        getItemType={row => row.type}
-        renderItem={({ item }) => <ResultRowView row={item} />}
-        ListEmptyComponent={<NoResults search={search} onSearch={setTypedText} />}
-      />
+      {nameIndex && (
+        <SearchResults typedText={typedText} nameIndex={nameIndex} onSearch={setTypedText} />
+      )}
+      {error && <ErrorState error={error} onRetry={refetch} />}
     </Screen>
   );
 }

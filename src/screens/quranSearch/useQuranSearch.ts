@@ -5,6 +5,7 @@ import {
   searchQuranReferences,
   type ReferenceSearchResult,
 } from '../../features/quranSearch/parseQuranReference';
+import type { NameIndex } from '../../features/quranSearch/surahNameIndex';
 import { useServices } from '../../hooks/useServices';
 import { useTranslationChoice } from '../../hooks/useTranslationChoice';
 import { createWordSearch, type WordSearchResult } from '../../services/quranWordSearch';
@@ -19,14 +20,15 @@ export type QuranSearch = {
   words: UseQueryResult<WordMatches>;
 };
 
-export function useQuranSearch(typedText: string): QuranSearch {
+export function useQuranSearch(typedText: string, nameIndex: NameIndex): QuranSearch {
   const { content } = useServices();
   const translationId = useTranslationChoice().id;
   const [searchWords] = useState(() => createWordSearch(content));
   const query = useDeferredValue(typedText.trim());
-  const references = useMemo(() => searchQuranReferences(query), [query]);
+  const references = useMemo(() => searchQuranReferences(query, nameIndex), [query, nameIndex]);
   // A reference such as "36" would also match the numbers in a translation's remarks.
-  const isNumeric = references.problems.length > 0 || parseQuranReference(query).length > 0;
+  const isNumeric =
+    references.problems.length > 0 || parseQuranReference(query, nameIndex).length > 0;
   const wordQuery = isNumeric ? '' : query;
   const words = useQuery({
     queryKey: ['quranWordSearch', wordQuery, translationId],
