@@ -6,6 +6,7 @@ import type { Account } from '../services/accounts';
 import { createAccountStorage } from '../services/accountStorage';
 import { cacheReadingDate } from '../services/habits';
 import { createLiveCache } from '../services/liveCache';
+import { createLiveSubscriptions } from '../services/liveSubscriptions';
 import { openPageLogQueue } from '../services/pageLogQueue';
 import type { Services } from '../services/services';
 import { cacheChangedUnits } from '../services/unitCache';
@@ -24,6 +25,7 @@ export async function openSession(
   const storage = createAccountStorage(services.storage, account.userId);
   const queryClient = createQueryClient();
   const liveCache = createLiveCache(queryClient, storage);
+  const liveSubscriptions = createLiveSubscriptions(liveCache);
 
   function reportStorageError(): void {
     showToast(i18n.t('errors:storageFailed'), 'error');
@@ -53,9 +55,10 @@ export async function openSession(
 
   function close(): void {
     pageLogQueue.stop();
+    liveSubscriptions.closeAll();
     detachments.forEach(detach => detach());
     queryClient.clear();
   }
 
-  return { ...account, storage, queryClient, liveCache, pageLogQueue, close };
+  return { ...account, storage, queryClient, liveCache, liveSubscriptions, pageLogQueue, close };
 }

@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { Account } from '../services/accounts';
 import type { AccountStorage } from '../services/accountStorage';
 import type { LiveCache } from '../services/liveCache';
+import type { LiveSubscriptions } from '../services/liveSubscriptions';
 import type { PageLogQueue } from '../services/pageLogQueue';
 
 /** Everything that belongs to the signed-in account on this phone. */
@@ -10,6 +11,7 @@ export type Session = Account & {
   storage: AccountStorage;
   queryClient: QueryClient;
   liveCache: LiveCache;
+  liveSubscriptions: LiveSubscriptions;
   pageLogQueue: PageLogQueue;
 };
 

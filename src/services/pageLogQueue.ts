@@ -18,6 +18,9 @@ import type { Unsubscribe } from './subscription';
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+/** One identity for every empty queue, so that a screen that missed a tap need not render. */
+const NO_ENTRIES: PageLogEntry[] = [];
+
 export type PageLogQueue = {
   getEntries: () => PageLogEntry[];
   subscribe: (listener: () => void) => Unsubscribe;
@@ -127,7 +130,7 @@ export async function openPageLogQueue(options: PageLogQueueOptions): Promise<Pa
   void flush();
 
   return {
-    getEntries: () => entries,
+    getEntries: () => (entries.length > 0 ? entries : NO_ENTRIES),
     subscribe: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);

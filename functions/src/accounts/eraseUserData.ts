@@ -19,7 +19,7 @@ async function leaveAllGroups(userId: string): Promise<void> {
   const memberships = await readQuery(queryMemberships(userId));
   if (memberships.length === 0) return;
   await runInChunks(memberships, async ({ data: { groupId } }) => {
-    const { isGroupDeleted } = await endMembership(groupId, userId);
+    const { isGroupDeleted } = await endMembership(groupId, userId, { isLeavingAllRounds: true });
     if (isGroupDeleted) await purgeGroup(groupId);
   });
   await leaveAllGroups(userId);

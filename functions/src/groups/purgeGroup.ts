@@ -3,8 +3,7 @@ import { commitWithRetry } from '../database/commitWithRetry';
 import { deleteMatching } from '../database/deleteMatching';
 import { readDocuments } from '../database/readDocuments';
 import { collections, queryNotifications } from '../database/references';
-import { runInChunks } from '../database/runInChunks';
-import { stageMemberDeletion, stageSeriesAccess } from '../members/stageMemberDeletion';
+import { purgeMembers } from '../members/purgeMembers';
 import { readLatestRound } from '../rounds/readRounds';
 import { getSeriesId } from './groupDocuments';
 
@@ -41,11 +40,5 @@ export async function purgeGroup(groupId: string, isUnderReview = false): Promis
     deleteMatching(collections.units(groupId)),
     deleteMatching(queryNotifications('groupId', groupId)),
   ]);
-  const members = await collections.members(groupId).select().get();
-  await runInChunks(members.docs, member =>
-    commitWithRetry(async batch => {
-      stageMemberDeletion(batch, groupId, member.id);
-      await stageSeriesAccess(batch, groupId, member.id);
-    }),
-  );
+  await purgeMembers(groupId);
 }

@@ -5,14 +5,17 @@ import { readDocuments, readQuery, type Loaded } from '../database/readDocuments
 import { collections } from '../database/references';
 import { getGroupParameters } from '../push/notificationParameters';
 import { commitAndNotify } from '../push/outbox';
+import { listJoinedRoundIds } from '../rounds/readRounds';
 import { stageUnitChanges } from '../units/stageUnitChanges';
 import { createFreeUnit } from '../units/unitDocuments';
-import { stageMemberDeletion, stageSeriesAccess } from './stageMemberDeletion';
+import { stageMemberDeletion } from './stageMemberDeletion';
 
 type Options = {
   keepFinishedUnits?: boolean;
   /** Also bans the user from the series, in the same batch. */
   isBanned?: boolean;
+  /** Skips the search for another round through which the user could still read the series. */
+  isLeavingAllRounds?: boolean;
   /** Tells the user that they were removed. */
   isNotified?: boolean;
 };
@@ -45,8 +48,9 @@ function stageSuccession(
 export function endMembership(
   groupId: string,
   userId: string,
-  { keepFinishedUnits = true, isBanned = false, isNotified = false }: Options = {},
+  options: Options = {},
 ): Promise<Outcome> {
+  const { keepFinishedUnits = true, isBanned, isLeavingAllRounds, isNotified } = options;
   return commitAndNotify(async (batch, notify) => {
     const [group, member] = await readDocuments(
       collections.groups().doc(groupId),
@@ -54,12 +58,17 @@ export function endMembership(
     );
     if (!group || !member) return { isGroupDeleted: !group };
 
-    const [firstMembers, heldUnits] = await Promise.all([
+    const [firstMembers, heldUnits, roundIds] = await Promise.all([
       readQuery(collections.members(groupId).orderBy('joinedAt').limit(2)),
       readQuery(collections.units(groupId).where('holderId', '==', userId)),
-      stageSeriesAccess(batch, groupId, userId),
+      isLeavingAllRounds ? [] : listJoinedRoundIds(group.data.seriesId, userId),
     ]);
-    stageMemberDeletion(batch, groupId, userId, member.precondition);
+    stageMemberDeletion(batch, {
+      groupId,
+      userId,
+      otherRoundId: roundIds.find(id => id !== groupId),
+      precondition: member.precondition,
+    });
     const successor = firstMembers.find(candidate => candidate.id !== userId);
     if (!successor) {
       batch.delete(group.ref, group.precondition);

@@ -3,28 +3,21 @@ import { collections } from '../database/references';
 import { getSeriesId } from '../groups/groupDocuments';
 import { getReminderLimit } from '../groups/groupLimits';
 import { getCounterRef } from '../limits/rateLimit';
-import { listJoinedRoundIds } from '../rounds/readRounds';
 
-/** Deletes a member document and the member's reminder counter. */
-export function stageMemberDeletion(
-  batch: WriteBatch,
-  groupId: string,
-  userId: string,
-  precondition?: Precondition,
-): void {
-  batch.delete(getCounterRef(getReminderLimit(groupId), userId));
-  batch.delete(collections.members(groupId).doc(userId), precondition);
-}
+type MemberDeletion = {
+  groupId: string;
+  userId: string;
+  /** Another round of the user, through which the rules let them go on reading the series. */
+  otherRoundId: string | undefined;
+  precondition?: Precondition;
+};
 
-/** Lets a user who leaves `groupId` read its series through another round, if they are in one. */
-export async function stageSeriesAccess(
-  batch: WriteBatch,
-  groupId: string,
-  userId: string,
-): Promise<void> {
-  const seriesId = getSeriesId(groupId);
-  const otherRoundId = (await listJoinedRoundIds(seriesId, userId)).find(id => id !== groupId);
-  const joinedSeriesRef = collections.joinedSeries(userId).doc(seriesId);
+/** Deletes a member document and what depends on it. */
+export function stageMemberDeletion(batch: WriteBatch, deletion: MemberDeletion): void {
+  const { groupId, userId, otherRoundId, precondition } = deletion;
+  const joinedSeriesRef = collections.joinedSeries(userId).doc(getSeriesId(groupId));
   if (otherRoundId) batch.set(joinedSeriesRef, { groupId: otherRoundId });
   else batch.delete(joinedSeriesRef);
+  batch.delete(getCounterRef(getReminderLimit(groupId), userId));
+  batch.delete(collections.members(groupId).doc(userId), precondition);
 }

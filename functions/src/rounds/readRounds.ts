@@ -3,7 +3,6 @@ import { AppError } from '../../../src/features/errors/AppError';
 import type { GroupDocument, SeriesDocument } from '../database/documents';
 import { readDocuments, readQuery, type Loaded } from '../database/readDocuments';
 import { collections, queryMemberships } from '../database/references';
-import { getSeriesId } from '../groups/groupDocuments';
 
 export async function readSeries(seriesId: string): Promise<Loaded<SeriesDocument>> {
   const [series] = await readDocuments(collections.series().doc(seriesId));
@@ -27,6 +26,11 @@ export async function readOpenRound(seriesId: string): Promise<Loaded<GroupDocum
 }
 
 export async function listJoinedRoundIds(seriesId: string, userId: string): Promise<string[]> {
-  const memberships = await readQuery(queryMemberships(userId));
-  return memberships.map(({ data }) => data.groupId).filter(id => getSeriesId(id) === seriesId);
+  // A round's id is the series' id, an underscore and digits, all of which sort before a tilde.
+  const memberships = await readQuery(
+    queryMemberships(userId)
+      .where('groupId', '>', `${seriesId}_`)
+      .where('groupId', '<', `${seriesId}_~`),
+  );
+  return memberships.map(({ data }) => data.groupId);
 }

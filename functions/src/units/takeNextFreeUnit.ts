@@ -67,9 +67,7 @@ export const takeNextFreeUnit = createCallable(
       } else {
         const newMember = { ...createMember(group.id, caller, 'member'), heldUnitIds: [unit.id] };
         await stageJoin(batch, group, newMember);
-        if (group.data.roundNumber > origin.group.data.roundNumber) {
-          stageLeaveFullRound(batch, origin.group, origin.member);
-        }
+        stageLeaveFullRound(batch, { origin: origin.group, target: group, member: origin.member });
       }
       notifyOfUnits(notify, group.data.creatorId, {
         type: 'unitTaken',

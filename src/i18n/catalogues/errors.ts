@@ -228,7 +228,7 @@ export const errors = defineCatalogue({
     notCreator: 'Das kann nur die Gruppenleitung.',
     banned:
       'Du wurdest aus dieser Gruppe entfernt. Bitte die Gruppenleitung, dich wieder zuzulassen.',
-    notClosingHolder: 'Das Abschlussgebet liegt jetzt bei jemand anderem.',
+    notClosingHolder: 'Das Abschluss-Dua liegt jetzt bei jemand anderem.',
     reminderLimit: 'Dieses Mitglied wurde heute schon erinnert.',
     unitNotFound: 'Diesen Teil gibt es nicht mehr.',
     alreadyTaken: 'Schon vergeben. Jemand war etwas schneller; bitte wähle einen anderen Teil.',
