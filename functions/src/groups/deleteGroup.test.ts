@@ -1,6 +1,6 @@
 import { collections } from '../../../dev/testing/admin';
 import { callInProcess as call } from '../../../dev/testing/callInProcess';
-import { createTestGroup } from '../../../dev/testing/createTestGroup';
+import { createReaders, createTestGroup } from '../../../dev/testing/createTestGroup';
 import { createTestUsers } from '../../../dev/testing/createTestUser';
 import { findDocumentsContaining } from '../../../dev/testing/findDocuments';
 import { readAll, readGroup, readMembers } from '../../../dev/testing/readState';
@@ -27,6 +27,12 @@ test('deleting the only round leaves no document of the series', async () => {
   await call(creator, 'removeMember', { groupId, userId: removed.userId });
   await deleteAndWaitForPurge(groupId);
   expect(await findDocumentsContaining(seriesId, inviteCode)).toEqual([]);
+});
+
+test('members beyond the first page are purged too', async () => {
+  const members = createReaders(401);
+  await deleteAndWaitForPurge((await createTestGroup({ creator, members })).groupId);
+  expect(await readAll(collections.joinedSeries(members[400].userId))).toEqual([]);
 });
 
 test('after deleting the latest round, the series continues with the previous one', async () => {

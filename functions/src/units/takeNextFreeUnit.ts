@@ -44,9 +44,10 @@ export const takeNextFreeUnit = createCallable(
       const { seriesId } = origin.group.data;
       const candidateCount = attempt > 1 ? RETRY_CANDIDATE_COUNT : 1;
       const free = origin.member && (await findFreeUnit(seriesId, candidateCount));
-      const [member = null] = free
-        ? await readDocuments(collections.members(free.group.id).doc(userId))
-        : [];
+      const [member] =
+        free && free.group.id !== groupId
+          ? await readDocuments(collections.members(free.group.id).doc(userId))
+          : [origin.member];
 
       // Read after `member`: a concurrent call with this id shows here or fails its precondition.
       const openUnits = await readOpenUnits(seriesId, userId);
