@@ -46,7 +46,7 @@ export const runScene: Scene = async capture => {
     await captureState('members');
     await interruptReads(phone, outcome, ['watchGroup', 'watchUnits']);
     await phone.openLink('halqa://groups/other_1');
-    await phone.getByText('Members').waitFor({ state: 'hidden' });
+    await phone.getByText('1 member').waitFor({ state: 'hidden' });
     await captureState('group');
   }
 };

@@ -97,7 +97,7 @@ export const discover = defineCatalogue({
   },
   de: {
     title: 'Entdecken',
-    search: 'Gruppe suchen',
+    search: 'Suchen',
     emptyTitle: 'Noch keine öffentlichen Gruppen',
     empty: 'Starte eine, und andere können von überall mitlesen.',
     noMatchTitle: 'Keine Gruppe gefunden',

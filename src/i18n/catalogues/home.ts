@@ -18,7 +18,7 @@ export const home = defineCatalogue({
     activeGroups: 'Devam eden gruplar',
     moreParts_one: '{{count}} bölüm daha',
     moreParts_other: '{{count}} bölüm daha',
-    toRamadan: 'Ramazan’a kaldı',
+    toRamadan: 'Ramazan’a kalan',
     ramadanDay: '{{day}}. gün',
     ramadan: 'Ramazan',
     eidGreeting: 'Hayırlı bayramlar',

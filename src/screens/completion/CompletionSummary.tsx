@@ -11,12 +11,14 @@ import type { GroupWithUnits } from '../../hooks/useGroups';
 import { duration } from '../../theme/motion';
 import { spacing } from '../../theme/spacing';
 import { ARABIC_FONT } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
 
 /** "May Allah accept it." */
 const BLESSING = 'تَقَبَّلَ اللهُ';
 
 export function CompletionSummary({ group, units }: GroupWithUnits): ReactElement {
-  const { t } = useTranslation(['groups', 'groupTools']);
+  const { t } = useTranslation(['groups', 'groupTools', 'habits']);
+  const { isLargeText } = useTheme();
   const dayCount =
     countDaysBetween(
       toLocalDate(group.createdAt),
@@ -25,13 +27,13 @@ export function CompletionSummary({ group, units }: GroupWithUnits): ReactElemen
   const facts = [
     t('readerCount', { count: countReaders(units) }),
     group.type === 'quran' && t('groupTools:pageCount', { count: group.totalPages }),
-    t('dayCount', { count: dayCount }),
+    t('habits:dayCount', { count: dayCount }),
   ];
 
   return (
     <Column gap="xxs" style={styles.summary}>
       <Animated.View entering={ZoomIn.duration(duration.medium)} style={styles.ring}>
-        <SegmentRing size={208} isOnHero>
+        <SegmentRing size={isLargeText ? 176 : 208} isOnHero>
           <AppText color="heroAccent" style={styles.blessing}>
             {BLESSING}
           </AppText>
@@ -40,10 +42,10 @@ export function CompletionSummary({ group, units }: GroupWithUnits): ReactElemen
       <AppText role="heading" variant="headline" color="onHero" isCentered>
         {t(`${group.type}Complete`)}
       </AppText>
-      <AppText variant="bodyStrong" color="onHero" isCentered>
+      <AppText variant="bodyStrong" color="onHero" maxScale={1.5} isCentered>
         {group.title}
       </AppText>
-      <AppText color="onHeroMuted" isCentered>
+      <AppText color="onHeroMuted" maxScale={1.3} isCentered>
         {facts.filter(Boolean).join(' · ')}
       </AppText>
     </Column>

@@ -29,10 +29,8 @@ export const DiscoverCard = memo(function DiscoverCard(props: Props): ReactEleme
   const { isLargeText } = useTheme();
   const { getFreeText } = useGroupText();
   const percent = t('common:percent', { percent: calculatePercent(group) });
-  const facts = [
-    t(`groups:${group.type}Type`),
-    t('groups:memberCount', { count: group.memberCount }),
-  ];
+  const typeName = t(`groups:${group.type}Type`);
+  const members = t('groups:memberCount', { count: group.memberCount });
 
   return (
     <Card>
@@ -47,7 +45,7 @@ export const DiscoverCard = memo(function DiscoverCard(props: Props): ReactEleme
         <Column isFlexible gap="xxs">
           <AppText variant="subtitle">{title}</AppText>
           <AppText variant="caption" color="textMuted">
-            {(isLargeText ? [...facts, percent] : facts).join(' · ')}
+            {isLargeText ? `${typeName} · ${percent}\n${members}` : `${typeName} · ${members}`}
           </AppText>
           <AppText variant="captionStrong" color="accent">
             {getFreeText(group)}

@@ -18,7 +18,7 @@ export function GridLegend({ indexes }: { indexes: IndexProgress[] }): ReactElem
   const { t } = useTranslation('groups');
   const { colors } = useTheme();
   return (
-    <Row gap="md" isWrapping style={styles.legend}>
+    <View style={styles.legend}>
       {ITEMS.map(({ status, textKey }) => (
         <Row key={status} gap="xs">
           <View
@@ -35,12 +35,12 @@ export function GridLegend({ indexes }: { indexes: IndexProgress[] }): ReactElem
           </AppText>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: spacing.xxs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   text: { flexShrink: 1 },
   swatch: { width: 13, height: 13, borderRadius: 4, borderWidth: 1 },
 });

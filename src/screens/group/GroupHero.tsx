@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { Row } from '../../components/atoms/Row';
@@ -16,11 +17,13 @@ import { MemberAvatars } from './MemberAvatars';
 type Props = { group: Group; indexes: IndexProgress[]; pagesRead: number };
 
 const MAX_DETAIL_SCALE = 1.5;
+const MIN_WIDTH_WITH_RING = 300;
 
-/** With large text the percent replaces the ring, so that the grid starts on the first screenful. */
+/** Where the text does not fit beside the ring, the percent replaces the ring. */
 export function GroupHero({ group, indexes, pagesRead }: Props): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
-  const { isLargeText } = useTheme();
+  const { fontScale } = useTheme();
+  const hasRing = useWindowDimensions().width >= MIN_WIDTH_WITH_RING * fontScale;
   const { getDueText } = useGroupText();
   const today = useToday();
   const progress = { pagesRead, totalPages: group.totalPages };
@@ -30,7 +33,7 @@ export function GroupHero({ group, indexes, pagesRead }: Props): ReactElement {
   return (
     <HeroCard>
       <Row gap="md">
-        {!isLargeText && (
+        {hasRing && (
           <PercentRing
             percent={percent}
             segments={indexes.map(({ fraction, status }) => ({
@@ -43,7 +46,7 @@ export function GroupHero({ group, indexes, pagesRead }: Props): ReactElement {
           <AppText variant="label" color="heroAccent" maxScale={MAX_DETAIL_SCALE}>
             {group.status === 'completed' ? t(`${group.type}Complete`) : activeLabel}
           </AppText>
-          {isLargeText && (
+          {!hasRing && (
             <AppText variant="headline" color="onHero">
               {t('common:percent', { percent })}
             </AppText>

@@ -21,10 +21,13 @@ type Props = Pick<IndexProgress, 'index' | 'status' | 'fraction' | 'isMine' | 'i
   onOpen: (index: number) => void;
 };
 
+/** The left edge in both directions; Android swaps `borderLeftWidth` in a right-to-left view. */
+const CHECK_MARK_EDGES = { ltr: { borderStartWidth: 2 }, rtl: { borderEndWidth: 2 } };
+
 /** The marks are text and a border: a grid of SVG icons is slow to mount. */
 export const IndexCell = memo(function IndexCell(props: Props): ReactElement {
   const { index, status, fraction, readerText, width } = props;
-  const { colors } = useTheme();
+  const { colors, direction } = useTheme();
   const { fill, content } = STATUS_COLORS[status];
 
   return (
@@ -38,7 +41,9 @@ export const IndexCell = memo(function IndexCell(props: Props): ReactElement {
         {index}
       </AppText>
       {status === 'done' ? (
-        <View style={[styles.checkMark, { borderColor: colors[content] }]} />
+        <View
+          style={[styles.checkMark, CHECK_MARK_EDGES[direction], { borderColor: colors[content] }]}
+        />
       ) : (
         <AppText
           variant="tiny"
@@ -78,13 +83,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   outline: { position: 'absolute', inset: -3, borderWidth: 2, borderRadius: radius.md + 3 },
-  // Left, not start: a check mark is not mirrored in Arabic.
   checkMark: {
     width: 12,
     height: 7,
     marginTop: 3,
     marginBottom: 6,
-    borderLeftWidth: 2,
+
     borderBottomWidth: 2,
     transform: [{ rotate: '-45deg' }],
   },

@@ -12,7 +12,7 @@ export type MenuSection = (MenuItem | false | null)[];
 
 type Props = { sections: MenuSection[]; onClose?: () => void };
 
-/** Rows of actions. `onClose` closes the surrounding sheet before the chosen action runs. */
+/** Rows of actions, with chevrons outside a sheet. `onClose` closes the surrounding sheet before the chosen action runs. */
 export function MenuList({ sections, onClose }: Props): ReactElement[] {
   return sections
     .map(section => section.filter(item => !!item))
@@ -23,7 +23,7 @@ export function MenuList({ sections, onClose }: Props): ReactElement[] {
           <ListRow
             key={item.title}
             {...item}
-            trailing={null}
+            trailing={onClose ? null : undefined}
             onPress={() => {
               if (!keepsMenuOpen) onClose?.();
               item.onPress();

@@ -32,7 +32,7 @@ export function PartCard({
 }: HomePart & { onAddPage: () => void }): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
-  const { fontScale, isLargeText } = useTheme();
+  const { fontScale } = useTheme();
   const part = useGroupText().getPartName(group.type, unit);
   const count = countPages(unit);
 
@@ -78,7 +78,7 @@ export function PartCard({
           />
         )}
       </Row>
-      <Row style={[styles.pending, { top: isLargeText ? -spacing.xl : -spacing.md }]}>
+      <Row style={[styles.pending, { top: fontScale > 1 ? -spacing.xl : -spacing.md }]}>
         <PendingChip unit={unit} />
       </Row>
     </Card>

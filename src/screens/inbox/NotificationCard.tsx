@@ -56,8 +56,10 @@ export function NotificationCard({ notification, isNew, today }: Props): ReactEl
           />
         )}
         <Column isFlexible gap="xxs">
-          <AppText variant="bodyStrong">{getText(notification)}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="bodyStrong" maxScale={1.7}>
+            {getText(notification)}
+          </AppText>
+          <AppText variant="caption" color="textMuted" maxScale={1.5}>
             {[isNew && t('unread'), notification.groupTitle, dateText].filter(Boolean).join(' · ')}
           </AppText>
         </Column>

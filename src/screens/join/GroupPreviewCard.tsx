@@ -13,6 +13,7 @@ import { PercentRing } from '../../components/molecules/PercentRing';
 import type { GroupPreview } from '../../features/groups/group';
 import { listIndexFractions } from '../../features/groups/indexProgress';
 import { calculatePercent } from '../../features/groups/unitProgress';
+import { isolateDirection } from '../../features/text/isolateDirection';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useToday } from '../../hooks/useToday';
 
@@ -36,7 +37,7 @@ export function GroupPreviewCard({ preview, label }: Props): ReactElement {
           </AppText>
           {!!preview.description && (
             <AppText color="onHeroMuted" maxScale={1.5} isCentered>
-              {preview.description}
+              {isolateDirection(preview.description)}
             </AppText>
           )}
         </Column>

@@ -52,7 +52,12 @@ export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactE
         // As tall as the button that it replaces, so a repeated tap lands on no other control.
         <Row gap="xs" style={[styles.finished, { backgroundColor: colors.brandSoft }]}>
           <Icon icon={Check} color="onBrandSoft" />
-          <AppText variant="bodyStrong" color="onBrandSoft" style={styles.finishedText}>
+          <AppText
+            variant="bodyStrong"
+            color="onBrandSoft"
+            maxScale={1.3}
+            style={styles.finishedText}
+          >
             {t('partFinished')}
           </AppText>
         </Row>
@@ -99,6 +104,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radius.hero,
   },
   finishedText: { flexShrink: 1 },

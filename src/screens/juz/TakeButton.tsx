@@ -33,5 +33,5 @@ export function TakeButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: 76 },
+  button: { minWidth: 76, flexGrow: 1 },
 });

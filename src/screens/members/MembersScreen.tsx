@@ -20,7 +20,7 @@ export function MembersScreen({ route }: StaticScreenProps<{ groupId: string }>)
   const menu = useDisclosure();
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   const group = data?.group;
-  const subtitle = group && `${group.title} · ${t('memberCount', { count: group.memberCount })}`;
+  const title = group ? t('memberCount', { count: group.memberCount }) : t('members');
 
   function openMenu(member: Member): void {
     setSelectedMember(member);
@@ -29,7 +29,7 @@ export function MembersScreen({ route }: StaticScreenProps<{ groupId: string }>)
 
   return (
     <Screen
-      header={{ title: t('members'), subtitle, actions: group && <InviteButton group={group} /> }}
+      header={{ title, subtitle: group?.title, actions: group && <InviteButton group={group} /> }}
       hasOwnScroll
     >
       <Deferred>
