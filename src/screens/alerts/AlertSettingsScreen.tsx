@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ListSection } from '../../components/molecules/ListSection';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { Screen } from '../../components/organisms/Screen';
@@ -32,29 +33,31 @@ export function AlertSettingsScreen(): ReactElement {
         />
       </NextAlertHero>
       <AlertPermissionBanner />
-      <ListSection title={t('prayers')}>
-        {PRAYERS.map(prayer => (
-          <PrayerAlertRow key={prayer} prayer={prayer} />
-        ))}
-      </ListSection>
-      <ListSection title={t('prayer:voluntaryPrayers')}>
-        {VOLUNTARY_PRAYERS.map(prayer => (
-          <PrayerAlertRow key={prayer} prayer={prayer} />
-        ))}
-      </ListSection>
-      <ListSection title={t('ramadan:title')}>
-        <SuhurAlarmRow />
-      </ListSection>
-      <ListSection title={t('reminders')}>
-        <ReadingReminderRow />
-        <SwitchRow
-          icon={CalendarClock}
-          title={t('dueReminder')}
-          subtitle={t('dueReminderHint')}
-          isOn={isDueReminderEnabled}
-          onChange={isOn => useAlertSettingsStore.setState({ isDueReminderEnabled: isOn })}
-        />
-      </ListSection>
+      <Deferred>
+        <ListSection title={t('prayers')}>
+          {PRAYERS.map(prayer => (
+            <PrayerAlertRow key={prayer} prayer={prayer} />
+          ))}
+        </ListSection>
+        <ListSection title={t('prayer:voluntaryPrayers')}>
+          {VOLUNTARY_PRAYERS.map(prayer => (
+            <PrayerAlertRow key={prayer} prayer={prayer} />
+          ))}
+        </ListSection>
+        <ListSection title={t('ramadan:title')}>
+          <SuhurAlarmRow />
+        </ListSection>
+        <ListSection title={t('reminders')}>
+          <ReadingReminderRow />
+          <SwitchRow
+            icon={CalendarClock}
+            title={t('dueReminder')}
+            subtitle={t('dueReminderHint')}
+            isOn={isDueReminderEnabled}
+            onChange={isOn => useAlertSettingsStore.setState({ isDueReminderEnabled: isOn })}
+          />
+        </ListSection>
+      </Deferred>
     </Screen>
   );
 }

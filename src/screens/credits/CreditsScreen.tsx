@@ -2,6 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
+import { Deferred } from '../../components/atoms/Deferred';
 import { Icon } from '../../components/atoms/Icon';
 import { ListRow } from '../../components/molecules/ListRow';
 import { ListSection } from '../../components/molecules/ListSection';
@@ -32,16 +33,18 @@ export function CreditsScreen(): ReactElement {
   return (
     <Screen header={{ title: t('title') }}>
       <AppText color="textMuted">{t('intro')}</AppText>
-      {CREDIT_SECTIONS.map(section => (
-        <ListSection key={section} title={t(`${section}Section`)}>
-          {CREDITS[section].map((credit, index) => (
-            <CreditRow key={index} {...credit} />
-          ))}
-        </ListSection>
-      ))}
-      <AppText variant="caption" color="textMuted">
-        {t('footnote')}
-      </AppText>
+      <Deferred>
+        {CREDIT_SECTIONS.map(section => (
+          <ListSection key={section} title={t(`${section}Section`)}>
+            {CREDITS[section].map((credit, index) => (
+              <CreditRow key={index} {...credit} />
+            ))}
+          </ListSection>
+        ))}
+        <AppText variant="caption" color="textMuted">
+          {t('footnote')}
+        </AppText>
+      </Deferred>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ListRow } from '../../components/molecules/ListRow';
 import { ListSection } from '../../components/molecules/ListSection';
 import { QueryView } from '../../components/molecules/QueryView';
@@ -43,26 +44,28 @@ export function HabitsScreen(): ReactElement {
       </QueryView>
       <Button icon={BookCheck} label={t('logPrinted')} onPress={logSheet.open} />
       <OfflineBanner />
-      {plan && <PlanCard plan={plan} />}
-      <ListSection>
-        {!plan && (
-          <ListRow
-            icon={CalendarCheck}
-            title={t('makePlan')}
-            subtitle={t('planInvitation')}
-            onPress={() => navigation.navigate('Plan')}
-          />
+      <Deferred>
+        {plan && <PlanCard plan={plan} />}
+        <ListSection>
+          {!plan && (
+            <ListRow
+              icon={CalendarCheck}
+              title={t('makePlan')}
+              subtitle={t('planInvitation')}
+              onPress={() => navigation.navigate('Plan')}
+            />
+          )}
+          <ReadingReminderRow />
+        </ListSection>
+        {isReminderEnabled && <AlertPermissionBanner />}
+        {query.data && (
+          <>
+            <ReadingCalendar readingDates={query.data.readingDates} />
+            <BadgeGrid habits={query.data} />
+          </>
         )}
-        <ReadingReminderRow />
-      </ListSection>
-      {isReminderEnabled && <AlertPermissionBanner />}
-      {query.data && (
-        <>
-          <ReadingCalendar readingDates={query.data.readingDates} />
-          <BadgeGrid habits={query.data} />
-        </>
-      )}
-      <LogPagesSheet sheet={logSheet} />
+        <LogPagesSheet sheet={logSheet} />
+      </Deferred>
     </Screen>
   );
 }

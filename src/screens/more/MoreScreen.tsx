@@ -13,6 +13,7 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/atoms/Deferred';
 import { Row } from '../../components/atoms/Row';
 import { ListRow } from '../../components/molecules/ListRow';
 import { ListSection } from '../../components/molecules/ListSection';
@@ -64,30 +65,40 @@ export function MoreScreen(): ReactElement {
         <ListRow icon={Bell} title={t('alerts:title')} onPress={() => navigate('AlertSettings')} />
         <DownloadsRow />
       </ListSection>
-      <ListSection title={t('help')}>
-        <ListRow icon={CirclePlay} title={t('replayTour')} onPress={() => navigate('Tour')} />
-        <ListRow icon={MessageSquare} title={t('feedback')} onPress={() => navigate('Feedback')} />
-        <ListRow icon={Star} title={t('rate')} onPress={openStorePage} />
-      </ListSection>
-      <ListSection title={t('about')}>
-        <ListRow icon={Library} title={t('credits:title')} onPress={() => navigate('Credits')} />
-        <ListRow icon={ShieldCheck} title={t('privacy')} onPress={() => openLegalPage('privacy')} />
-        <ListRow icon={FileText} title={t('terms')} onPress={() => openLegalPage('terms')} />
-      </ListSection>
-      <ListSection title={t('account')}>
-        <ListRow
-          icon={Ban}
-          title={t('discover:blockedUsers')}
-          onPress={() => navigate('BlockedUsers')}
-        />
-        <SignOutRow />
-        <ListRow
-          icon={Trash}
-          title={t('deleteAccount')}
-          isDestructive
-          onPress={() => navigate('DeleteAccount')}
-        />
-      </ListSection>
+      <Deferred>
+        <ListSection title={t('help')}>
+          <ListRow icon={CirclePlay} title={t('replayTour')} onPress={() => navigate('Tour')} />
+          <ListRow
+            icon={MessageSquare}
+            title={t('feedback')}
+            onPress={() => navigate('Feedback')}
+          />
+          <ListRow icon={Star} title={t('rate')} onPress={openStorePage} />
+        </ListSection>
+        <ListSection title={t('about')}>
+          <ListRow icon={Library} title={t('credits:title')} onPress={() => navigate('Credits')} />
+          <ListRow
+            icon={ShieldCheck}
+            title={t('privacy')}
+            onPress={() => openLegalPage('privacy')}
+          />
+          <ListRow icon={FileText} title={t('terms')} onPress={() => openLegalPage('terms')} />
+        </ListSection>
+        <ListSection title={t('account')}>
+          <ListRow
+            icon={Ban}
+            title={t('discover:blockedUsers')}
+            onPress={() => navigate('BlockedUsers')}
+          />
+          <SignOutRow />
+          <ListRow
+            icon={Trash}
+            title={t('deleteAccount')}
+            isDestructive
+            onPress={() => navigate('DeleteAccount')}
+          />
+        </ListSection>
+      </Deferred>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column } from '../../components/atoms/Column';
+import { Deferred } from '../../components/atoms/Deferred';
 import { QueryView } from '../../components/molecules/QueryView';
 import { ItemList } from '../../components/organisms/ItemList';
 import { Screen } from '../../components/organisms/Screen';
@@ -42,20 +43,22 @@ function MonthList({ timetable }: { timetable: Timetable }): ReactElement | null
           <MonthColumnHeadings />
         </>
       )}
-      <ItemList
-        data={timetable.days}
-        keyExtractor={day => day.date}
-        ListHeaderComponent={columnCount === 6 ? null : summary}
-        renderItem={({ item }) => (
-          <MonthRow
-            day={item}
-            listSource={today.source}
-            isToday={item === today}
-            timeFormat={timeFormat}
-            columnCount={columnCount}
-          />
-        )}
-      />
+      <Deferred>
+        <ItemList
+          data={timetable.days}
+          keyExtractor={day => day.date}
+          ListHeaderComponent={columnCount === 6 ? null : summary}
+          renderItem={({ item }) => (
+            <MonthRow
+              day={item}
+              listSource={today.source}
+              isToday={item === today}
+              timeFormat={timeFormat}
+              columnCount={columnCount}
+            />
+          )}
+        />
+      </Deferred>
     </>
   );
 }

@@ -5,6 +5,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/atoms/Deferred';
 import { ListRow } from '../../components/molecules/ListRow';
 import { ListSection } from '../../components/molecules/ListSection';
 import { PageTitle } from '../../components/molecules/PageTitle';
@@ -36,25 +37,27 @@ export function PrayerScreen(): ReactElement {
           <QueryView query={query} skeletonHeights={TODAY_SKELETON_HEIGHTS}>
             {timetable => <TodayTimes timetable={timetable} today={today} />}
           </QueryView>
-          <ListSection>
-            <ListRow
-              icon={BellRing}
-              title={t('alerts')}
-              onPress={() => navigation.navigate('AlertSettings')}
-            />
-            <ListRow
-              icon={SlidersHorizontal}
-              title={t('settingsTitle')}
-              subtitle={t(resolveSettings(settings, location.countryCode).method)}
-              onPress={() => navigation.navigate('PrayerSettings')}
-            />
-            <ListRow
-              icon={MapPin}
-              title={t('locationTitle')}
-              subtitle={location.name}
-              onPress={() => navigation.navigate('LocationPicker')}
-            />
-          </ListSection>
+          <Deferred>
+            <ListSection>
+              <ListRow
+                icon={BellRing}
+                title={t('alerts')}
+                onPress={() => navigation.navigate('AlertSettings')}
+              />
+              <ListRow
+                icon={SlidersHorizontal}
+                title={t('settingsTitle')}
+                subtitle={t(resolveSettings(settings, location.countryCode).method)}
+                onPress={() => navigation.navigate('PrayerSettings')}
+              />
+              <ListRow
+                icon={MapPin}
+                title={t('locationTitle')}
+                subtitle={location.name}
+                onPress={() => navigation.navigate('LocationPicker')}
+              />
+            </ListSection>
+          </Deferred>
         </>
       ) : (
         <>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/atoms/Column';
+import { Deferred } from '../../components/atoms/Deferred';
 import { Skeleton } from '../../components/atoms/Skeleton';
 import { Banner } from '../../components/molecules/Banner';
 import { ButtonRow } from '../../components/molecules/ButtonRow';
@@ -65,27 +66,33 @@ export function TodayTimes({ timetable, today }: Props): ReactElement {
           />
         ))}
       </Column>
-      {day.isEstimated && <Banner message={t('estimatedNotice')} />}
-      <ButtonRow
-        buttons={[
-          {
-            icon: CalendarDays,
-            label: t('thirtyDays'),
-            onPress: () => navigation.navigate('PrayerMonth'),
-          },
-          { icon: Moon, label: t('ramadan:title'), onPress: () => navigation.navigate('Ramadan') },
-        ]}
-      />
-      <Column gap="xs">
-        <SectionHeader title={t('voluntaryPrayers')} />
-        {!hasFajrBegun && <TimeRow name="tahajjud" timeText={formatTime(day.tahajjud)} />}
-        <TimeRow name="ishraq" timeText={formatTime(day.ishraq)} />
-        <TimeRow name="duha" timeText={formatTime(day.duha)} />
-        <TimeRow name="awwabin" timeText={formatTime(day.awwabin)} />
-        {hasFajrBegun && (
-          <TimeRow name="tahajjud" timeText={formatTime(tomorrow.tahajjud)} note={t('tonight')} />
-        )}
-      </Column>
+      <Deferred>
+        {day.isEstimated && <Banner message={t('estimatedNotice')} />}
+        <ButtonRow
+          buttons={[
+            {
+              icon: CalendarDays,
+              label: t('thirtyDays'),
+              onPress: () => navigation.navigate('PrayerMonth'),
+            },
+            {
+              icon: Moon,
+              label: t('ramadan:title'),
+              onPress: () => navigation.navigate('Ramadan'),
+            },
+          ]}
+        />
+        <Column gap="xs">
+          <SectionHeader title={t('voluntaryPrayers')} />
+          {!hasFajrBegun && <TimeRow name="tahajjud" timeText={formatTime(day.tahajjud)} />}
+          <TimeRow name="ishraq" timeText={formatTime(day.ishraq)} />
+          <TimeRow name="duha" timeText={formatTime(day.duha)} />
+          <TimeRow name="awwabin" timeText={formatTime(day.awwabin)} />
+          {hasFajrBegun && (
+            <TimeRow name="tahajjud" timeText={formatTime(tomorrow.tahajjud)} note={t('tonight')} />
+          )}
+        </Column>
+      </Deferred>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/atoms/Deferred';
 import { Banner } from '../../components/molecules/Banner';
 import { ListSection } from '../../components/molecules/ListSection';
 import { QueryView } from '../../components/molecules/QueryView';
@@ -28,24 +29,26 @@ export function RamadanScreen(): ReactElement {
   return (
     <Screen header={{ title: t('title') }}>
       <RamadanHero ramadan={ramadan} timetable={query.data} />
-      <RamadanDates ramadan={ramadan} />
-      {location && (
-        <ListSection>
-          <SuhurAlarmRow />
-        </ListSection>
-      )}
-      {isSuhurAlarmEnabled && <AlertPermissionBanner />}
-      {location ? (
-        <QueryView query={query} skeletonHeights={[48, 48, 48, 48, 48]}>
-          {timetable => <FastingTable ramadan={ramadan} timetable={timetable} today={today} />}
-        </QueryView>
-      ) : (
-        <LocationInvitation />
-      )}
-      <Banner
-        message={t('moonNotice')}
-        action={{ label: t('adjustDates'), onPress: () => navigation.navigate('PrayerSettings') }}
-      />
+      <Deferred>
+        <RamadanDates ramadan={ramadan} />
+        {location && (
+          <ListSection>
+            <SuhurAlarmRow />
+          </ListSection>
+        )}
+        {isSuhurAlarmEnabled && <AlertPermissionBanner />}
+        {location ? (
+          <QueryView query={query} skeletonHeights={[48, 48, 48, 48, 48]}>
+            {timetable => <FastingTable ramadan={ramadan} timetable={timetable} today={today} />}
+          </QueryView>
+        ) : (
+          <LocationInvitation />
+        )}
+        <Banner
+          message={t('moonNotice')}
+          action={{ label: t('adjustDates'), onPress: () => navigation.navigate('PrayerSettings') }}
+        />
+      </Deferred>
     </Screen>
   );
 }
