@@ -18,6 +18,9 @@ const UMM_AL_QURA_RAMADAN_ISHA_INTERVAL = 120;
 /** With a lower noon sun, the Asr of `adhan` diverges by up to an hour and can precede Dhuhr. */
 const MIN_NOON_ALTITUDE = 5;
 
+/** In degrees, between a twilight angle and the sun's depression at midnight. */
+const MIN_TWILIGHT_CLEARANCE = 0.05;
+
 const ADHAN_RULES = {
   twilightAngle: adhan.HighLatitudeRule.TwilightAngle,
   seventhOfNight: adhan.HighLatitudeRule.SeventhOfTheNight,
@@ -34,8 +37,20 @@ type AdhanInput = Coordinates & {
   sun: SunPosition;
 };
 
+/**
+ * If the sun barely reaches `angle` at midnight, the Fajr or Isha of `adhan` diverges by an hour
+ * or more. Returns an angle that the sun then does not reach, so that the high-latitude rule applies.
+ */
+function getStableAngle(angle: number, { sun, latitude }: AdhanInput): number {
+  // The sun's depression at midnight equals its noon altitude at the opposite latitude.
+  const clearance = Math.abs(getNoonAltitude(sun, -latitude) - angle);
+  return clearance < MIN_TWILIGHT_CLEARANCE ? angle + 2 * MIN_TWILIGHT_CLEARANCE : angle;
+}
+
 function createParameters(input: AdhanInput): adhan.CalculationParameters {
   const parameters = ADHAN_METHODS[input.method]();
+  parameters.fajrAngle = getStableAngle(parameters.fajrAngle, input);
+  parameters.ishaAngle = getStableAngle(parameters.ishaAngle, input);
   parameters.madhab = input.asrSchool === 'hanafi' ? adhan.Madhab.Hanafi : adhan.Madhab.Shafi;
   parameters.polarCircleResolution = adhan.PolarCircleResolution.AqrabBalad;
   // `adhan` applies its rule at every latitude. The middle of the night never overrides a true time.

@@ -104,6 +104,12 @@ describe('high latitudes', () => {
     expect(gap).toBeGreaterThan(120 * MINUTE);
   });
 
+  test('keeps Isha steady on the day that the sun barely reaches its angle', () => {
+    const vibble = { ...BERLIN, countryCode: 'SE', latitude: 57.605, longitude: 18.256 };
+    const change = calculate(vibble, '2027-08-11').isha - calculate(vibble, '2027-08-10').isha;
+    expect(Math.abs(change / MINUTE - 1440)).toBeLessThanOrEqual(3);
+  });
+
   test('ignores a rule that was chosen for another latitude', () => {
     expect(calculate(KABUL, '2027-06-21', { highLatitudeRule: 'seventhOfNight' })).toEqual(
       calculate(KABUL, '2027-06-21'),
