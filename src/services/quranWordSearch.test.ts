@@ -18,6 +18,17 @@ test('finds an Arabic phrase typed without vowels or hamza', async () => {
   expect(await findVerseKeys('لا تاخذه سنه ولا نوم')).toEqual(['2:255']);
 });
 
+test.each([
+  ['السموات والأرض', '2:33'],
+  ['الرحمان الرحيم', '1:3'],
+  ['رؤوف رحيم', '9:128'],
+  ['مسؤولا', '17:34'],
+  ['ياأيها الذين', '2:104'],
+  ['Ramadan', '2:185'],
+])('finds "%s", which the text spells differently', async (query, verseKey) => {
+  expect(await findVerseKeys(query)).toContain(verseKey);
+});
+
 test.each(['hafs', 'hafsBold', 'simple'])('finds a verse pasted from the %s text', async fontId => {
   const { verses } = await loadSurahText(content, 2, fontId);
   expect(await findVerseKeys(verses[281].text)).toEqual(['2:282']);

@@ -4,13 +4,17 @@ import type { SearchCorpus } from '../features/quranSearch/searchCorpus';
 import {
   checkWordQuery,
   findMatchingVerses,
+  listQuerySpellings,
   selectSearchSources,
 } from '../features/quranSearch/wordSearch';
 import type { ContentService } from './content';
 import { loadSearchCorpus } from './quranContent';
 
-/** `verseIndexes` are ranked; convert each with `getVerseAtIndex` when its row is shown. */
-export type WordSearchResult = { sourceId: SearchSourceId; verseIndexes: number[] };
+/**
+ * `query` is the spelling that found the verses. `verseIndexes` are ranked; convert each with
+ * `getVerseAtIndex` when its row is shown.
+ */
+export type WordSearchResult = { query: string; sourceId: SearchSourceId; verseIndexes: number[] };
 
 export type WordSearch = (query: string, translationId: TranslationId) => Promise<WordSearchResult>;
 
@@ -23,11 +27,13 @@ export function createWordSearch(content: ContentService): WordSearch {
     for (const sourceId of sourceIds) {
       const corpus = corpora.get(sourceId) ?? (await loadSearchCorpus(content, sourceId));
       corpora.set(sourceId, corpus);
-      const verseIndexes = findMatchingVerses(corpus, query);
-      if (verseIndexes.length > 0) {
-        return { sourceId, verseIndexes };
+      for (const spelling of listQuerySpellings(query)) {
+        const verseIndexes = findMatchingVerses(corpus, spelling);
+        if (verseIndexes.length > 0) {
+          return { query: spelling, sourceId, verseIndexes };
+        }
       }
     }
-    return { sourceId: sourceIds[0] ?? translationId, verseIndexes: [] };
+    return { query, sourceId: sourceIds[0] ?? translationId, verseIndexes: [] };
   };
 }

@@ -67,6 +67,8 @@ describe('search', () => {
     ['東京', 'Tokyo', 'JP'],
     ['ろんどん', 'London', 'GB'],
     ['london', 'London', 'GB'],
+    ['İstanbul Kadıköy', 'Kadıköy', 'TR'],
+    ['ankara/çankaya', 'Çankaya', 'TR'],
     ['Van, Turkey', 'Van', 'TR'],
     ['London, Kanada', 'London', 'CA'],
   ])('finds "%s" as %s in %s', async (text, name, countryCode) => {

@@ -16,12 +16,15 @@ export type TownResult = TownEntry & { displayName: string };
 /** A way to read the typed text: a town's name, and optionally its region or country. */
 export type TownQuery = { name: string; area: string };
 
-/** Reads "Kale Denizli" as one name, and then as Kale in Denizli. A comma marks the split. */
+/**
+ * Reads "Kale Denizli" as one name, then as Kale in Denizli, then as Denizli in Kale: Turkish and
+ * Japanese name the region first. A comma marks the split.
+ */
 export function listTownQueries(text: string): TownQuery[] {
   const trimmed = text.trim();
   const [, name, area] = /^(.+?)[,،、/](.+)$/.exec(trimmed) ?? /^(.+)\s(.+)$/.exec(trimmed) ?? [];
   const wholeQuery = { name: trimmed, area: '' };
-  return name && area ? [wholeQuery, { name, area }] : [wholeQuery];
+  return name && area ? [wholeQuery, { name, area }, { name: area, area: name }] : [wholeQuery];
 }
 
 /** Whether the entry's region, or its country in any language, has a name that passes `isMatch`. */

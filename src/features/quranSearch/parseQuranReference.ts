@@ -60,7 +60,7 @@ function findRangeProblem(reference: QuranReference): RangeProblem | null {
 
 /** Returns what the numbers could mean, whether or not they are in range. */
 function listCandidates(
-  { numbers, kinds, name }: QueryTokens,
+  { numbers, kinds, name, hasDashedNumbers }: QueryTokens,
   nameIndex: NameIndex,
 ): QuranReference[] {
   const [first, second] = numbers;
@@ -70,6 +70,10 @@ function listCandidates(
   const isDivision = kinds.includes('page') || kinds.includes('juz');
   if (second !== undefined) {
     const isNameConsistent = name === '' || resolveSurahName(nameIndex, name).includes(first);
+    // "bakara 285-286" is a range of verses, and the reference is its first one.
+    if (hasDashedNumbers && !isNameConsistent) {
+      return listCandidates({ numbers: [first], kinds, name, hasDashedNumbers }, nameIndex);
+    }
     const isVerseFirst = kinds[0] === 'verse' && kinds[1] === 'surah';
     const [surah, verse] = isVerseFirst ? [second, first] : [first, second];
     return isNameConsistent && !isDivision ? [{ type: 'verse', surah, verse }] : [];

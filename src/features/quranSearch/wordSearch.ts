@@ -15,6 +15,16 @@ export const ARABIC_LETTER = /[\u0621-\u064a]/;
 const KANJI = /[\u4e00-\u9fff]/;
 const LATIN_START = /^[a-z0-9]/;
 
+/** Common spellings of words that some searched texts write differently, each with that form. */
+const OTHER_SPELLINGS = [
+  ['السموات', 'السماوات'],
+  ['الرحمان', 'الرحمن'],
+  ['رؤوف', 'رءوف'],
+  ['مسؤول', 'مسئول'],
+  ['ياأيها', 'يا أيها'],
+  ['ramadan', 'ramadhan'],
+] as const;
+
 export function foldText(text: string): string {
   return foldCharacters(text).replace(SEPARATORS, ' ');
 }
@@ -40,6 +50,16 @@ export function checkWordQuery(query: string): 'valid' | 'tooShort' | 'tooLong' 
   }
   const foldedQuery = foldText(query).trim();
   return foldedQuery.length >= 2 || KANJI.test(foldedQuery) ? 'valid' : 'tooShort';
+}
+
+/** Returns the queries to try in order: `query`, then its other spelling if it has one. */
+export function listQuerySpellings(query: string): string[] {
+  const foldedQuery = foldText(query);
+  const respelledQuery = OTHER_SPELLINGS.reduce(
+    (text, [typed, other]) => text.replaceAll(foldText(typed), foldText(other)),
+    foldedQuery,
+  );
+  return respelledQuery === foldedQuery ? [query] : [query, respelledQuery];
 }
 
 /** Returns the texts to try in order. The Uthmani text serves verses pasted in that spelling. */

@@ -10,14 +10,12 @@ import { useServices } from '../../hooks/useServices';
 import { useTranslationChoice } from '../../hooks/useTranslationChoice';
 import { createWordSearch, type WordSearchResult } from '../../services/quranWordSearch';
 
-/** `query` is the one that found these verses, which can be older than the typed one. */
-export type WordMatches = WordSearchResult & { query: string };
-
 export type QuranSearch = {
   /** The typed text, once the search has caught up with it. */
   query: string;
   references: ReferenceSearchResult;
-  words: UseQueryResult<WordMatches>;
+  /** Its data can belong to an older query than the typed one. */
+  words: UseQueryResult<WordSearchResult>;
 };
 
 export function useQuranSearch(typedText: string, nameIndex: NameIndex): QuranSearch {
@@ -32,7 +30,7 @@ export function useQuranSearch(typedText: string, nameIndex: NameIndex): QuranSe
   const wordQuery = isNumeric ? '' : query;
   const words = useQuery({
     queryKey: ['quranWordSearch', wordQuery, translationId],
-    queryFn: async () => ({ ...(await searchWords(wordQuery, translationId)), query: wordQuery }),
+    queryFn: () => searchWords(wordQuery, translationId),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
