@@ -35,9 +35,10 @@ const SIMPLE_SPLITS: Record<string, number> = {
   '41:51': 6,
   '45:33': 1,
   '63:10': 2,
+  '72:16': 2,
 };
 
-const SIMPLE_MERGED_WORDS: Record<string, number> = { ...MERGED_WORDS, '20:94': 2 };
+const SIMPLE_MERGED_WORDS: Record<string, number> = { ...MERGED_WORDS, '20:94': 2, '72:16': 1 };
 
 export function readSourceText(fontId: QuranFontId): string[] {
   return readPackageJson(TEXT_FILES[fontId]);

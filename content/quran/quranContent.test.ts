@@ -36,6 +36,12 @@ const loadAllVerses = async fontId =>
 const expandPassages = passages =>
   passages.flatMap(passage => Array(passage.lastVerse - passage.firstVerse + 1).fill(passage.text));
 
+test('the simple text of 72:16 ends its first word where the Hafs text does', async () => {
+  const { verses } = await loadSurahText(content, 72, 'simple');
+  const letters = splitVerseWords(verses[15]).map(word => word.text.replace(/[^ء-ي]/g, ''));
+  expect(letters.slice(0, 2)).toEqual(['وأنلو', 'استقاموا']);
+});
+
 describe.each(QURAN_FONT_IDS)('text in the font %s', fontId => {
   let verses;
   beforeAll(async () => {
