@@ -1,8 +1,28 @@
-import { ports } from '../dev/testing/admin';
+import { collections, ports } from '../dev/testing/admin';
 import { createTestUser, createUniqueEmail, TEST_PASSWORD } from '../dev/testing/createTestUser';
+import { waitUntil } from '../dev/testing/waitUntil';
 import { createFamily, createFamilyWithJuz5 } from './support/groupSteps';
 import { openPhone } from './support/openPhone';
 import { PREVIEW_URL } from './support/Phone';
+
+async function signOut(phone) {
+  await phone.press('More', 'tab');
+  await phone.press('Sign out');
+  await phone.press('Sign out');
+  await phone.waitForControl('Create account');
+}
+
+async function readPushToken({ userId }) {
+  return (await collections.users().doc(userId).get()).get('pushToken');
+}
+
+/** Signs in and waits until the phone has saved its push token. */
+async function openRegisteredPhone(user) {
+  const phone = await openPhone({ user });
+  const pushToken = await phone.page.evaluate(() => window.halqa.services.push.register());
+  await waitUntil(async () => (await readPushToken(user)) === pushToken);
+  return { phone, pushToken };
+}
 
 test('acceptance check 1: a new user who picks Turkish lands on a Turkish Home with no groups', async () => {
   const phone = await openPhone();
@@ -65,13 +85,30 @@ test('signing out leaves nothing of the account on the phone', async () => {
   const phone = await openPhone({ user: member });
   await phone.waitForText('0 of 20 pages');
 
-  await phone.press('More', 'tab');
-  await phone.press('Sign out');
-  await phone.press('Sign out');
-  await phone.waitForControl('Create account');
+  await signOut(phone);
 
   const storedText = await phone.page.evaluate(() => JSON.stringify({ ...sessionStorage }));
   expect(storedText).not.toMatch(new RegExp(`${member.userId}|Hasan|Family hatim`));
+});
+
+test("signing out clears the phone's push token", async () => {
+  const user = await createTestUser();
+  const { phone } = await openRegisteredPhone(user);
+
+  await signOut(phone);
+
+  await waitUntil(async () => (await readPushToken(user)) === null);
+  expect(await readPushToken(user)).toBeNull();
+});
+
+test("signing out keeps the push token of the account's other phone", async () => {
+  const user = await createTestUser();
+  const first = await openRegisteredPhone(user);
+  const second = await openRegisteredPhone(user);
+
+  await signOut(first.phone);
+
+  expect(await readPushToken(user)).toBe(second.pushToken);
 });
 
 test('choosing Arabic mirrors the layout without a restart', async () => {
