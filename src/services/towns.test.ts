@@ -69,6 +69,7 @@ describe('search', () => {
     ['london', 'London', 'GB'],
     ['İstanbul Kadıköy', 'Kadıköy', 'TR'],
     ['ankara/çankaya', 'Çankaya', 'TR'],
+    ['KONYA MERKEZ', 'Konya', 'TR'],
     ['Van, Turkey', 'Van', 'TR'],
     ['London, Kanada', 'London', 'CA'],
   ])('finds "%s" as %s in %s', async (text, name, countryCode) => {

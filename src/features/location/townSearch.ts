@@ -8,6 +8,8 @@ const MAX_MATCH_COUNT = 200;
 const MIN_INFIX_LENGTH = 3;
 /** A search with fewer results than this also looks for misspellings. */
 const ENOUGH_RESULT_COUNT = 5;
+/** Turkish addresses call a province's central district "Konya Merkez". */
+const CENTRE_SUFFIX = /[\s,/]+merkez[iİ]?$/i;
 const LATIN_START = /^[a-z]/;
 
 /** `displayName` is an alternate name if the user typed it in full or in another script. */
@@ -21,7 +23,7 @@ export type TownQuery = { name: string; area: string };
  * Japanese name the region first. A comma marks the split.
  */
 export function listTownQueries(text: string): TownQuery[] {
-  const trimmed = text.trim();
+  const trimmed = text.trim().replace(CENTRE_SUFFIX, '');
   const [, name, area] = /^(.+?)[,،、/](.+)$/.exec(trimmed) ?? /^(.+)\s(.+)$/.exec(trimmed) ?? [];
   const wholeQuery = { name: trimmed, area: '' };
   return name && area ? [wholeQuery, { name, area }, { name: area, area: name }] : [wholeQuery];

@@ -12,6 +12,10 @@ describe('parseQuranReference', () => {
     expect(parseQuranReference('٨:٥', nameIndex)).toEqual([{ type: 'verse', surah: 8, verse: 5 }]);
   });
 
+  test.each(['S. 45', 'ص 45'])('offers the page first for the abbreviation in "%s"', query => {
+    expect(parseQuranReference(query, nameIndex)[0]).toEqual({ type: 'page', page: 45 });
+  });
+
   test.each([
     '2:255',
     '２：２５５',

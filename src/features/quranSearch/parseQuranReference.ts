@@ -25,6 +25,8 @@ export type ReferenceSearchResult = { matches: QuranReference[]; problems: Range
 
 /** A longer query is no reference; it is left to word search. */
 const MAX_REFERENCE_LENGTH = 100;
+/** Arabic, and German or Turkish. Each can also begin a surah's name. */
+const PAGE_ABBREVIATIONS = ['ص', 's'];
 const MAX_NUMBERS = { surah: SURAH_COUNT, page: PAGE_COUNT, juz: JUZ_COUNT };
 
 export function getFirstVerse(reference: QuranReference): VerseKey {
@@ -87,8 +89,9 @@ function listCandidates(
             : []),
           { type: 'verse', surah, verse: first },
         ]);
-    // The letter sad names surah 38 and abbreviates "page" in Arabic.
-    return name === 'ص' && kinds.length === 0 ? [{ type: 'page', page: first }, ...verses] : verses;
+    return PAGE_ABBREVIATIONS.includes(name) && kinds.length === 0
+      ? [{ type: 'page', page: first }, ...verses]
+      : verses;
   }
   const candidates: QuranReference[] = [
     { type: 'surah', surah: first },
