@@ -98,6 +98,25 @@ test('sharing out to everyone without a part passes over a member who has one', 
   await phone.waitForControl('Juz 30, Taken, You');
 });
 
+test('parts that the creator shares out to another member stay off the creator’s Home', async () => {
+  const { creator } = await createFamily(users => ({
+    getHolding: ({ index }) => (index === 5 ? { holder: users.creator } : null),
+  }));
+  const phone = await openGroupAs(creator);
+
+  await phone.press('Group options');
+  await phone.press('Share out evenly');
+  await phone.press(/^Everyone without a part/, 'checkbox');
+  await phone.press('Share out to 1 member');
+  await phone.waitForControl('Juz 30, Taken, Hasan');
+  await phone.press('Back');
+
+  await phone.waitForControl(/^Your part/i);
+  expect(await phone.getByRole('button', /^Your part/i).allInnerTexts()).toEqual([
+    expect.stringContaining('Juz 5'),
+  ]);
+});
+
 test('the creator joins the ranges of a split juz again', async () => {
   const { creator } = await createFamily(() => ({ splitMode: 'pageRange', pagesPerUnit: 10 }));
   const phone = await openJuzAs(creator, 5);

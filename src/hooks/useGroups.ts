@@ -57,14 +57,20 @@ export function useUnits(groupId: string): LiveQuery<DisplayedUnit[]> {
 
 /**
  * The user's open units in all groups, with queued pages applied. Filter by `status`: a unit that
- * was just finished or released stays until the next snapshot.
+ * was just finished stays until the next snapshot.
  */
 export function useMyUnits(): LiveQuery<DisplayedUnit[]> {
   const { groups } = useServices();
   const { userId } = useSession();
-  return useDisplayedUnits(MY_OPEN_UNITS_KEY, observer =>
+  const query = useDisplayedUnits(MY_OPEN_UNITS_KEY, observer =>
     groups.watchMyOpenUnits(userId, observer),
   );
+  // The cache also receives the units that the user's calls gave to other members.
+  const data = useMemo(
+    () => query.data?.filter(unit => unit.holderId === userId),
+    [query.data, userId],
+  );
+  return { ...query, data };
 }
 
 export type GroupWithUnits = { group: Group; units: DisplayedUnit[] };
