@@ -68,6 +68,12 @@ describe('removeMember', () => {
     expect(await readMembers(nextRound.groupId)).toHaveLength(2);
   });
 
+  test('also removes them from a completed round, which holds the current code', async () => {
+    ({ groupId } = await createTestGroup({ creator, members: [member], closingHolder: creator }));
+    await remove(await call(creator, 'startNextRound', { groupId }));
+    expect(await readMembers(groupId)).toMatchObject([{ userId: creator.userId }]);
+  });
+
   test('refuses the creator as the target', async () => {
     await expect(remove({ userId: creator.userId })).rejects.toMatchObject({
       reason: 'invalidInput',

@@ -7,7 +7,10 @@ import { readGroupAsCreator } from '../groups/readMembership';
 import { listJoinedRoundIds } from '../rounds/readRounds';
 import { endMembership } from './endMembership';
 
-/** Removes a member from the group and from the caller's other active rounds, and bans them. */
+/**
+ * Removes a member from the group and from the caller's other rounds, and bans them. Completed rounds
+ * are included, because their members can read the series' invite code and inherit the creator role.
+ */
 export const removeMember = createCallable(removeMemberSchema, async (input, caller) => {
   const { groupId, userId, keepFinishedUnits = false } = input;
   const { seriesId } = (await readGroupAsCreator(groupId, caller.userId)).data;
@@ -23,7 +26,7 @@ export const removeMember = createCallable(removeMemberSchema, async (input, cal
 
   const rounds = await readDocuments(...roundIds.map(id => collections.groups().doc(id)));
   for (const round of rounds) {
-    if (round?.data.status !== 'active' || round.data.creatorId !== caller.userId) continue;
+    if (round?.data.creatorId !== caller.userId) continue;
     if (round.id !== groupId) await endMembership(round.id, userId, { isBanned: true });
   }
   // Last, so that after an interruption the creator still sees the member and can try again.
