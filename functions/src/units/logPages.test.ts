@@ -104,6 +104,15 @@ test('an undo adds no reading date', async () => {
   expect(await readDates()).toBeUndefined();
 });
 
+test.each([{ pageDelta: 3 }, { pagesRead: 13 }])(
+  'a queued %j counts for its date after the creator has freed the unread pages',
+  async change => {
+    await creator.call('releaseUnit', { groupId, unitId, keepPagesRead: true });
+    await send(createLog(change));
+    expect(await readDates()).toEqual([localDate]);
+  },
+);
+
 test('a log with no unit counts once for the day', async () => {
   const log = { operationId: 'alone', localDate, pageDelta: 4 };
   expect([await send(log), await send(log)]).toEqual([{ units: [] }, { units: [] }]);

@@ -21,7 +21,8 @@ const RECENT_OPERATION_COUNT = 10;
 const MAX_READING_DATE_COUNT = 30_000;
 
 type UnitLogInput = Extract<LogPagesInput, { unitId: string }>;
-type LogEffect = ChangedUnits & Pick<ReadingLogDocument, 'groupId' | 'unitId' | 'pages'>;
+type LogEffect = ChangedUnits &
+  Pick<ReadingLogDocument, 'groupId' | 'unitId' | 'pages'> & { isReadingDate: boolean };
 
 async function stageUnitProgress(
   batch: WriteBatch,
@@ -40,8 +41,12 @@ async function stageUnitProgress(
   const units = stageUnitChanges(batch, group, [{ unit, parts: [nextUnit] }]);
   // A member who left and joined again still holds the units that they finished earlier.
   if (!member.data.heldUnitIds.includes(unit.id)) stageHeldUnitIds(batch, member, units);
-  const pages = unit.data.guestName === null ? nextUnit.pagesRead - unit.data.pagesRead : 0;
-  return { groupId: group.id, unitId: unit.id, pages, units };
+  const isOwnReading = unit.data.guestName === null;
+  const pages = isOwnReading ? nextUnit.pagesRead - unit.data.pagesRead : 0;
+  // Before clamping: a release may have shortened the unit while the log was queued.
+  const pageDelta = 'pageDelta' in input ? input.pageDelta : input.pagesRead - unit.data.pagesRead;
+  const isReadingDate = isOwnReading && pageDelta > 0;
+  return { groupId: group.id, unitId: unit.id, pages, units, isReadingDate };
 }
 
 /** Returns the current state of the unit that `log` counted, if its author may still see it. */
@@ -62,15 +67,15 @@ export const logPages = createCallable(logPagesSchema, async (input, { userId })
     const [countedLog, summary] = await readDocuments(logRef, summaryRef);
     if (countedLog) return readLoggedUnit(countedLog.data);
 
-    const { units, ...effect } =
+    const { units, isReadingDate, ...effect } =
       'unitId' in input
         ? await stageUnitProgress(batch, input, userId)
-        : { units: [], groupId: null, unitId: null, pages: input.pageDelta };
+        : { units: [], groupId: null, unitId: null, pages: input.pageDelta, isReadingDate: true };
     // localDate is not compared with the server's clock: a wrong phone clock must not lose pages.
     batch.create(logRef, { ...effect, userId, date: input.localDate, createdAt: Timestamp.now() });
     // A known date is not written again, so that the badge trigger runs once a day.
     const knownDates = summary?.data.readingDates ?? [];
-    const isNewDate = effect.pages > 0 && !knownDates.includes(input.localDate);
+    const isNewDate = isReadingDate && !knownDates.includes(input.localDate);
     if (isNewDate && knownDates.length < MAX_READING_DATE_COUNT) {
       const readingDates = FieldValue.arrayUnion(input.localDate);
       batch.set(summaryRef, { readingDates }, { merge: true });
