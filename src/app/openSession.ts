@@ -1,6 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import { getErrorReason } from '../features/errors/AppError';
-import type { PageLogEntry } from '../features/pageLog/pageLogEntries';
+import { isOwnReading, type PageLogEntry } from '../features/pageLog/pageLogEntries';
 import type { Session } from '../hooks/useSession';
 import type { Account } from '../services/accounts';
 import { createAccountStorage } from '../services/accountStorage';
@@ -33,7 +33,7 @@ export async function openSession(
 
   function reportRefusal(entry: PageLogEntry, error: unknown): void {
     const cause = i18n.t(`errors:${getErrorReason(error)}`);
-    const isStillCounted = entry.unit !== null && entry.pageCount > 0;
+    const isStillCounted = entry.unit !== null && isOwnReading(entry);
     showToast(isStillCounted ? i18n.t('groups:logRefused', { cause }) : cause, 'error');
   }
 

@@ -1,3 +1,4 @@
+import { createUnitLog } from '../pageLog/pendingProgress';
 import { listEntryDates, mergeDates } from './readingDates';
 
 test('a queued log counts for its own date, and an undo for none', () => {
@@ -6,6 +7,12 @@ test('a queued log counts for its own date, and an undo for none', () => {
     { localDate: '2027-01-10', pageCount: -1 },
   ];
   expect(listEntryDates(entries)).toEqual(['2027-01-09']);
+});
+
+test('a page logged for a guest counts for no date', () => {
+  const unit = { startPage: 82, endPage: 101, pagesRead: 0, guestName: 'Zehra' };
+  const entry = { ...createUnitLog(unit, { pageDelta: 1 }), localDate: '2027-01-10' };
+  expect(listEntryDates([entry])).toEqual([]);
 });
 
 test('a new date is added once', () => {

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
-import type { PageLogEntry } from '../pageLog/pageLogEntries';
+import { isOwnReading, type PageLogEntry } from '../pageLog/pageLogEntries';
 import type { BadgeAwards } from './badges';
 
 /** The documents of `users/{uid}/habits`, which only the server writes. */
@@ -14,9 +14,8 @@ export function mergeDates(
   return merged.size === readingDates.length ? readingDates : [...merged];
 }
 
-/** An undo, which has a negative `pageCount`, does not make its date a reading date. */
 export function listEntryDates(entries: PageLogEntry[]): CalendarDate[] {
-  return entries.filter(entry => entry.pageCount > 0).map(entry => entry.localDate);
+  return entries.filter(isOwnReading).map(entry => entry.localDate);
 }
 
 export function addReadingDates(

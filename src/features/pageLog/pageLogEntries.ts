@@ -13,6 +13,8 @@ export const pageLogEntrySchema = z.object({
   pageCount: z.int(),
   /** The absolute count to set, after a typed number or "finished"; otherwise null. */
   pagesRead: z.int().nullable(),
+  /** True for pages that the creator logs on behalf of a guest. */
+  isForGuest: z.boolean().optional(),
 });
 
 export type PageLogEntry = z.infer<typeof pageLogEntrySchema>;
@@ -20,6 +22,11 @@ export type PageLog = Omit<PageLogEntry, 'operationId' | 'localDate'>;
 
 export function createSoloLog(pageCount: number): PageLog {
   return { unit: null, pageCount, pagesRead: null };
+}
+
+/** Neither an undo nor a guest's pages make the log's date a reading date of the user. */
+export function isOwnReading({ pageCount, isForGuest }: PageLog): boolean {
+  return pageCount > 0 && !isForGuest;
 }
 
 export function getPageChange({ pageCount, pagesRead }: PageLog): PageChange {
@@ -68,7 +75,7 @@ export function replaceRefusedEntry(
   refused: PageLogEntry,
 ): PageLogEntry[] {
   const remaining = entries.filter(entry => entry !== refused);
-  if (!refused.unit || refused.pageCount <= 0) return remaining;
+  if (!refused.unit || !isOwnReading(refused)) return remaining;
   const operationId = `${refused.operationId}-solo`;
   return [{ ...refused, ...createSoloLog(refused.pageCount), operationId }, ...remaining];
 }

@@ -33,6 +33,7 @@ export function createUnitLog(unit: Unit, change: PageChange): PageLog | null {
     unit: { groupId: unit.groupId, unitId: unit.id },
     pageCount: pagesRead - unit.pagesRead,
     pagesRead: 'pagesRead' in change ? pagesRead : null,
+    isForGuest: !!unit.guestName,
   };
 }
 
