@@ -45,6 +45,19 @@ test('a change reaches the other active rounds, except for the due date', async 
   });
 });
 
+test('the creator of only an earlier round cannot make the series public', async () => {
+  ({ groupId } = await createTestGroup({
+    creator,
+    members: [stranger],
+    dueDate: SETTINGS.dueDate,
+  }));
+  await call(creator, 'startNextRound', { groupId });
+  await call(creator, 'leaveGroup', { groupId });
+  await expect(call(stranger, 'updateGroup', { groupId, ...SETTINGS })).rejects.toMatchObject({
+    reason: 'notCreator',
+  });
+});
+
 test('turning a group private voids its code', async () => {
   await update({ visibility: 'private' });
   await expect(join(inviteCode)).rejects.toMatchObject({ reason: 'inviteCodeNotFound' });
