@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/atoms/Card';
 import { PageTitle } from '../../components/molecules/PageTitle';
 import { QueryView } from '../../components/molecules/QueryView';
@@ -10,12 +11,15 @@ import { CLOSING_PASSAGES, type PassageReference } from '../../features/quran/qu
 import { useGroup } from '../../hooks/useGroups';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useQuotation } from '../../hooks/useQuotation';
+import { spacing } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 
 function PassageCard({ reference }: { reference: PassageReference }): ReactElement {
+  const { isLargeText } = useTheme();
   return (
     <QueryView query={useQuotation(reference)} skeletonHeights={[220]}>
       {quotation => (
-        <Card>
+        <Card style={isLargeText && styles.wideCard}>
           <QuotationText quotation={quotation} />
         </Card>
       )}
@@ -39,3 +43,7 @@ export function ClosingPrayerScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  wideCard: { paddingHorizontal: spacing.xs },
+});

@@ -26,7 +26,9 @@ export function CompletionSummary({ group, units }: GroupWithUnits): ReactElemen
     ) + 1;
   const facts = [
     t('readerCount', { count: countReaders(units) }),
-    group.type === 'quran' && t('groupTools:pageCount', { count: group.totalPages }),
+    group.type === 'quran' &&
+      !isLargeText &&
+      t('groupTools:pageCount', { count: group.totalPages }),
     t('habits:dayCount', { count: dayCount }),
   ];
 

@@ -17,13 +17,15 @@ import { MemberAvatars } from './MemberAvatars';
 type Props = { group: Group; indexes: IndexProgress[]; pagesRead: number };
 
 const MAX_DETAIL_SCALE = 1.5;
-const MIN_WIDTH_WITH_RING = 300;
+/** The ring with its gap and the paddings of the screen and the card. */
+const RING_ROW_WIDTH = 224;
+const MIN_TEXT_WIDTH = 125;
 
 /** Where the text does not fit beside the ring, the percent replaces the ring. */
 export function GroupHero({ group, indexes, pagesRead }: Props): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const { fontScale } = useTheme();
-  const hasRing = useWindowDimensions().width >= MIN_WIDTH_WITH_RING * fontScale;
+  const hasRing = useWindowDimensions().width >= RING_ROW_WIDTH + MIN_TEXT_WIDTH * fontScale;
   const { getDueText } = useGroupText();
   const today = useToday();
   const progress = { pagesRead, totalPages: group.totalPages };
