@@ -95,7 +95,7 @@ export const jawshan = defineCatalogue({
     previousSection: 'Vorheriger Abschnitt',
     nextSection: 'Nächster Abschnitt',
     textSettings: 'Darstellung',
-    textSize: 'Schriftgröße',
+    textSize: 'Textgröße',
     transliteration: 'Umschrift',
     translation: 'Übersetzung',
     machineMade:

@@ -64,7 +64,6 @@ export const quran = defineCatalogue({
     zoomOut: 'Zoom out',
     mushafHint: 'Tap a verse for its translation and commentary.',
     toNextSurah: 'Next surah',
-    chooseSurah: 'Choose a surah',
   },
   tr: {
     startReading: 'Okumaya başla',
@@ -129,7 +128,6 @@ export const quran = defineCatalogue({
     zoomOut: 'Uzaklaştır',
     mushafHint: 'Meal ve tefsir için bir ayete dokunun.',
     toNextSurah: 'Sonraki sure',
-    chooseSurah: 'Sure seç',
   },
   ar: {
     startReading: 'ابدأ القراءة',
@@ -202,7 +200,6 @@ export const quran = defineCatalogue({
     zoomOut: 'تصغير',
     mushafHint: 'اضغط على آية لعرض تفسيرها.',
     toNextSurah: 'السورة التالية',
-    chooseSurah: 'اختر سورة',
   },
   de: {
     startReading: 'Jetzt lesen',
@@ -251,7 +248,7 @@ export const quran = defineCatalogue({
     lightTheme: 'Hell',
     sepiaTheme: 'Sepia',
     darkTheme: 'Dunkel',
-    textSize: 'Schriftgröße',
+    textSize: 'Textgröße',
     font: 'Schrift',
     hafsFont: 'Medina',
     hafsBoldFont: 'Fett',
@@ -268,7 +265,6 @@ export const quran = defineCatalogue({
     zoomOut: 'Verkleinern',
     mushafHint: 'Tippe auf einen Vers für Übersetzung und Tafsir.',
     toNextSurah: 'Nächste Sure',
-    chooseSurah: 'Sure wählen',
   },
   es: {
     startReading: 'Empezar a leer',
@@ -333,7 +329,6 @@ export const quran = defineCatalogue({
     zoomOut: 'Alejar',
     mushafHint: 'Toca una aleya para ver su traducción y su tafsir.',
     toNextSurah: 'Siguiente sura',
-    chooseSurah: 'Elegir una sura',
   },
   ja: {
     startReading: '読み始める',
@@ -397,6 +392,5 @@ export const quran = defineCatalogue({
     zoomOut: '縮小する',
     mushafHint: '節をタップすると翻訳と注釈が表示されます。',
     toNextSurah: '次の章へ',
-    chooseSurah: '章を選ぶ',
   },
 });

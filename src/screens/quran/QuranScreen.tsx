@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
+import { Deferred } from '../../components/atoms/Deferred';
 import { Icon } from '../../components/atoms/Icon';
 import { Tappable } from '../../components/atoms/Tappable';
 import { EmptyState } from '../../components/molecules/EmptyState';
@@ -84,25 +85,18 @@ export function QuranScreen(): ReactElement {
 
   return (
     <Screen hasOwnScroll>
-      <ItemList
-        data={lists[listName]}
-        keyExtractor={reference => JSON.stringify(reference)}
-        getItemType={reference => reference.type}
-        renderItem={renderRow}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Bookmark}
-            title={t('noBookmarksTitle')}
-            message={t('noBookmarks')}
-            action={{
-              label: t('chooseSurah'),
-              variant: 'tonal',
-              onPress: () => setListName('surahs'),
-            }}
-          />
-        }
-      />
+      <Deferred>
+        <ItemList
+          data={lists[listName]}
+          keyExtractor={reference => JSON.stringify(reference)}
+          getItemType={reference => reference.type}
+          renderItem={renderRow}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
+            <EmptyState icon={Bookmark} title={t('noBookmarksTitle')} message={t('noBookmarks')} />
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

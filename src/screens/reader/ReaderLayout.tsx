@@ -4,7 +4,9 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column } from '../../components/atoms/Column';
+import { Deferred } from '../../components/atoms/Deferred';
 import { IconButton } from '../../components/atoms/IconButton';
+import { LazyMount } from '../../components/atoms/LazyMount';
 import { MiniPlayer } from '../../components/organisms/MiniPlayer';
 import { Screen } from '../../components/organisms/Screen';
 import { getJuzOfPage } from '../../features/quran/juzPages';
@@ -80,23 +82,29 @@ export function ReaderLayout(props: Props): ReactElement {
 
   return (
     <Screen header={header} hasOwnScroll>
-      {mode === 'mushaf' ? (
-        <MushafReader
-          {...viewProps}
-          selectedVerse={isOpen ? selection : null}
-          isToolbarOptional={partBar !== undefined}
-        />
-      ) : (
-        <TextReader {...viewProps} />
-      )}
+      <Column isFlexible>
+        <Deferred>
+          {mode === 'mushaf' ? (
+            <MushafReader
+              {...viewProps}
+              selectedVerse={isOpen ? selection : null}
+              isToolbarOptional={partBar !== undefined}
+            />
+          ) : (
+            <TextReader {...viewProps} />
+          )}
+        </Deferred>
+      </Column>
       {partBar !== undefined && <Column style={styles.partBar}>{partBar}</Column>}
       <MiniPlayer style={styles.player} />
-      <ReaderSettingsSheet
-        isOpen={settingsSheet.isOpen}
-        onClose={settingsSheet.close}
-        mode={mode}
-        onModeChange={onModeChange}
-      />
+      <LazyMount isNeeded={settingsSheet.isOpen}>
+        <ReaderSettingsSheet
+          isOpen={settingsSheet.isOpen}
+          onClose={settingsSheet.close}
+          mode={mode}
+          onModeChange={onModeChange}
+        />
+      </LazyMount>
       {selection && (
         <VerseSheet selection={selection} onSelect={setSelection} isOpen={isOpen} onClose={close} />
       )}
