@@ -104,3 +104,14 @@ test('the recitation is not followed during a drag, and is again 5 seconds after
 
   expect(onFollow.mock.calls).toEqual([[{ surah: 1, verse: 4, words: null }]]);
 });
+
+test('a late scroll event does not return the cursor to the surah that the recitation has left', () => {
+  const { result } = renderHook(() => useReaderCursor({ surah: 2, verse: 286 }), { wrapper });
+
+  act(() => {
+    result.current.controls.trackVerse({ surah: 3, verse: 1 });
+    result.current.controls.trackVerseInSurah({ surah: 2, verse: 286 });
+  });
+
+  expect(result.current.verse).toEqual({ surah: 3, verse: 1 });
+});

@@ -12,6 +12,8 @@ import { useServices } from '../../hooks/useServices';
 export type CursorControls = {
   /** Records a verse that scrolling or the recitation brought into view. */
   trackVerse: (verse: VerseKey) => void;
+  /** Like `trackVerse`, but ignores a late scroll event from a surah that the cursor has left. */
+  trackVerseInSurah: (verse: VerseKey) => void;
   /** Brings a verse into view at the user's request. */
   jumpToVerse: (verse: VerseKey) => void;
   jumpToPage: (page: number) => void;
@@ -32,6 +34,12 @@ const SCROLL_GRACE_MS = 5_000;
 /** A drag that a pinch cancels, or whose list is unmounted, reports no end. */
 const MAX_DRAG_MS = 30_000;
 
+type CursorState = Pick<ReaderCursor, 'verse' | 'jumpCount'>;
+
+function moveCursor(state: CursorState, { surah, verse }: VerseKey): CursorState {
+  return isSameVerse(state.verse, { surah, verse }) ? state : { ...state, verse: { surah, verse } };
+}
+
 /** The verse in view, which both modes share. */
 export function useReaderCursor(initialVerse: VerseKey): ReaderCursor {
   const { clock } = useServices();
@@ -47,11 +55,10 @@ export function useReaderCursor(initialVerse: VerseKey): ReaderCursor {
       setState(({ jumpCount }) => ({ verse, jumpCount: jumpCount + 1 }));
     };
     return {
-      trackVerse: ({ surah, verse }) =>
+      trackVerse: verse => setState(previous => moveCursor(previous, verse)),
+      trackVerseInSurah: verse =>
         setState(previous =>
-          isSameVerse(previous.verse, { surah, verse })
-            ? previous
-            : { ...previous, verse: { surah, verse } },
+          previous.verse.surah === verse.surah ? moveCursor(previous, verse) : previous,
         ),
       jumpToVerse,
       jumpToPage: page => jumpToVerse(getPageVerseRange(page).first),

@@ -60,7 +60,7 @@ export function useVerseScrolling(
         if (!block || block === 'opening' || !box) continue;
         const isLast = index === rows.length - 1;
         if (isLast || box.y >= top - 1 || box.y + box.height - top >= MIN_VISIBLE_HEIGHT) {
-          cursor.controls.trackVerse(getVerseAtFraction(block, (top - box.y) / box.height));
+          cursor.controls.trackVerseInSurah(getVerseAtFraction(block, (top - box.y) / box.height));
           return;
         }
       }
