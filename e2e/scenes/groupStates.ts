@@ -48,5 +48,7 @@ export const runScene: Scene = async capture => {
     await phone.openLink('halqa://groups/other_1');
     await phone.getByText('1 member').waitFor({ state: 'hidden' });
     await captureState('group');
+    await phone.openLink('halqa://groups/other_2/completion');
+    await captureState('completion');
   }
 };

@@ -2,6 +2,7 @@ import { AppError } from '../../../src/features/errors/AppError';
 import type { GroupDocument, MemberDocument } from '../database/documents';
 import { readDocuments, type Loaded } from '../database/readDocuments';
 import { collections } from '../database/references';
+import { readLatestRound } from '../rounds/readRounds';
 
 /** Reads a group, which must exist, and the member document of `userId`, which may be missing. */
 export async function readMembership(
@@ -46,6 +47,14 @@ export async function readTargetMember(
 
 export function assertCreator(group: Loaded<GroupDocument>, userId: string): void {
   if (group.data.creatorId !== userId) throw new AppError('notCreator');
+}
+
+/** For settings of the whole series: `userId` may have inherited only the earlier round `group`. */
+export async function assertSeriesCreator(
+  group: Loaded<GroupDocument>,
+  userId: string,
+): Promise<void> {
+  assertCreator((await readLatestRound(group.data.seriesId)) ?? group, userId);
 }
 
 export function assertActive(group: Loaded<GroupDocument>): void {

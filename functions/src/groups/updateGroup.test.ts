@@ -45,7 +45,11 @@ test('a change reaches the other active rounds, except for the due date', async 
   });
 });
 
-test('the creator of only an earlier round cannot make the series public', async () => {
+test.each([
+  ['updateGroup', SETTINGS],
+  ['resetInviteCode', {}],
+  ['readmitMember', { userId: 'removedUser' }],
+])('the creator of only an earlier round cannot change the series with %s', async (name, input) => {
   ({ groupId } = await createTestGroup({
     creator,
     members: [stranger],
@@ -53,7 +57,7 @@ test('the creator of only an earlier round cannot make the series public', async
   }));
   await call(creator, 'startNextRound', { groupId });
   await call(creator, 'leaveGroup', { groupId });
-  await expect(call(stranger, 'updateGroup', { groupId, ...SETTINGS })).rejects.toMatchObject({
+  await expect(call(stranger, name, { groupId, ...input })).rejects.toMatchObject({
     reason: 'notCreator',
   });
 });

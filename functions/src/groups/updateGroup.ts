@@ -3,8 +3,7 @@ import { updateGroupSchema } from '../../../src/features/groups/groupRequests';
 import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
 import { assertDueDateNotPast } from '../dates/serverDates';
-import { readLatestRound } from '../rounds/readRounds';
-import { assertActive, assertCreator, readGroupAsCreator } from './readMembership';
+import { assertActive, assertSeriesCreator, readGroupAsCreator } from './readMembership';
 import { stageSeriesChanges } from './stageSeriesChanges';
 
 /** The due date applies to one round, the visibility to all, the rest to the caller's active ones. */
@@ -14,10 +13,7 @@ export const updateGroup = createCallable(updateGroupSchema, (input, caller) =>
     const group = await readGroupAsCreator(groupId, caller.userId);
     assertActive(group);
     if (dueDate !== group.data.dueDate) assertDueDateNotPast(dueDate);
-    // The caller may have inherited only an earlier round.
-    if (visibility !== group.data.visibility) {
-      assertCreator((await readLatestRound(group.data.seriesId)) ?? group, caller.userId);
-    }
+    if (visibility !== group.data.visibility) await assertSeriesCreator(group, caller.userId);
 
     await stageSeriesChanges(batch, group.data.seriesId, {
       // Any user could read the code while the group was public.
