@@ -29,6 +29,7 @@ describe('the group that a reading of section 5 counts for', () => {
     ['juz 5 of a Quran group', createUnit('quran')],
     ['a completed group', createUnit('completed')],
     ['a section that is done', createUnit('family', { status: 'done' })],
+    ['a section held for a guest', createUnit('family', { guestName: 'Grandmother' })],
     ['another section', createUnit('family', { index: 6 })],
   ])('is none for %s', (_, unit) => {
     expect(findGroupId([unit])).toBeUndefined();

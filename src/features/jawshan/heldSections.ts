@@ -2,9 +2,11 @@ import type { Group } from '../groups/group';
 import { listMyParts, type MyPart } from '../groups/myParts';
 import type { DisplayedUnit } from '../pageLog/pendingProgress';
 
-/** Returns the unread sections that the user holds in active Jawshan groups. */
+/** Returns the unread sections that the user holds in active Jawshan groups, except a guest's. */
 export function listHeldSections(groups: Group[], myUnits: DisplayedUnit[]): MyPart[] {
-  return listMyParts(groups, myUnits).filter(({ group }) => group.type === 'jawshan');
+  return listMyParts(groups, myUnits).filter(
+    ({ group, unit }) => group.type === 'jawshan' && !unit.guestName,
+  );
 }
 
 /** Returns the one part that a reading of `section` counts for, preferring that of `groupId`. */
