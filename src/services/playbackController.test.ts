@@ -128,6 +128,16 @@ describe('continuation', () => {
     expect(visitedVerses).toEqual([first, last, first, last, first]);
   });
 
+  test('the verse after a repeated range does not play while its first surah loads', async () => {
+    const loadTrack = jest.fn(loadFakeTrack);
+    const { playback, advance, player } = await startPlayback('113:1', { loadTrack });
+    const range = { first: toVerse('112:4'), last: toVerse('113:1') };
+    playback.setRepeat({ mode: 'range', range });
+    loadTrack.mockReturnValue(new Promise(() => undefined));
+    await advance(3 * FAKE_VERSE_MS);
+    expect(player.positionMs).toBeLessThan(2 * FAKE_VERSE_MS);
+  });
+
   test('skipping out of a repeated range ends the repeat', async () => {
     const { playback, getState } = await startPlayback('2:5');
     playback.setRepeat({ mode: 'range', range: { first: toVerse('2:4'), last: toVerse('2:5') } });

@@ -142,8 +142,11 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
       pause();
       setState({ sleepTimer: null });
     }
-    // The trailing silence plays on during the load, so the system does not suspend the app.
-    if (next.surah !== verse.surah) return void loadVerse(next);
+    if (next.surah !== verse.surah) {
+      // Only the trailing silence plays on during the load, so the system does not suspend the app.
+      if (verse.verse < getVerseCount(verse.surah)) getPlayer()?.pause();
+      return void loadVerse(next);
+    }
     if (next.verse === verse.verse + 1 && !isSleepDue) publishPosition(currentTrack, positionMs);
     else seekTrack(currentTrack, getVerseStartMs(currentTrack.index, next.verse));
   }
