@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { toLocalDate } from '../features/dates/calendarDate';
-import { advancePlan } from '../features/habits/readingPlan';
+import { advancePlan, undoPlanPage } from '../features/habits/readingPlan';
 import { savePlan, selectPlan, usePlanStore } from '../store/planStore';
 import { useServices } from './useServices';
 
@@ -18,4 +18,14 @@ export function useOnPageRead(): (page: number) => void {
     },
     [clock],
   );
+}
+
+/** Returns the function that the reader calls for a page whose log the user has undone. */
+export function useOnPageUndone(): (page: number) => void {
+  const { clock } = useServices();
+  return page => {
+    const plan = selectPlan(usePlanStore.getState());
+    const changedPlan = plan && undoPlanPage(plan, page);
+    if (changedPlan !== plan) savePlan(changedPlan, clock.now());
+  };
 }

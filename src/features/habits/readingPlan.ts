@@ -90,6 +90,12 @@ export function advancePlan(
   };
 }
 
+/** Marks `page` as unread if it is the last page that advanced `plan`; otherwise returns `plan`. */
+export function undoPlanPage(plan: ReadingPlan, page: number): ReadingPlan {
+  const isLastReadPage = page === plan.nextPage - 1 && page >= plan.startPage;
+  return isLastReadPage ? { ...plan, nextPage: page } : plan;
+}
+
 /** Applies the plan form. Today's progress is kept unless `changes.nextPage` differs. */
 export function revisePlan(
   plan: ReadingPlan | null,

@@ -17,6 +17,7 @@ import {
   type PartAction,
 } from '../../../features/reader/partReading';
 import type { ReaderMode } from '../../../features/reader/position';
+import { useOnPageUndone } from '../../../hooks/useOnPageRead';
 import { usePageLogger } from '../../../hooks/usePageLogger';
 import { useTheme } from '../../../theme/useTheme';
 import { useCountPage } from '../useCountPage';
@@ -33,11 +34,13 @@ export function PartBar({ group, unit, isHolder, cursor, mode }: Props): ReactEl
   const { t } = useTranslation(['quran', 'groups']);
   const { isLargeText } = useTheme();
   const countPage = useCountPage();
+  const onPageUndone = useOnPageUndone();
   const { jumpToPage, jumpToVerse } = cursor.controls;
   const { logChange, confirmation } = usePageLogger(changedUnit => {
     for (let index = unit.pagesRead; index < changedUnit.pagesRead; index++) {
       countPage(unit.startPage + index);
     }
+    if (changedUnit.pagesRead < unit.pagesRead) onPageUndone(getResumePage(changedUnit));
     if (changedUnit.status !== 'done') jumpToPage(getResumePage(changedUnit));
   });
   if (!isHolder) return <Banner message={t('partLost')} />;
