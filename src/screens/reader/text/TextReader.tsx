@@ -33,7 +33,8 @@ export function TextReader({ cursor, isDwellCounted, onSelect }: Props): ReactEl
     hasCommentary: hasNotes && showCommentary,
   };
   const query = useSurahContent(request);
-  usePageDwell(isDwellCounted && query.isSuccess ? cursor.page : null);
+  // The timer runs on during a load, because one page can hold several surahs.
+  usePageDwell(isDwellCounted && !query.isError ? cursor.page : null);
   useRecitationFollower(cursor, highlight => {
     if (highlight.surah !== cursor.verse.surah) cursor.controls.trackVerse(highlight);
   });
