@@ -113,3 +113,13 @@ test('sets no bold weight on a bundled font, which Android would replace with it
     expect(styles.filter(style => style?.fontFamily && style.fontWeight === '700')).toEqual([]);
   });
 });
+
+test('"Show verse" while listening to a part stays in the part', async () => {
+  await launchApp();
+  await signIn();
+  openLink('groups/family');
+  for (const name of [/^Juz 1,/, 'Listen to my part', /^Open the player/, 'Show verse']) {
+    fireEvent.press(await findButton(name));
+  }
+  expect(await findButton('Page read')).toBeTruthy();
+});

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Square from 'lucide-react-native/icons/square';
@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getSurahName } from '../../../features/quran/surahs';
-import { formatVerseKey, type VerseKey } from '../../../features/quran/verses';
+import { formatVerseKey, getPageOfVerse, type VerseKey } from '../../../features/quran/verses';
 import { usePlaybackState, useRecitation } from '../../../hooks/useRecitation';
 import { useRecitationStore } from '../../../store/recitationStore';
 import { spacing } from '../../../theme/spacing';
@@ -51,6 +51,7 @@ function TransportCard({ verse }: { verse: VerseKey }): ReactElement {
 function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement {
   const { t } = useTranslation('recitation');
   const navigation = useNavigation();
+  const { params } = useRoute();
   const { isLargeText } = useTheme();
   const { playback } = useRecitation();
   const reciterId = useRecitationStore(state => state.reciterId);
@@ -59,7 +60,12 @@ function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement 
 
   function openReader(): void {
     onClose();
-    navigation.navigate('Reader', verse, { pop: true });
+    // A part's reader keeps its parameters, or the user's own position would move into the part.
+    if (params && 'unitId' in params) {
+      navigation.navigate('Reader', { page: getPageOfVerse(verse) }, { merge: true });
+    } else {
+      navigation.navigate('Reader', verse, { pop: true });
+    }
   }
 
   return (
