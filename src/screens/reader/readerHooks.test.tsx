@@ -31,6 +31,7 @@ const advanceTime = milliseconds => act(() => jest.advanceTimersByTime(milliseco
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 11, 12) });
   jest.clearAllMocks();
+  jest.spyOn(navigation, 'isFocused').mockReturnValue(true);
   AppState.currentState = 'active';
   useCountedPagesStore.setState({ date: null, pages: [] });
 });
@@ -114,4 +115,17 @@ test('a late scroll event does not return the cursor to the surah that the recit
   });
 
   expect(result.current.verse).toEqual({ surah: 3, verse: 1 });
+});
+
+test('a reader that another screen covers does not follow the recitation', () => {
+  const onFollow = jest.fn();
+  jest.spyOn(navigation, 'isFocused').mockReturnValue(false);
+  setHighlight(null);
+  renderHook(() => useRecitationFollower(useReaderCursor({ surah: 1, verse: 1 }), onFollow), {
+    wrapper,
+  });
+
+  setHighlight({ surah: 36, verse: 1, words: null });
+
+  expect(onFollow).not.toHaveBeenCalled();
 });
