@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { VerseKey } from '../../features/quran/verses';
 import { movePosition } from '../../features/reader/position';
 import { useServices } from '../../hooks/useServices';
@@ -13,10 +13,12 @@ export function OwnReader({ requestedVerse }: { requestedVerse: VerseKey | null 
   const [mode, setMode] = useState(savedPosition.mode);
   const cursor = useReaderCursor(requestedVerse ?? savedPosition);
   const { verse } = cursor;
+  const hasSaved = useRef(false);
 
   useEffect(() => {
     // Merely opening the reader must not outdate a newer position that has yet to sync.
-    if (verse === savedPosition && mode === savedPosition.mode) return;
+    if (!hasSaved.current && verse === savedPosition && mode === savedPosition.mode) return;
+    hasSaved.current = true;
     usePositionStore.setState(position => movePosition(position, verse, mode, clock.now()));
   }, [verse, mode, savedPosition, clock]);
 
