@@ -23,7 +23,8 @@ export function ClosingPrayerCard({ group }: { group: Group }): ReactElement {
 
   function openPrayer(): void {
     if (group.type === 'quran') navigation.navigate('ClosingPrayer', { groupId: group.id });
-    else navigation.navigate('JawshanSection', { section: FINAL_PRAYER_SECTION });
+    else
+      navigation.navigate('JawshanSection', { section: FINAL_PRAYER_SECTION, groupId: group.id });
   }
 
   return (
