@@ -19,10 +19,14 @@ export function createPersistedStore<State extends object>(
   initialState: State,
 ): PersistedStore<State> {
   const store = create<State>()(() => initialState);
+  let stopPreviousSaving: Unsubscribe | undefined;
   const attach: Persistable['attach'] = async (storage, onSaveError) => {
+    // A session that failed to open has not detached its stores.
+    stopPreviousSaving?.();
     const storedState = createStoredValue(storage, format);
     store.setState((await storedState.read()) ?? initialState, true);
     const stopSaving = store.subscribe(state => storedState.write(state).catch(onSaveError));
+    stopPreviousSaving = stopSaving;
     return () => {
       stopSaving();
       store.setState(initialState, true);
