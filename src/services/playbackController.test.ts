@@ -161,6 +161,14 @@ describe('sleep timer', () => {
     expect(player).toMatchObject({ isPlaying: false, positionMs: 0, source: { title: '113' } });
   });
 
+  test('for the end of the surah pauses at the end of a repeated range', async () => {
+    const { playback, advance, player } = await startPlayback('2:10');
+    playback.setRepeat({ mode: 'range', range: { first: toVerse('2:10'), last: toVerse('2:11') } });
+    playback.setSleepTimer('endOfSurah');
+    await advance(5 * FAKE_VERSE_MS);
+    expect(player).toMatchObject({ isPlaying: false, positionMs: 10 * FAKE_VERSE_MS });
+  });
+
   test('is dropped if it expires during a pause', async () => {
     const { playback, advance, getState } = await startPlayback('2:10');
     playback.setSleepTimer({ minutes: 10, deadline: 1_000 });

@@ -5,6 +5,7 @@ import {
   adjustPlanToVerse,
   getAdjacentVerse,
   getFollowingVerse,
+  hasSleepTimerExpired,
   isSleepTimerDue,
   isVerseInRange,
 } from '../features/recitation/playbackPlan';
@@ -122,8 +123,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   function resume(): void {
     const { verse, failure, sleepTimer } = getState();
     if (!verse) return;
-    const hasExpired =
-      sleepTimer !== 'endOfSurah' && isSleepTimerDue(sleepTimer, verse, clock.now());
+    const hasExpired = hasSleepTimerExpired(sleepTimer, clock.now());
     setState({ isPlaying: true, sleepTimer: hasExpired ? null : sleepTimer });
     if (failure) void loadVerse(verse);
     else if (track) getPlayer()?.play();
@@ -137,7 +137,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   function handleVerseEnd(currentTrack: Track, verse: VerseKey, positionMs: number): void {
     const next = getFollowingVerse(verse, getState());
     if (!next) return stop();
-    const isSleepDue = isSleepTimerDue(getState().sleepTimer, verse, clock.now());
+    const isSleepDue = isSleepTimerDue(getState().sleepTimer, verse, next, clock.now());
     if (isSleepDue) {
       pause();
       setState({ sleepTimer: null });

@@ -74,10 +74,20 @@ export function createRepeat(
   return { mode, range: selection ?? { first: verse, last: { ...verse, verse: lastVerse } } };
 }
 
+export function hasSleepTimerExpired(timer: SleepTimer, now: number): boolean {
+  return timer !== null && timer !== 'endOfSurah' && now >= timer.deadline;
+}
+
 /** Asked at the end of each verse, so that the timer never cuts one short. */
-export function isSleepTimerDue(timer: SleepTimer, endedVerse: VerseKey, now: number): boolean {
-  if (timer === 'endOfSurah') return endedVerse.verse === getVerseCount(endedVerse.surah);
-  return timer !== null && now >= timer.deadline;
+export function isSleepTimerDue(
+  timer: SleepTimer,
+  ended: VerseKey,
+  next: VerseKey,
+  now: number,
+): boolean {
+  if (timer !== 'endOfSurah') return hasSleepTimerExpired(timer, now);
+  // A repeat may never reach the surah's end, so its own end counts.
+  return next.surah !== ended.surah || next.verse <= ended.verse;
 }
 
 /** Returns the verses of the unread pages of `unit`, or of all its pages once it is finished. */

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getPageVerseRange, type VerseKey } from '../../features/quran/verses';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { OwnReader } from './OwnReader';
@@ -18,10 +18,8 @@ function renderReader(params: ReaderParams | undefined): ReactElement {
 
 export function ReaderScreen({ route }: StaticScreenProps<ReaderParams | undefined>): ReactElement {
   useKeepAwake();
-  // Navigating to an open reader replaces its parameters; the key then restarts it.
-  return (
-    <ReaderThemeProvider key={JSON.stringify(route.params)}>
-      {renderReader(route.params)}
-    </ReaderThemeProvider>
-  );
+  // Navigating to an open reader replaces its parameters, even with equal ones; the key then restarts it.
+  const [visit, setVisit] = useState({ params: route.params, key: 0 });
+  if (visit.params !== route.params) setVisit({ params: route.params, key: visit.key + 1 });
+  return <ReaderThemeProvider key={visit.key}>{renderReader(route.params)}</ReaderThemeProvider>;
 }
