@@ -35,11 +35,21 @@ export class Phone {
   }
 
   async waitForText(text: string | RegExp): Promise<void> {
-    await this.getByText(text).first().waitFor();
+    await this.waitForVisible(this.getByText(text));
   }
 
   async waitForControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    await this.getByRole(role, name).first().waitFor();
+    await this.waitForVisible(this.getByRole(role, name));
+  }
+
+  /** On a timeout, the error includes the text that the screen shows instead. */
+  private async waitForVisible(locator: Locator): Promise<void> {
+    try {
+      await locator.first().waitFor();
+    } catch (cause) {
+      const screenText = (await this.page.innerText('body')).replaceAll('\n', ' | ');
+      throw new Error(`Expected ${locator}, but the screen shows: ${screenText}`, { cause });
+    }
   }
 
   /** Signs in without the form and waits for Home. */
