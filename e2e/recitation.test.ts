@@ -1,6 +1,8 @@
 import { describeWithSources } from '../content/describeWithSources';
 import { createFileContentService } from '../dev/fakes/content';
+import { loadSample, SAMPLE_RECITER_ID } from '../dev/recitation/samples';
 import { splitVerseWords } from '../src/features/quran/verseText';
+import { getVerseStartMs } from '../src/features/recitation/surahIndex';
 import { loadSurahText } from '../src/services/quranContent';
 import { createFamilyWithJuz5, openJuzAs } from './support/groupSteps';
 import {
@@ -117,7 +119,8 @@ test('"Listen to my part" plays from the first unread page to the end of the par
   await phone.waitForControl('Page read');
   await phone.press(/^Open the player: An-Nisa 4:95/);
   await phone.waitForText('PLAYS UP TO 4:147');
-  await waitForPosition(phone, 600_000);
+  const { index } = await loadSample(SAMPLE_RECITER_ID, 4);
+  await waitForPosition(phone, getVerseStartMs(index, 95) + 100);
 });
 
 test('signing out stops the playback', async () => {
