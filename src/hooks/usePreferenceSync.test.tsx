@@ -94,3 +94,26 @@ test('a change whose save failed is saved with the next one', async () => {
 
   expect(listMarks(serverValue).sort()).toEqual(['2:255', '36:1']);
 });
+
+test('a failed save is repeated without a further change', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  preferences.savePreference.mockRejectedValueOnce(new AppError('signedOut'));
+  openPhone().mark('2:255');
+
+  await advanceTime();
+  await advanceTime();
+
+  expect(listMarks(serverValue)).toEqual(['2:255']);
+});
+
+test('a phone whose listener failed receives later changes', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const phone = openPhone();
+  observers.forEach(observer => observer.error(new AppError('unknown')));
+  observers.clear();
+  serverValue = changeMarks(EMPTY_MARK_SET, ['2:255'], true, 1);
+
+  await advanceTime();
+
+  expect(phone.listKeys()).toEqual(['2:255']);
+});

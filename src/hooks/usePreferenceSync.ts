@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand';
 import type { PreferenceName } from '../services/preferences';
@@ -17,6 +17,8 @@ export type SyncedPreference<State extends { updatedAt: number }> = {
 };
 
 const SAVE_DELAY_MS = 1_000;
+/** Doubles with each failure. */
+const RETRY_DELAY_MS = 5_000;
 
 function pickNewer<State extends { updatedAt: number }>(local: State, remote: State): State {
   return local.updatedAt > remote.updatedAt ? local : remote;
@@ -29,19 +31,26 @@ export function usePreferenceSync<State extends { updatedAt: number }>(
   const { preferences } = useServices();
   const { userId } = useSession();
   const isOnline = useIsOnline();
+  const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     if (!isOnline) return undefined;
     const { name, store, schema, merge = pickNewer } = preference;
-    const logFailure = (error: unknown): void => console.warn(`Syncing "${name}" failed.`, error);
     let remote: State | null | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    /** A listener ends with its error, so the next attempt starts with a new one. */
+    function scheduleRetry(error: unknown): void {
+      console.warn(`Syncing "${name}" failed.`, error);
+      retryTimer ??= setTimeout(() => setAttempt(attempt + 1), RETRY_DELAY_MS * 2 ** attempt);
+    }
 
     function saveIfChanged(): void {
       const local = store.getState();
       if (remote === undefined || local.updatedAt === 0) return;
       if (replaceEqualDeep(remote, local) === remote) return;
-      preferences.savePreference(userId, name, local).catch(logFailure);
+      preferences.savePreference(userId, name, local).catch(scheduleRetry);
     }
 
     function scheduleSave(): void {
@@ -57,13 +66,14 @@ export function usePreferenceSync<State extends { updatedAt: number }>(
         if (remote) store.setState(replaceEqualDeep(local, merge(local, remote)), true);
         scheduleSave();
       },
-      error: logFailure,
+      error: scheduleRetry,
     });
 
     return () => {
       clearTimeout(timer);
+      clearTimeout(retryTimer);
       unsubscribeFromStore();
       unsubscribeFromServer();
     };
-  }, [preference, preferences, userId, isOnline]);
+  }, [preference, preferences, userId, isOnline, attempt]);
 }
