@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/.cache/'],
@@ -17,6 +19,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default is one worker on two cores, which idles while a test waits for the emulators.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       ...nodeProject,
