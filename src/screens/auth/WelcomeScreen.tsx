@@ -21,9 +21,9 @@ const MIN_HEIGHT_FOR_MARK = 720;
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { fontScale } = useTheme();
   // The languages must be visible without scrolling.
-  const hasRoomForMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK && !isLargeText;
+  const hasRoomForMark = useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_MARK;
   return (
     <Screen
       footer={
