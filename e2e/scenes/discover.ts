@@ -4,7 +4,7 @@ import { createTestGroup, type TestGroupOptions } from '../../dev/testing/create
 import { createTestUser } from '../../dev/testing/createTestUser';
 import { DISCOVER_PAGE_SIZE } from '../../src/services/discover';
 import { openPhone } from '../support/openPhone';
-import { type Phone } from '../support/Phone';
+import type { Phone } from '../support/Phone';
 import type { Capture, Scene } from '../support/scene';
 
 async function scrollUntilVisible(phone: Phone, target: Locator): Promise<void> {

@@ -21,7 +21,7 @@ type LoadedList<References> = {
     : never;
 };
 
-export function toLoaded<T>(snapshot: DocumentSnapshot<T>): Loaded<T> | null {
+function toLoaded<T>(snapshot: DocumentSnapshot<T>): Loaded<T> | null {
   const data = snapshot.data();
   if (!data) return null;
   return {

@@ -3,7 +3,7 @@ import { readDocuments } from '../database/readDocuments';
 import { collections, queryMemberships } from '../database/references';
 import { DAY_MS, type RateLimit } from '../limits/rateLimit';
 
-export const MAX_ACTIVE_GROUP_COUNT = 200;
+const MAX_ACTIVE_GROUP_COUNT = 200;
 
 export const NEW_GROUP_LIMIT: RateLimit = {
   name: 'newGroup',

@@ -7,8 +7,8 @@ import { GROUP_TYPES, MAX_MEMBER_COUNT, SPLIT_MODES, VISIBILITIES, type Unit } f
 import { inviteCodeSchema } from './inviteCode';
 import { MAX_JUZ_PAGE_COUNT, MAX_PAGES_PER_UNIT } from './planUnits';
 
-export const MAX_TITLE_LENGTH = 60;
-export const MAX_DESCRIPTION_LENGTH = 500;
+const MAX_TITLE_LENGTH = 60;
+const MAX_DESCRIPTION_LENGTH = 500;
 export const MAX_OPEN_UNIT_LIMIT = 30;
 
 /** Safe as one segment of a Firestore path. */

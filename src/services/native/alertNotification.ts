@@ -18,7 +18,7 @@ import { ALARM_ACTIVITY, getAlarmModule } from './alarmModule';
 import { PRESS_ACTION, SMALL_ICON, toPlatformText } from './notifications';
 
 export const PREVIEW_ID = 'preview';
-export const STOP_ACTION_ID = 'stop';
+const STOP_ACTION_ID = 'stop';
 export const SNOOZE_ACTION_ID = 'snooze';
 
 /** Android fixes a channel's sound and importance at creation: increase this to change them. */
