@@ -11,7 +11,7 @@ import {
 import type { ContentStep, StepContext } from '../contentStep';
 import { readSharedTables, readSourceTables } from '../diyanet/sourceTables';
 import { readTowns, type SourceTown } from '../towns/geoNames';
-import { groupItems } from '../towns/groupItems';
+import { groupItems } from '../../src/features/collections/groupItems';
 import { toRegion, getBounds, groupByRegion } from '../towns/regions';
 import { buildSearchFiles, type IndexedTown } from '../towns/searchFiles';
 import { buildTurkishDistricts } from '../towns/turkishDistricts';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { Coordinates, DiyanetTableKey } from '../../src/features/location/location';
 import { createDistanceMeasure } from '../../src/features/location/nearestTown';
 import { getPackageFilePath, readPackageJson } from '../packageFiles';
-import { groupItems } from './groupItems';
+import { groupItems } from '../../src/features/collections/groupItems';
 
 /** About 20 km, in squared degrees: the two packages hold different editions of GeoNames. */
 const SAME_NAME_DISTANCE = 0.2 ** 2;

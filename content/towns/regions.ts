@@ -1,6 +1,6 @@
 import type { Bounds, Region, Town, TownDetails } from '../../src/features/location/towns';
 import type { SourceTown } from './geoNames';
-import { groupItems } from './groupItems';
+import { groupItems } from '../../src/features/collections/groupItems';
 
 /** Rounds to about 100 m, which moves a prayer time by a fraction of a second. */
 function roundDegrees(degrees: number): number {

@@ -7,7 +7,7 @@ import {
   type TownEntry,
 } from '../../src/features/location/townIndex';
 import type { SourceTown } from './geoNames';
-import { groupItems } from './groupItems';
+import { groupItems } from '../../src/features/collections/groupItems';
 
 const MAJOR_TOWN_COUNT = 1500;
 

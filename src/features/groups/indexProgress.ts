@@ -1,6 +1,6 @@
 import type { DisplayedUnit } from '../pageLog/pendingProgress';
 import type { Group, Unit, UnitStatus } from './group';
-import { groupUnitsBy } from './groupUnitsBy';
+import { groupItems } from '../collections/groupItems';
 import { listIndexRanges } from './planUnits';
 import { countPages } from './unitProgress';
 
@@ -57,7 +57,7 @@ function summarizeIndex(index: number, units: DisplayedUnit[], userId: string): 
 
 /** `units` are in page order. */
 export function summarizeIndexes(units: DisplayedUnit[], userId: string): IndexProgress[] {
-  return [...groupUnitsBy(units, unit => unit.index)].map(([index, indexUnits]) =>
+  return [...groupItems(units, unit => unit.index)].map(([index, indexUnits]) =>
     summarizeIndex(index, indexUnits, userId),
   );
 }

@@ -1,6 +1,6 @@
 import { countDaysBetween, toLocalDate, type CalendarDate } from '../dates/calendarDate';
 import type { Group, Unit } from './group';
-import { groupUnitsBy } from './groupUnitsBy';
+import { groupItems } from '../collections/groupItems';
 import { sumPageCounts, sumPagesRead } from './indexProgress';
 
 const INACTIVE_DAY_COUNT = 7;
@@ -44,7 +44,7 @@ export function listBehindReaders(
   today: CalendarDate,
 ): BehindReader[] {
   const isOverdue = schedule.dueDate !== null && schedule.dueDate < today;
-  const unitsByReader = groupUnitsBy(
+  const unitsByReader = groupItems(
     units.filter(unit => unit.status !== 'free'),
     unit => `${unit.holderId}/${unit.guestName ?? ''}`,
   );

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GroupType, Unit } from '../../features/groups/group';
-import { groupUnitsBy } from '../../features/groups/groupUnitsBy';
+import { groupItems } from '../../features/collections/groupItems';
 import { sumPageCounts, sumPagesRead } from '../../features/groups/indexProgress';
 import { useGroupWithUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
@@ -11,7 +11,7 @@ export function useMemberPartsText(groupId: string): (userId: string) => string 
   const { t } = useTranslation(['groups', 'groupTools']);
   const { getIndexName } = useGroupText();
   const { group, units } = useGroupWithUnits(groupId).data ?? {};
-  const unitsByHolder = useMemo(() => groupUnitsBy(units ?? [], unit => unit.holderId), [units]);
+  const unitsByHolder = useMemo(() => groupItems(units ?? [], unit => unit.holderId), [units]);
 
   function nameParts(type: GroupType, heldUnits: Unit[]): string {
     const indexes = [...new Set(heldUnits.map(unit => unit.index))];

@@ -1,9 +1,9 @@
-/** `Map.groupBy`, which Node 20 lacks. */
-export function groupItems<Item>(
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
+export function groupItems<Item, Key>(
   items: readonly Item[],
-  getKey: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);
