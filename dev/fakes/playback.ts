@@ -53,6 +53,7 @@ export function createPlaybackHarness(overrides: Partial<PlaybackOptions> = {}):
   const playback = createPlaybackController({
     getPlayer: () => handle,
     getReciterId: () => 'Husary_128kbps',
+    isDownloaded: () => false,
     loadTrack: loadFakeTrack,
     describeTrack: track => ({ title: String(track.surah), artist: track.reciterId }),
     clock: { now: () => now },

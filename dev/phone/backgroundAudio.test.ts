@@ -33,6 +33,12 @@ test.each(['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_MEDIA_PLAYBACK'])(
   },
 );
 
+test('Back on the first screen of Android keeps the activity, which owns the player', () => {
+  expect(readFileSync('android/app/src/main/java/app/halqa/MainActivity.kt', 'utf8')).toMatch(
+    /override fun invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack\(true\)\s+\}/,
+  );
+});
+
 test('acceptance check 10: iOS has the audio background mode', () => {
   const info = plist.parse(readFileSync('ios/Halqa/Info.plist', 'utf8'));
   expect(info.UIBackgroundModes).toContain('audio');

@@ -50,7 +50,12 @@ jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-video', () => {
   const { useImperativeHandle } = jest.requireActual<typeof React>('react');
   return function Video({ ref }: { ref: React.Ref<object> }): null {
-    useImperativeHandle(ref, () => ({ setSource: jest.fn(), pause: jest.fn(), resume: jest.fn() }));
+    useImperativeHandle(ref, () => ({
+      setSource: jest.fn(),
+      pause: jest.fn(),
+      resume: jest.fn(),
+      seek: jest.fn(),
+    }));
     return null;
   };
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSurahName } from '../features/quran/surahs';
+import { findDownload } from '../features/recitation/downloads';
 import { RecitationContext, type Recitation } from '../hooks/useRecitation';
 import { useServices } from '../hooks/useServices';
 import type { AudioPlayerHandle } from '../services/audioPlayer';
@@ -25,6 +26,9 @@ export function RecitationProvider({ children }: PropsWithChildren): ReactElemen
       network: services.network,
       getPlayer: () => playerRef.current,
       getReciterId: () => useRecitationStore.getState().reciterId,
+      isDownloaded: (reciterId, surah) =>
+        findDownload(useDownloadStore.getState().downloads, { reciterId, surah })?.status ===
+        'done',
       loadTrack: (reciterId, surah) => loadTrack(services, reciterId, surah),
       describeTrack: ({ reciterId, surah }) => ({
         title: getSurahName(

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import {
-  isSameDownload,
+  findDownload,
   summarizeDownloads,
   type Download,
   type DownloadKey,
@@ -10,7 +10,7 @@ import type { ReciterId } from '../features/recitation/reciters';
 import { useDownloadStore } from '../store/downloadStore';
 
 export function useDownload(key: DownloadKey): Download | undefined {
-  return useDownloadStore(({ downloads }) => downloads.find(entry => isSameDownload(entry, key)));
+  return useDownloadStore(({ downloads }) => findDownload(downloads, key));
 }
 
 export function useDownloadSummary(reciterId: ReciterId): DownloadSummary {

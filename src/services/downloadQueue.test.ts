@@ -120,6 +120,24 @@ test('a transfer that loses the connection is queued again', async () => {
   expect(store.getState().downloads).toEqual([createEntry(41, 'queued')]);
 });
 
+test('a transfer that breaks off while the phone is online starts again', async () => {
+  host.faults.set(`${RECITER}/41.mp3`, 'disconnected');
+  const { queue, getStatuses, waitForStatus, waitForProgress } = startQueue();
+  queue.enqueue(RECITER, [41, 112]);
+  await waitForProgress();
+  host.faults.clear();
+  await waitForStatus(112, 'done');
+  expect(getStatuses()).toEqual({ 41: 'done', 112: 'done' });
+});
+
+test('a transfer that always breaks off fails', async () => {
+  host.faults.set(`${RECITER}/41.mp3`, 'disconnected');
+  const { queue, store, waitForStatus } = startQueue();
+  queue.enqueue(RECITER, [41]);
+  await waitForStatus(41, 'failed');
+  expect(store.getState().downloads[0].failure).toBe('network');
+});
+
 test('resumes the download that a kill interrupted', async () => {
   const { media, waitForStatus } = startQueue([createEntry(112, 'downloading')]);
   await waitForStatus(112, 'done');

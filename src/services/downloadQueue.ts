@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   enqueueDownloads,
+  findDownload,
   isSameDownload,
   removeDownloads,
   type Download,
@@ -29,14 +30,16 @@ type QueueOptions = {
   network: NetworkService;
 };
 
+const MAX_ATTEMPT_COUNT = 3;
+
 /** Downloads one surah at a time, and waits while the phone is offline. */
 export function createDownloadQueue({ store, media, network }: QueueOptions): DownloadQueue {
   const progressStore = createStore(() => ({ fraction: 0 }));
   let active: (DownloadKey & { abortController: AbortController }) | null = null;
   let isStarted = false;
 
-  function findDownload(key: DownloadKey): Download | undefined {
-    return store.getState().downloads.find(entry => isSameDownload(entry, key));
+  function findEntry(key: DownloadKey): Download | undefined {
+    return findDownload(store.getState().downloads, key);
   }
 
   function updateDownload(key: DownloadKey, changes: Partial<Download>): void {
@@ -51,15 +54,29 @@ export function createDownloadQueue({ store, media, network }: QueueOptions): Do
     store.setState(state => ({ downloads: removeDownloads(state.downloads, reciterId, surahs) }));
   }
 
+  /** Retries a transfer that breaks off, as when iOS suspends the app or Wi-Fi changes to mobile data. */
+  async function transferAudio(key: DownloadKey, signal: AbortSignal): Promise<number> {
+    const onProgress = (fraction: number): void => progressStore.setState({ fraction });
+    for (let attemptCount = 1; ; attemptCount++) {
+      onProgress(0);
+      try {
+        return await media.download(key.reciterId, key.surah, onProgress, signal);
+      } catch (error) {
+        const isBrokenTransfer =
+          progressStore.getState().fraction > 0 && getRecitationFailure(error) === 'network';
+        const canRetry = attemptCount < MAX_ATTEMPT_COUNT && !signal.aborted && network.isOnline();
+        if (!isBrokenTransfer || !canRetry) throw error;
+      }
+    }
+  }
+
   async function runDownload(key: DownloadKey, signal: AbortSignal): Promise<void> {
     const { reciterId, surah } = key;
-    const onProgress = (fraction: number): void => progressStore.setState({ fraction });
-    onProgress(0);
     updateDownload(key, { status: 'downloading' });
     try {
-      const bytes = await media.download(reciterId, surah, onProgress, signal);
+      const bytes = await transferAudio(key, signal);
       // A cancellation during verification arrives too late to stop the transfer.
-      if (findDownload(key)) updateDownload(key, { status: 'done', bytes });
+      if (findEntry(key)) updateDownload(key, { status: 'done', bytes });
       else await media.remove(reciterId, surah);
     } catch (error) {
       const isInterrupted = signal.aborted || !network.isOnline();
@@ -108,13 +125,13 @@ export function createDownloadQueue({ store, media, network }: QueueOptions): Do
     },
     remove: async (reciterId, surahs) => {
       const storedSurahs = surahs.filter(
-        surah => findDownload({ reciterId, surah })?.status === 'done',
+        surah => findEntry({ reciterId, surah })?.status === 'done',
       );
       removeEntries(
         reciterId,
         surahs.filter(surah => !storedSurahs.includes(surah)),
       );
-      if (active && !findDownload(active)) active.abortController.abort();
+      if (active && !findEntry(active)) active.abortController.abort();
       await Promise.all(storedSurahs.map(surah => media.remove(reciterId, surah)));
       removeEntries(reciterId, storedSurahs);
     },

@@ -29,6 +29,7 @@ export type PlaybackController = {
 export type PlaybackOptions = {
   getPlayer: () => AudioPlayerHandle | null;
   getReciterId: () => ReciterId;
+  isDownloaded: (reciterId: ReciterId, surah: number) => boolean;
   loadTrack: (reciterId: ReciterId, surah: number) => Promise<Track>;
   describeTrack: (track: Track) => Pick<AudioSource, 'title' | 'artist'>;
   clock: Pick<Clock, 'now'>;

@@ -130,3 +130,49 @@ describe('continuation', () => {
     expect(getState().repeat).toEqual({ mode: 'off' });
   });
 });
+
+describe('a download that completes while its surah streams', () => {
+  async function downloadDuringVerse(verse) {
+    let isDownloaded = false;
+    const started = await startPlayback(verse, {
+      isDownloaded: () => isDownloaded,
+      loadTrack: async (reciterId, surah) => ({
+        ...(await loadFakeTrack(reciterId, surah)),
+        uri: isDownloaded ? 'download' : 'stream',
+      }),
+    });
+    await started.advance(1_000);
+    isDownloaded = true;
+    return started;
+  }
+
+  test('does not interrupt the verse', async () => {
+    const { advance, player } = await downloadDuringVerse('2:10');
+    await advance(1_000);
+    expect(player.source.uri).toBe('stream');
+  });
+
+  test('plays from the next verse on', async () => {
+    const { advance, player } = await downloadDuringVerse('2:10');
+    await advance(2 * FAKE_VERSE_MS);
+    expect(player).toMatchObject({
+      source: { uri: 'download', startPositionMs: 11 * FAKE_VERSE_MS },
+      isPlaying: true,
+    });
+  });
+
+  test('plays when another verse is requested', async () => {
+    const { playback, advance, player } = await downloadDuringVerse('2:10');
+    playback.start({ first: toVerse('2:255') });
+    await advance();
+    expect(player.source.uri).toBe('download');
+  });
+
+  test('plays after a pause', async () => {
+    const { playback, advance, player } = await downloadDuringVerse('2:10');
+    playback.pause();
+    playback.resume();
+    await advance();
+    expect(player).toMatchObject({ source: { uri: 'download' }, isPlaying: true });
+  });
+});

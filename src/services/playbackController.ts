@@ -32,6 +32,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   const { getState, setState } = store;
   const seekFilter = createSeekFilter();
   let track: Track | null = null;
+  let wasDownloadedAtLoad = false;
   let latestLoadId = 0;
   let externalStopTime = -Infinity;
   let shouldResumeOnFocus = false;
@@ -46,6 +47,14 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
     if (verse !== state.verse || words !== state.words || positionMs !== state.positionMs) {
       setState({ verse, words, positionMs });
     }
+  }
+
+  /** True after a change of reciter, and after the surah's download has completed or been deleted. */
+  function isOutdated({ reciterId, surah }: Track): boolean {
+    return (
+      reciterId !== options.getReciterId() ||
+      wasDownloadedAtLoad !== options.isDownloaded(reciterId, surah)
+    );
   }
 
   /** Follows each seek and load, since the lock screen changes the player without its knowledge. */
@@ -86,10 +95,12 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
 
   async function loadVerse(verse: VerseKey): Promise<void> {
     const loadId = ++latestLoadId;
+    const reciterId = options.getReciterId();
     track = null;
+    wasDownloadedAtLoad = options.isDownloaded(reciterId, verse.surah);
     setState({ verse, words: null, index: null, positionMs: 0, failure: null });
     try {
-      const loadedTrack = await options.loadTrack(options.getReciterId(), verse.surah);
+      const loadedTrack = await options.loadTrack(reciterId, verse.surah);
       if (loadId !== latestLoadId) return;
       track = loadedTrack;
       const startPositionMs = getEntryPositionMs(track, verse.verse);
@@ -106,7 +117,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
   /** Moves at the user's request. */
   function moveToVerse(verse: VerseKey): void {
     setState(state => adjustPlanToVerse(state, verse));
-    if (track?.surah === verse.surah && track.reciterId === options.getReciterId()) {
+    if (track?.surah === verse.surah && !isOutdated(track)) {
       seekTrack(track, getEntryPositionMs(track, verse.verse));
     } else {
       getPlayer()?.pause();
@@ -124,8 +135,9 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
     const { verse, failure, sleepTimer } = getState();
     if (!verse) return;
     const hasExpired = hasSleepTimerExpired(sleepTimer, clock.now());
+    shouldResumeOnFocus = false;
     setState({ isPlaying: true, sleepTimer: hasExpired ? null : sleepTimer });
-    if (failure) void loadVerse(verse);
+    if (failure || (track && isOutdated(track))) void loadVerse(verse);
     else if (track) getPlayer()?.play();
   }
 
@@ -142,7 +154,7 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
       pause();
       setState({ sleepTimer: null });
     }
-    if (next.surah !== verse.surah) {
+    if (next.surah !== verse.surah || isOutdated(currentTrack)) {
       // Only the trailing silence plays on during the load, so the system does not suspend the app.
       if (verse.verse < getVerseCount(verse.surah)) getPlayer()?.pause();
       return void loadVerse(next);
@@ -172,13 +184,12 @@ export function createPlaybackController(options: PlaybackOptions): PlaybackCont
       setState({ isPlaying });
     },
     onBufferingChange: isBuffering => {
-      if (!track) return;
+      if (!track && isBuffering) return;
       const isStall = isBuffering && clock.now() - externalStopTime < STALL_REPORT_DELAY_MS;
       setState({ isBuffering, isPlaying: isStall || getState().isPlaying });
     },
     onFocusChange: hasFocus => {
       if (hasFocus && shouldResumeOnFocus) {
-        shouldResumeOnFocus = false;
         resume();
       } else if (!hasFocus && getState().isPlaying) {
         pause();

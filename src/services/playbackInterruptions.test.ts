@@ -18,6 +18,16 @@ describe('interruptions', () => {
     expect(player.isPlaying).toBe(false);
   });
 
+  test('a returning focus does not undo a later pause from the lock screen', async () => {
+    const { playback, events, advance, getState } = await startPlayback('2:10');
+    events.onFocusChange(false);
+    playback.resume();
+    await advance(100);
+    events.onPlayingChange(false);
+    events.onFocusChange(true);
+    expect(getState().isPlaying).toBe(false);
+  });
+
   test('pauses when the headphones are unplugged', async () => {
     const { events, player } = await startPlayback('2:10');
     events.onHeadphonesUnplugged();
@@ -54,6 +64,15 @@ describe('interruptions', () => {
     await advance(1_000);
     events.onBufferingChange(true);
     expect(getState().isPlaying).toBe(false);
+  });
+
+  test('buffering that ends while another surah loads is not shown afterwards', async () => {
+    const { playback, events, advance, getState } = await startPlayback('2:1');
+    events.onBufferingChange(true);
+    playback.skipVerse(-1);
+    events.onBufferingChange(false);
+    await advance();
+    expect(getState().isBuffering).toBe(false);
   });
 
   test('a skip during a pause stays paused while it buffers', async () => {

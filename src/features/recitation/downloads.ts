@@ -25,6 +25,10 @@ export function isSameDownload(first: DownloadKey, second: DownloadKey): boolean
   return first.reciterId === second.reciterId && first.surah === second.surah;
 }
 
+export function findDownload(downloads: Download[], key: DownloadKey): Download | undefined {
+  return downloads.find(entry => isSameDownload(entry, key));
+}
+
 export function removeDownloads(
   downloads: Download[],
   reciterId: ReciterId,

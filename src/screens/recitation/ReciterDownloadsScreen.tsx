@@ -10,6 +10,7 @@ import { SURAH_NUMBERS } from '../../features/quran/verses';
 import type { ReciterId } from '../../features/recitation/reciters';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useDownloadSummary } from '../../hooks/useDownloads';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRecitationText } from '../../hooks/useRecitationText';
 import { useSurahSizes } from '../../hooks/useSurahSizes';
 import { DeleteDownloadsSheet, type DeletionTarget } from './DeleteDownloadsSheet';
@@ -23,9 +24,11 @@ export function ReciterDownloadsScreen({ route }: Props): ReactElement {
   const { t } = useTranslation('recitation');
   const { getReciterName } = useRecitationText();
   const sizes = useSurahSizes(reciterId).data;
-  const { doneSurahs } = useDownloadSummary(reciterId);
+  const { doneSurahs, pendingSurahs } = useDownloadSummary(reciterId);
   const deletionSheet = useDisclosure();
   const [deletionTarget, setDeletionTarget] = useState<DeletionTarget>('all');
+  // iOS suspends the downloads when the screen locks.
+  useKeepAwake(pendingSurahs.length > 0);
 
   function confirmDeletion(target: DeletionTarget): void {
     setDeletionTarget(target);

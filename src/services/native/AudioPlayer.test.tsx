@@ -39,7 +39,7 @@ test('loads by command, with the lock-screen titles and the start in millisecond
   expect(mockCommands.setSource).toHaveBeenCalledWith({
     uri: '/a/1.mp3',
     startPosition: 6_200,
-    metadata: { title: 'T', artist: 'A' },
+    metadata: { title: 'T', artist: 'A', description: 'A' },
   });
 });
 

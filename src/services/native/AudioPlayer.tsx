@@ -13,7 +13,8 @@ export function AudioPlayer({ ref, rate, ...events }: AudioPlayerProps): ReactEl
       videoRef.current?.setSource({
         uri,
         startPosition: startPositionMs,
-        metadata: { title, artist },
+        // The notification of Android 12 and earlier has `description` as its second line.
+        metadata: { title, artist, description: artist },
       }),
     play: () => videoRef.current?.resume(),
     pause: () => videoRef.current?.pause(),
