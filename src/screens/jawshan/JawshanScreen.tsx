@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../../components/atoms/Deferred';
 import { QueryView } from '../../components/molecules/QueryView';
 import { ItemList } from '../../components/organisms/ItemList';
 import { Screen } from '../../components/organisms/Screen';
@@ -18,23 +19,26 @@ export function JawshanScreen(): ReactElement {
   const openSection = (section: number): void => navigation.navigate('JawshanSection', { section });
 
   return (
-    <Screen header={{ title: t('title') }} hasOwnScroll={query.data !== undefined}>
-      <QueryView query={query} skeletonHeights={[236, 68, 68, 68]}>
-        {previews => (
-          <ItemList
-            data={previews}
-            ListHeaderComponent={<ProgressHero onOpen={openSection} />}
-            renderItem={({ item, index }) => (
-              <SectionRow
-                section={index + 1}
-                preview={item}
-                groupTitle={findHeldSection(heldSections, index + 1)?.group.title}
-                onOpen={openSection}
-              />
-            )}
-          />
-        )}
-      </QueryView>
+    <Screen header={{ title: t('title') }} hasOwnScroll>
+      <Deferred>
+        <ItemList
+          data={query.data ?? []}
+          ListHeaderComponent={<ProgressHero onOpen={openSection} />}
+          ListEmptyComponent={
+            <QueryView query={query} skeletonHeights={[68, 68, 68]}>
+              {() => null}
+            </QueryView>
+          }
+          renderItem={({ item, index }) => (
+            <SectionRow
+              section={index + 1}
+              preview={item}
+              groupTitle={findHeldSection(heldSections, index + 1)?.group.title}
+              onOpen={openSection}
+            />
+          )}
+        />
+      </Deferred>
     </Screen>
   );
 }
