@@ -1,5 +1,5 @@
 import { getWordsBox, type Box, type MushafLayout } from '../quran/mushafLayout';
-import { getPageOfVerse, isSameVerse, type VerseKey } from '../quran/verses';
+import { getPageOfVerse, getPageVerseRange, isSameVerse, type VerseKey } from '../quran/verses';
 
 /** 0-based word indexes. */
 export type WordRange = { first: number; endExclusive: number };
@@ -24,6 +24,11 @@ export function findHighlightBoxes(layout: MushafLayout, highlight: Highlight): 
       ({ words }) =>
         getWordsBox(words.filter(word => isWordInRange(highlight.words, word.wordIndex))) ?? [],
     );
+}
+
+/** False for the first verse of a page or a surah, which the page's layout already shows. */
+export function needsOpeningMark(verse: VerseKey): boolean {
+  return verse.verse !== 1 && !isSameVerse(verse, getPageVerseRange(getPageOfVerse(verse)).first);
 }
 
 /** The reader follows a recitation that starts or is nearby, but not one that the user has left. */

@@ -4,6 +4,9 @@ import type { ReaderMode } from './position';
 
 type PartProgress = Pick<Unit, 'startPage' | 'endPage' | 'pagesRead'>;
 
+/** The reader's route parameters. `openingVerse` defaults to the first of the next unread page. */
+export type PartParams = { groupId: string; unitId: string; openingVerse?: VerseKey };
+
 /** What the reader offers on the page in view. */
 export type PartAction =
   /** `pageCount` is more than 1 if the user turned past pages without logging them. */
@@ -12,6 +15,10 @@ export type PartAction =
   | { type: 'nextSurah'; verse: VerseKey }
   | { type: 'return'; page: number }
   | { type: 'finished' };
+
+export function isPartParams(params: object | undefined): params is PartParams {
+  return params !== undefined && 'unitId' in params;
+}
 
 /** Returns the first unread page, or the last page of a finished part. */
 export function getResumePage({ startPage, endPage, pagesRead }: PartProgress): number {

@@ -1,16 +1,17 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { getPageVerseRange, type VerseKey } from '../../features/quran/verses';
+import { isPartParams, type PartParams } from '../../features/reader/partReading';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { OwnReader } from './OwnReader';
-import { PartReader, type PartParams } from './part/PartReader';
+import { PartReader } from './part/PartReader';
 import { ReaderThemeProvider } from './ReaderThemeProvider';
 
 /** Without parameters, the reader opens at the saved position. */
 export type ReaderParams = VerseKey | { page: number } | PartParams;
 
 function renderReader(params: ReaderParams | undefined): ReactElement {
-  if (params && 'unitId' in params) return <PartReader {...params} />;
+  if (isPartParams(params)) return <PartReader {...params} />;
   if (params && 'verse' in params) return <OwnReader requestedVerse={params} />;
   if (params?.page) return <OwnReader requestedVerse={getPageVerseRange(params.page).first} />;
   return <OwnReader requestedVerse={null} />;

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/atoms/Button';
 import type { Group, Unit } from '../../features/groups/group';
-import { getPageOfVerse } from '../../features/quran/verses';
 import { getListeningRange } from '../../features/recitation/playbackPlan';
 import { useStartPlayback } from '../../hooks/useStartPlayback';
 
@@ -23,7 +22,7 @@ export function ListenToPartButton({ group, unit }: Props): ReactElement | null 
     navigation.navigate('Reader', {
       groupId: unit.groupId,
       unitId: unit.id,
-      page: getPageOfVerse(range.first),
+      openingVerse: range.first,
     });
   }
 

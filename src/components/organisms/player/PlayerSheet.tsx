@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getSurahName } from '../../../features/quran/surahs';
-import { formatVerseKey, getPageOfVerse, type VerseKey } from '../../../features/quran/verses';
+import { formatVerseKey, type VerseKey } from '../../../features/quran/verses';
+import { isPartParams } from '../../../features/reader/partReading';
 import { usePlaybackState, useRecitation } from '../../../hooks/useRecitation';
 import { useRecitationStore } from '../../../store/recitationStore';
 import { spacing } from '../../../theme/spacing';
@@ -61,10 +62,11 @@ function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement 
   function openReader(): void {
     onClose();
     // A part's reader keeps its parameters, or the user's own position would move into the part.
-    if (params && 'unitId' in params) {
-      navigation.navigate('Reader', { page: getPageOfVerse(verse) }, { merge: true });
+    if (isPartParams(params)) {
+      navigation.navigate('Reader', { ...params, openingVerse: verse });
     } else {
-      navigation.navigate('Reader', verse, { pop: true });
+      // An open reader restarts only for a new object, and `verse` keeps its identity during a pause.
+      navigation.navigate('Reader', { ...verse }, { pop: true });
     }
   }
 

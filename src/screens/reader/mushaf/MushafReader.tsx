@@ -15,6 +15,7 @@ import { MushafPager } from './MushafPager';
 import type { MushafSelectionProps } from './MushafTextBlock';
 import { MushafToolbar } from './MushafToolbar';
 import { PinchToZoom } from './PinchToZoom';
+import { useMarkedVerse } from './useMarkedVerse';
 import { useMushafPage } from './useMushafLayout';
 import { ZoomedPage } from './ZoomedPage';
 
@@ -35,8 +36,8 @@ function multiplyZoom(scale: number): void {
 
 /** Mushaf mode: the page of the cursor, with the printed line breaks. */
 export function MushafReader(props: Props): ReactElement {
-  const { isDwellCounted, isToolbarOptional, ...pageProps } = props;
-  const { cursor } = pageProps;
+  const { isDwellCounted, isToolbarOptional, cursor, selectedVerse, onSelect } = props;
+  const markedVerse = useMarkedVerse(cursor.verse);
   const zoom = useReaderSettingsStore(settings => settings.zoom);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const metrics = useMemo(
@@ -48,7 +49,14 @@ export function MushafReader(props: Props): ReactElement {
   usePageDwell(isDwellCounted && isLoaded ? cursor.page : null);
   useRecitationFollower(cursor, cursor.controls.trackVerse);
 
-  const sizeProps = { metrics, width, height };
+  const pageProps = {
+    cursor,
+    onSelect,
+    metrics,
+    width,
+    height,
+    selectedVerse: selectedVerse ?? markedVerse,
+  };
   return (
     <>
       <DirectionView
@@ -60,8 +68,8 @@ export function MushafReader(props: Props): ReactElement {
         }}
       >
         <PinchToZoom onPinchEnd={multiplyZoom}>
-          {width > 0 && isZoomed && <ZoomedPage key={cursor.page} {...pageProps} {...sizeProps} />}
-          {width > 0 && !isZoomed && <MushafPager key={width} {...pageProps} {...sizeProps} />}
+          {width > 0 && isZoomed && <ZoomedPage key={cursor.page} {...pageProps} />}
+          {width > 0 && !isZoomed && <MushafPager key={width} {...pageProps} />}
         </PinchToZoom>
       </DirectionView>
       {(isZoomed || !isToolbarOptional) && (

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MushafMetrics } from '../../../features/quran/mushafLayout';
-import { findHighlightBoxes } from '../../../features/reader/highlight';
+import { findHighlightBoxes, type Highlight } from '../../../features/reader/highlight';
 import { spacing } from '../../../theme/spacing';
 import { ReaderFallback } from '../ReaderFallback';
 import type { ReaderCursor } from '../useReaderCursor';
@@ -17,21 +17,29 @@ type Props = MushafSelectionProps & {
   height: number;
 };
 
-/** One enlarged page that scrolls both ways, starting at its top right corner. */
+/** One enlarged page that scrolls both ways, starting at the selected verse or its top right corner. */
 export function ZoomedPage(props: Props): ReactElement {
   const { cursor, metrics, width, height, ...selectionProps } = props;
   const { query, layout } = useMushafLayout(cursor.page, metrics);
   const verticalRef = useRef<ScrollView>(null);
   const horizontalRef = useRef<ScrollView>(null);
-  const animated = !useReducedMotion();
+  const isMotionReduced = useReducedMotion();
 
-  useRecitationFollower(cursor, highlight => {
+  function scrollToHighlight(highlight: Highlight, animated: boolean): void {
     const [box] = layout ? findHighlightBoxes(layout, highlight) : [];
     if (!box) return;
     const wordStart = metrics.lineWidth - box.right;
     verticalRef.current?.scrollTo({ y: Math.max(box.top - height / 3, 0), animated });
     horizontalRef.current?.scrollTo({ x: Math.max(wordStart - (width * 2) / 3, 0), animated });
-  });
+  }
+
+  function scrollToOpening(): void {
+    const { selectedVerse } = selectionProps;
+    horizontalRef.current?.scrollToEnd({ animated: false });
+    if (selectedVerse) scrollToHighlight({ ...selectedVerse, words: null }, false);
+  }
+
+  useRecitationFollower(cursor, highlight => scrollToHighlight(highlight, !isMotionReduced));
 
   if (!layout) return <ReaderFallback query={query} />;
   return (
@@ -41,7 +49,7 @@ export function ZoomedPage(props: Props): ReactElement {
         ref={horizontalRef}
         horizontal
         contentContainerStyle={[styles.content, { padding: metrics.fontSize * 0.6 }]}
-        onContentSizeChange={() => horizontalRef.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={scrollToOpening}
       >
         <MushafTextBlock layout={layout} {...selectionProps} />
       </ScrollView>

@@ -4,7 +4,7 @@ import { Screen } from '../../../components/organisms/Screen';
 import { AppError } from '../../../features/errors/AppError';
 import type { MyPart } from '../../../features/groups/myParts';
 import { getPageVerseRange } from '../../../features/quran/verses';
-import { getResumePage, isPageInPart } from '../../../features/reader/partReading';
+import { getResumePage, isPageInPart, type PartParams } from '../../../features/reader/partReading';
 import { useGroup, useMyGroups, useMyUnits, useUnits } from '../../../hooks/useGroups';
 import type { LiveQuery } from '../../../hooks/useLiveQuery';
 import { useSession } from '../../../hooks/useSession';
@@ -13,9 +13,6 @@ import { useTheme } from '../../../theme/useTheme';
 import { ReaderLayout } from '../ReaderLayout';
 import { useReaderCursor } from '../useReaderCursor';
 import { PartBar } from './PartBar';
-
-/** `page` defaults to the part's next unread page. */
-export type PartParams = { groupId: string; unitId: string; page?: number };
 
 /** Offline, the phone may hold only Home's copy of the part or only the group's, so either serves. */
 function usePart({ groupId, unitId }: PartParams): LiveQuery<MyPart> {
@@ -38,12 +35,13 @@ function usePart({ groupId, unitId }: PartParams): LiveQuery<MyPart> {
   };
 }
 
-function LoadedPartReader({ group, unit, page }: MyPart & Pick<PartParams, 'page'>): ReactElement {
+function LoadedPartReader(props: MyPart & Pick<PartParams, 'openingVerse'>): ReactElement {
+  const { group, unit, openingVerse } = props;
   const { userId } = useSession();
   // A mushaf page cannot grow with the system text size.
   const defaultMode = useTheme().isLargeText ? 'text' : 'mushaf';
   const mode = useReaderSettingsStore(settings => settings.partMode) ?? defaultMode;
-  const cursor = useReaderCursor(getPageVerseRange(page ?? getResumePage(unit)).first);
+  const cursor = useReaderCursor(openingVerse ?? getPageVerseRange(getResumePage(unit)).first);
   const isHolder = unit.holderId === userId;
   return (
     <ReaderLayout
@@ -61,7 +59,7 @@ function LoadedPartReader({ group, unit, page }: MyPart & Pick<PartParams, 'page
 /** Reading a group's part. It leaves the position of the user's own reading where it is. */
 export function PartReader(params: PartParams): ReactElement {
   const query = usePart(params);
-  if (query.data) return <LoadedPartReader {...query.data} page={params.page} />;
+  if (query.data) return <LoadedPartReader {...query.data} openingVerse={params.openingVerse} />;
   return (
     <Screen header={{}}>
       <QueryView query={query} skeletonHeights={[520, 56]}>

@@ -1,15 +1,21 @@
 import '../../../../dev/testing/mockNativeLibraries';
 import { NavigationContext } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { createFileContentService } from '../../../../dev/fakes/content';
+import { createPlaybackHarness } from '../../../../dev/fakes/playback';
+import { RecitationContext } from '../../../hooks/useRecitation';
 import { ServicesContext } from '../../../hooks/useServices';
 import { SessionContext } from '../../../hooks/useSession';
+import { createI18n } from '../../../i18n/createI18n';
+import { useReaderCursor } from '../useReaderCursor';
 import { TextReader } from './TextReader';
 
 const services = { clock: { now: () => Date.now() }, content: createFileContentService() };
 const navigation = { isFocused: () => true, addListener: () => () => undefined };
 const queryClient = new QueryClient();
+const i18n = createI18n('en');
 const enqueue = jest.fn();
 
 function wrapper({ children }) {
@@ -17,24 +23,29 @@ function wrapper({ children }) {
     <ServicesContext value={services}>
       <SessionContext value={{ pageLogQueue: { enqueue } }}>
         <QueryClientProvider client={queryClient}>
-          <NavigationContext value={navigation}>{children}</NavigationContext>
+          <RecitationContext value={{ playback: createPlaybackHarness().playback }}>
+            <I18nextProvider i18n={i18n}>
+              <NavigationContext value={navigation}>{children}</NavigationContext>
+            </I18nextProvider>
+          </RecitationContext>
         </QueryClientProvider>
       </SessionContext>
     </ServicesContext>
   );
 }
 
+function Reader({ surah }) {
+  const cursor = useReaderCursor({ surah: 112, verse: 1 });
+  return <TextReader cursor={{ ...cursor, verse: { surah, verse: 1 } }} isDwellCounted />;
+}
+
 test('the time on a page adds up across its surahs', async () => {
   jest.useFakeTimers();
-  const { result, rerender } = renderHook(
-    surah =>
-      TextReader({ cursor: { verse: { surah, verse: 1 }, page: 604 }, isDwellCounted: true }),
-    { wrapper, initialProps: 112 },
-  );
+  render(<Reader surah={112} />, { wrapper });
 
   for (const surah of [112, 113]) {
-    rerender(surah);
-    await waitFor(() => expect(result.current.props.content?.surah).toBe(surah), { interval: 1 });
+    screen.rerender(<Reader surah={surah} />);
+    await screen.findByTestId(`verse-row-${surah}:1`, {}, { interval: 1 });
     act(() => jest.advanceTimersByTime(15_000));
   }
 
