@@ -16,21 +16,21 @@ import { toRegion, getBounds, groupByRegion } from '../towns/regions';
 import { buildSearchFiles, type IndexedTown } from '../towns/searchFiles';
 import { buildTurkishDistricts } from '../towns/turkishDistricts';
 
-const MAX_OFFICIAL_NAME_LENGTH = 22;
-const MAX_ABBREVIATION_LENGTH = 4;
+/** Such as "UK", "EE. UU." and "ABD". */
+const ABBREVIATION = /^[A-Z.\s]+$/;
 
-/** The first is the official name. */
+/** Returns CLDR's name, its short form, the official name, and then ISO's other names. */
 function listCountryNames(code: string, language: Language): string[] {
-  return getName(code, language, { select: 'all' }) ?? [code];
+  const cldrNames = (['long', 'short'] as const).map(
+    style => new Intl.DisplayNames(language, { type: 'region', style }).of(code) ?? code,
+  );
+  return [...cldrNames, ...(getName(code, language, { select: 'all' }) ?? [])];
 }
 
-/** Prefers "China" to "People's Republic of China". */
+/** Prefers "Syria" to "Syrian Arab Republic", and "Hong Kong" to "Hong Kong SAR China". */
 function getCountryName(code: string, language: Language): string {
-  const [official = code, ...others] = listCountryNames(code, language);
-  if (official.length <= MAX_OFFICIAL_NAME_LENGTH) return official;
-  const isShorter = (name: string): boolean =>
-    name.length > MAX_ABBREVIATION_LENGTH && name.length < official.length;
-  return others.find(isShorter) ?? official;
+  const [name = code, shortName = name] = listCountryNames(code, language);
+  return ABBREVIATION.test(shortName) ? name : shortName;
 }
 
 /** A phone can report either name of a renamed zone: Asia/Kolkata, or CLDR's Asia/Calcutta. */
@@ -38,7 +38,7 @@ function getCldrName(timeZone: string): string {
   return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
 }
 
-function describeCountry(code: string, regions: Region[]): Country {
+function describeCountry(code: string, regions: Region[], regionNames: string[][]): Country {
   const names = LANGUAGES.map(language => [language, getCountryName(code, language)]);
   const timeZones = [...new Set(regions.map(region => region.timeZone))];
   return {
@@ -46,7 +46,7 @@ function describeCountry(code: string, regions: Region[]): Country {
     names: Object.fromEntries(names),
     searchNames: [...new Set(LANGUAGES.flatMap(language => listCountryNames(code, language)))],
     timeZones: [...new Set([...timeZones, ...timeZones.map(getCldrName)])],
-    regionNames: regions.map(region => region.name),
+    regionNames,
   };
 }
 
@@ -75,7 +75,10 @@ export const step: ContentStep = {
       const regions = entries.map(({ region }) => region);
       context.writeContent(getCountryPath(code), formatCountryFile(entries));
       countryBounds[code] = getBounds(towns);
-      countries.push(describeCountry(code, regions));
+      const regionNames = townsByRegion.map(([town]) =>
+        town ? [town.region, ...town.regionAliases] : [],
+      );
+      countries.push(describeCountry(code, regions, regionNames));
       townsByRegion.forEach((regionTowns, regionIndex) =>
         indexedTowns.push(...regionTowns.map(town => ({ ...town, regionIndex }))),
       );

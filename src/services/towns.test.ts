@@ -31,6 +31,16 @@ test("the country of the phone's time zone leads the alphabetical list", async (
   ]);
 });
 
+test.each([
+  ['SY', 'de', 'Syrien'],
+  ['KR', 'ja', '韓国'],
+  ['PS', 'en', 'Palestine'],
+  ['US', 'es', 'Estados Unidos'],
+])('%s has its everyday name in "%s": %s', async (countryCode, language, name) => {
+  const country = (await loadCountries(content)).find(({ code }) => code === countryCode);
+  expect(country.names[language]).toBe(name);
+});
+
 test.each(['Asia/Kolkata', 'Asia/Calcutta'])('a phone in %s lists India first', async timeZone => {
   const [country] = sortCountries(await loadCountries(content), 'en', timeZone);
   expect(country.code).toBe('IN');
@@ -76,8 +86,48 @@ describe('search', () => {
     expect(await findTown(text)).toMatchObject({ name, countryCode });
   });
 
+  test.each([
+    ['a Turkish name abroad', 'Girne', 'Kyrenia'],
+    ['a former Spanish name', 'Orense', 'Ourense'],
+    ['a Turkish village, as its district', 'Alaçatı', 'Çeşme'],
+    ['a transcribed umlaut', 'Ueberlingen', 'Überlingen'],
+    ['an abbreviation', 'Ft Worth', 'Fort Worth'],
+    ['another form of "Saint"', 'St. Pölten', 'Sankt Pölten'],
+    ['a German connector', 'Frankfurt an der Oder', 'Frankfurt (Oder)'],
+    ['a name without its article', 'Bronx', 'The Bronx'],
+    ['an initial', 'K.Maraş', 'Kahramanmaraş'],
+    ['a postcode', '50667 Köln', 'Köln'],
+    ['a county that the index lacks', 'Luton, Bedfordshire', 'Luton'],
+    ['the Arabic word for a city', 'مدينة الرياض', 'Riyadh'],
+    ['a Tokyo ward', '新宿区', 'Shinjuku'],
+    ['a Japanese address', '埼玉県川口市', 'Kawaguchi'],
+    ['a Japanese city with its suffix', '蕨市', 'Warabi'],
+    ['a Chinese city in Japanese', '北京', 'Beijing'],
+  ])('reads %s: "%s"', async (_, text, name) => {
+    expect(await findTown(text)).toMatchObject({ name });
+  });
+
+  test.each([
+    ['Portland, OR', 'Oregon'],
+    ['Portland ME', 'Maine'],
+    ['Paris TX', 'Texas'],
+    ['London ON', 'Ontario'],
+    ['Newcastle NSW', 'New South Wales'],
+    ['Raleigh North Carolina', 'North Carolina'],
+    ['Springfield, Illinois, USA', 'Illinois'],
+    ['Neustadt Hessen', 'Hessen'],
+    ['Neustadt, Hesse', 'Hessen'],
+    ['広島県府中市', 'Hiroshima'],
+  ])('finds "%s" in %s', async (text, region) => {
+    expect(await findTown(text)).toMatchObject({ region });
+  });
+
   test.each(['Denizli', 'Malatya'])('tells the Kale of %s from its namesake', async region => {
     expect(await findTown(`kale ${region}`)).toMatchObject({ name: 'Kale', region });
+  });
+
+  test('offers no namesake from another region than the typed one', async () => {
+    expect(await findTown('Akçay Balıkesir')).toMatchObject({ region: 'Balıkesir' });
   });
 
   test('shows the name that the user typed', async () => {

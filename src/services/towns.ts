@@ -6,14 +6,8 @@ import {
 } from '../features/location/countryFile';
 import type { Coordinates, PrayerLocation } from '../features/location/location';
 import { findNearestTown, listCandidates } from '../features/location/nearestTown';
-import {
-  foldTownName,
-  getShardPath,
-  MAJOR_TOWNS_PATH,
-  parseTownIndex,
-  type TownEntry,
-  type TownIndex,
-} from '../features/location/townIndex';
+import { getShardPath, MAJOR_TOWNS_PATH } from '../features/location/townIndex';
+import { createAreaTest } from '../features/location/townQuery';
 import {
   COUNTRIES_PATH,
   COUNTRY_BOUNDS_PATH,
@@ -24,13 +18,7 @@ import {
   type RegionKey,
   type TownKey,
 } from '../features/location/towns';
-import {
-  isInArea,
-  listTownQueries,
-  searchTownIndexes,
-  type TownQuery,
-  type TownResult,
-} from '../features/location/townSearch';
+import { searchTowns, type TownResult } from '../features/location/townSearch';
 import type { ContentService } from './content';
 import { loadContentJson } from './contentFiles';
 
@@ -91,33 +79,25 @@ export type TownSearch = (text: string, countryCode?: string) => Promise<TownRes
 
 /** The returned function keeps the index files that it has read. */
 export function createTownSearch(content: ContentService, countries: Country[]): TownSearch {
-  const countriesByCode = new Map(countries.map(country => [country.code, country]));
-  const indexesByPath = new Map<string, TownIndex>();
+  const isInArea = createAreaTest(countries);
+  const indexTextsByPath = new Map<string, string>();
 
-  async function loadIndex(path: string): Promise<TownIndex> {
-    const index = indexesByPath.get(path) ?? parseTownIndex(await content.readText(path));
-    indexesByPath.set(path, index);
-    return index;
+  async function loadIndexText(path: string): Promise<string> {
+    const indexText = indexTextsByPath.get(path) ?? (await content.readText(path));
+    indexTextsByPath.set(path, indexText);
+    return indexText;
   }
 
-  async function runQuery({ name, area }: TownQuery, countryCode?: string): Promise<TownResult[]> {
-    const foldedName = foldTownName(name);
-    if (foldedName === '') return [];
-    const foldedArea = foldTownName(area);
-    const isAllowed = (entry: TownEntry): boolean =>
-      (!countryCode || entry.countryCode === countryCode) &&
-      (!foldedArea ||
-        isInArea(entry, countriesByCode, areaName => foldTownName(areaName).includes(foldedArea)));
-    const shardPath = getShardPath(foldedName);
+  function loadIndexTexts(key: string): Promise<string[]> {
+    const shardPath = getShardPath(key);
     const paths = shardPath ? [MAJOR_TOWNS_PATH, shardPath] : [MAJOR_TOWNS_PATH];
-    return searchTownIndexes(await Promise.all(paths.map(loadIndex)), foldedName, isAllowed);
+    return Promise.all(paths.map(loadIndexText));
   }
 
-  return async (text, countryCode) => {
-    for (const query of listTownQueries(text)) {
-      const results = await runQuery(query, countryCode);
-      if (results.length > 0) return results;
-    }
-    return [];
-  };
+  return (text, countryCode) =>
+    searchTowns(text, {
+      loadIndexTexts,
+      isAllowed: (entry, query) =>
+        (!countryCode || entry.countryCode === countryCode) && isInArea(entry, query),
+    });
 }

@@ -1,4 +1,4 @@
-import { foldTownName } from './townIndex';
+import { foldTownName } from './townName';
 
 /** Returns the `items` with a name that contains `text`, those that begin with it first. */
 export function filterByName<Item>(

@@ -1,100 +1,84 @@
-import { isWithinEditDistance } from '../text/isWithinEditDistance';
-import { parseTownEntry, type TownEntry, type TownIndex } from './townIndex';
-import { formatTownKey, type Country } from './towns';
+import { findEntries, type MatchKind, type TownEntry } from './townIndex';
+import { listTownQueries, type TownQuery } from './townQuery';
+import { formatTownKey } from './towns';
 
 const MAX_RESULT_COUNT = 40;
-/** One town can match by many of its names. */
-const MAX_MATCH_COUNT = 200;
-const MIN_INFIX_LENGTH = 3;
+/** Per index file. One town can match by many of its names. */
+const MAX_MATCH_COUNT = 120;
 /** A search with fewer results than this also looks for misspellings. */
 const ENOUGH_RESULT_COUNT = 5;
-/** Turkish addresses call a province's central district "Konya Merkez". */
-const CENTRE_SUFFIX = /[\s,/]+merkez[iİ]?$/i;
+/** A shorter Latin part of the text, such as "San", begins too many names to be a useful match. */
+const MIN_INEXACT_LENGTH = 4;
 const LATIN_START = /^[a-z]/;
 
 /** `displayName` is an alternate name if the user typed it in full or in another script. */
 export type TownResult = TownEntry & { displayName: string };
 
-/** A way to read the typed text: a town's name, and optionally its region or country. */
-export type TownQuery = { name: string; area: string };
+export type SearchContext = {
+  /** Resolves to the text of each index file that can hold `key`. */
+  loadIndexTexts: (key: string) => Promise<string[]>;
+  isAllowed: (entry: TownEntry, query: TownQuery) => boolean;
+};
 
-/**
- * Reads "Kale Denizli" as one name, then as Kale in Denizli, then as Denizli in Kale: Turkish and
- * Japanese name the region first. A comma marks the split.
- */
-export function listTownQueries(text: string): TownQuery[] {
-  const trimmed = text.trim().replace(CENTRE_SUFFIX, '');
-  const [, name, area] = /^(.+?)[,،、/](.+)$/.exec(trimmed) ?? /^(.+)\s(.+)$/.exec(trimmed) ?? [];
-  const wholeQuery = { name: trimmed, area: '' };
-  return name && area ? [wholeQuery, { name, area }, { name: area, area: name }] : [wholeQuery];
+async function findResults(
+  query: TownQuery,
+  kind: MatchKind,
+  { loadIndexTexts, isAllowed }: SearchContext,
+): Promise<TownResult[]> {
+  const { key } = query;
+  const filter = {
+    isAllowed: (entry: TownEntry) => isAllowed(entry, query),
+    maxCount: MAX_MATCH_COUNT,
+  };
+  const indexTexts = await loadIndexTexts(key);
+  const matches = indexTexts.flatMap(indexText => findEntries(indexText, key, kind, filter));
+  if (kind === 'exact' || !LATIN_START.test(key)) {
+    return matches.map(entry => ({ ...entry, displayName: entry.label }));
+  }
+  // A match on a name that is not shown comes after those on a town's own name.
+  return [
+    ...matches.filter(entry => entry.label === entry.townName),
+    ...matches.filter(entry => entry.label !== entry.townName),
+  ].map(entry => ({ ...entry, displayName: entry.townName }));
 }
 
-/** Whether the entry's region, or its country in any language, has a name that passes `isMatch`. */
-export function isInArea(
-  { countryCode, regionIndex }: TownEntry,
-  countries: Map<string, Country>,
-  isMatch: (name: string) => boolean,
-): boolean {
-  const country = countries.get(countryCode);
-  if (!country) return false;
-  return [country.regionNames[regionIndex] ?? '', ...country.searchNames].some(isMatch);
-}
-
-function getAllowedEditCount(foldedName: string): number {
-  if (foldedName.length >= 8) return 2;
-  return foldedName.length >= 4 ? 1 : 0;
-}
-
-function createMisspellingTest(foldedName: string, editCount: number): (label: string) => boolean {
-  // An edit adds at most one letter that the name lacks. This rejects most labels in one native call.
-  const letters = foldedName.replace(/[\\\]^]/g, '\\$&');
-  const fewOtherLetters = new RegExp(
-    `^[${letters}]*(?:[^${letters}][${letters}]*){0,${editCount}}$`,
+/** Returns each town that matches `text` once, best match first, and of equal matches the largest. */
+export async function searchTowns(text: string, context: SearchContext): Promise<TownResult[]> {
+  const queries = listTownQueries(text);
+  const [wholeQueries, partialQueries] = [queries.slice(0, 1), queries.slice(1)];
+  const longPartialQueries = partialQueries.filter(
+    ({ key }) => key.length >= MIN_INEXACT_LENGTH || !LATIN_START.test(key),
   );
-  return label =>
-    Math.abs(label.length - foldedName.length) <= editCount &&
-    fewOtherLetters.test(label) &&
-    isWithinEditDistance(label, foldedName, editCount);
-}
-
-/**
- * Returns each matching town once: exact names, then beginnings, then other parts of a name, then
- * misspellings. Within each of these, towns keep the order of `indexes`.
- */
-export function searchTownIndexes(
-  indexes: TownIndex[],
-  foldedName: string,
-  isAllowed: (entry: TownEntry) => boolean,
-): TownResult[] {
   const results = new Map<string, TownResult>();
 
-  /** With `showsLabel` false, a match on an alternate name comes after those on a town's own name. */
-  function collect(isMatch: (foldedLabel: string) => boolean, showsLabel: boolean): void {
-    const matches: TownEntry[] = [];
-    for (const { lines, foldedLabels } of indexes) {
-      for (let index = 0; index < lines.length && matches.length < MAX_MATCH_COUNT; index++) {
-        if (!isMatch(foldedLabels[index] ?? '')) continue;
-        const entry = parseTownEntry(lines[index] ?? '');
-        if (isAllowed(entry)) matches.push(entry);
+  /** Adds the results of the first of `candidates` that has any, and returns whether one had. */
+  async function collect(candidates: TownQuery[], kind: MatchKind): Promise<boolean> {
+    if (results.size >= MAX_RESULT_COUNT) return false;
+    for (const query of candidates) {
+      const queryResults = await findResults(query, kind, context);
+      for (const result of queryResults) {
+        const townKey = formatTownKey(result);
+        if (!results.has(townKey)) results.set(townKey, result);
       }
+      if (queryResults.length > 0) return true;
     }
-    const ownNames = showsLabel ? [] : matches.filter(entry => entry.label === entry.townName);
-    for (const entry of [...ownNames, ...matches]) {
-      const key = formatTownKey(entry);
-      const displayName = showsLabel ? entry.label : entry.townName;
-      if (!results.has(key)) results.set(key, { ...entry, displayName });
-    }
+    return false;
   }
+  const needsMore = (): boolean => results.size < ENOUGH_RESULT_COUNT;
 
-  const isOtherScript = !LATIN_START.test(foldedName);
-  collect(label => label === foldedName, true);
-  collect(label => label.startsWith(foldedName), isOtherScript);
-  if (results.size < MAX_RESULT_COUNT && foldedName.length >= MIN_INFIX_LENGTH) {
-    collect(label => label.includes(foldedName), isOtherScript);
-  }
-  const editCount = getAllowedEditCount(foldedName);
-  if (results.size < ENOUGH_RESULT_COUNT && editCount > 0) {
-    collect(createMisspellingTest(foldedName, editCount), isOtherScript);
+  const isName = await collect(wholeQueries, 'exact');
+  const isNameWithArea = !isName && (await collect(partialQueries, 'exact'));
+  await collect(wholeQueries, 'prefix');
+  await collect(wholeQueries, 'infix');
+  if (!isName && needsMore()) await collect(longPartialQueries, 'prefix');
+
+  const hasLiteralMatch = results.size > 0;
+  if (!isNameWithArea && needsMore()) await collect(wholeQueries, 'misspelling');
+  if (results.size === 0) await collect(longPartialQueries, 'misspelling');
+  if (!hasLiteralMatch) {
+    // The other words can name a county, a quarter or a river, which the index does not have.
+    const lenientQueries = partialQueries.map(query => ({ ...query, allowsUnknownArea: true }));
+    await collect(lenientQueries, 'exact');
   }
   return [...results.values()].slice(0, MAX_RESULT_COUNT);
 }

@@ -13,8 +13,11 @@ export type Country = {
   /** Its names in every language, with their short and former forms. */
   searchNames: string[];
   timeZones: string[];
-  /** In the order of the country's file. A name is empty if the source gives no region. */
-  regionNames: string[];
+  /**
+   * In the order of the country's file: each region's name, then its other names. The name is
+   * empty if the source gives no region.
+   */
+  regionNames: string[][];
 };
 
 export type TownDetails = {

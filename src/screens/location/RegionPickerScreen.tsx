@@ -23,12 +23,15 @@ export function RegionPickerScreen({ route }: Props): ReactElement {
   const countryName = country?.names[language] ?? '';
 
   const townOptions = useTownOptions(search.data ?? [], countries, 'region');
-  const regionOptions = (country?.regionNames ?? []).map((name, regionIndex): PickerOption => ({
-    key: String(regionIndex),
-    title: name || t('otherRegion'),
-    isTown: false,
-    onPress: () => navigation.navigate('TownPicker', { countryCode, regionIndex }),
-  }));
+  const regions = [...(country?.regionNames ?? []).entries()];
+  const regionOptions = filterByName(regions, ([, names]) => names, searchText).map(
+    ([regionIndex, [name]]): PickerOption => ({
+      key: String(regionIndex),
+      title: name || t('otherRegion'),
+      isTown: false,
+      onPress: () => navigation.navigate('TownPicker', { countryCode, regionIndex }),
+    }),
+  );
 
   return (
     <Screen header={{ title: countryName, subtitle: t('chooseRegion') }} hasOwnScroll>
@@ -37,10 +40,7 @@ export function RegionPickerScreen({ route }: Props): ReactElement {
         searchText={searchText}
         onSearch={setSearchText}
         queries={[countriesQuery, search]}
-        options={[
-          ...filterByName(regionOptions, ({ title }) => [title], searchText),
-          ...townOptions,
-        ]}
+        options={[...regionOptions, ...townOptions]}
       />
     </Screen>
   );

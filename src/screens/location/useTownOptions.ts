@@ -24,7 +24,7 @@ export function useTownOptions(
     const names = new Set([
       label,
       townName,
-      country?.regionNames[regionIndex],
+      country?.regionNames[regionIndex]?.[0],
       country?.names[language],
     ]);
     return {
