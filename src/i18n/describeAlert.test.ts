@@ -55,6 +55,11 @@ test.each([
   },
 );
 
+test('a snoozed suhur alarm does not say that it is time for suhur', () => {
+  const alert = describeSubject({ kind: 'suhur', imsakTime: ASR_TIME, minutesBefore: 15 });
+  expect(alert.snoozedTitle).toBe('Suhur alarm');
+});
+
 test('the reading reminder opens the reader', () => {
   expect(describeSubject({ kind: 'reading' }).url).toBe('halqa://quran');
 });

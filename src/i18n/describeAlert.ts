@@ -27,6 +27,8 @@ function describeSubject(subject: AlertSubject, context: AlertTextContext): Subj
     case 'suhur':
       return {
         title: t('suhurTitle'),
+        // A snooze can pass imsak.
+        snoozedTitle: t('suhurAlarm'),
         body: t('suhurBody', { time: formatZonedTime(subject.imsakTime, timeFormat), location }),
         path: 'ramadan',
       };

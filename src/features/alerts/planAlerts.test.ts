@@ -125,6 +125,19 @@ describe('Ramadan', () => {
     expect(plan[0].signal.sound).toBe(sound);
   });
 
+  test.each([
+    [20, 'system'],
+    [15, 'isha'],
+  ])('an Awwabin adhan %i minutes early plays the %s sound', (minutesBefore, sound) => {
+    const prayers = { awwabin: { mode: 'adhan', minutesBefore } };
+    expect(createPlan({ prayers, days: createDays([TODAY]) })[0].signal.sound).toBe(sound);
+  });
+
+  test('an early Asr adhan is unchanged', () => {
+    const prayers = { asr: { mode: 'adhan', minutesBefore: 15 } };
+    expect(createPlan({ prayers, days: createDays([TODAY]) })[0].signal.sound).toBe('asr');
+  });
+
   test('the Maghrib adhan plays on time', () => {
     expect(planMaghrib({ mode: 'adhan' }, TODAY)[0].signal.sound).toBe('maghrib');
   });

@@ -56,12 +56,10 @@ function getPhoneTimestamp(date: CalendarDate, hour: number, minute = 0): number
 function getEarlySignal(
   name: AlertName,
   { mode, isRepeatedOnTime }: PrayerAlertSetting,
-  mayBeFasting: boolean,
+  isBeforeIftar: boolean,
 ): AlertSignal {
-  // People break their fast on the Maghrib adhan, so it must never sound early.
-  if (name === 'maghrib' && mayBeFasting) {
-    return mode === 'alarm' ? TONE_ALARM_SIGNAL : NOTIFICATION_SIGNAL;
-  }
+  // People break their fast on an adhan near sunset, so none must sound before Maghrib.
+  if (isBeforeIftar) return mode === 'alarm' ? TONE_ALARM_SIGNAL : NOTIFICATION_SIGNAL;
   return mode === 'adhan' && isRepeatedOnTime ? NOTIFICATION_SIGNAL : getPrayerSignal(name, mode);
 }
 
@@ -80,7 +78,12 @@ function planPrayerAlerts({ days, settings }: PlanInput): PlannedAlert[] {
       });
       const onTime = createAlert(0, getPrayerSignal(name, setting.mode));
       if (setting.minutesBefore === 0) return [onTime];
-      const early = createAlert(setting.minutesBefore, getEarlySignal(name, setting, mayBeFasting));
+      const earlyTime = day[name] - setting.minutesBefore * MINUTE_MS;
+      const isBeforeIftar = mayBeFasting && earlyTime < day.maghrib && day.maghrib <= day[name];
+      const early = createAlert(
+        setting.minutesBefore,
+        getEarlySignal(name, setting, isBeforeIftar),
+      );
       return setting.isRepeatedOnTime ? [early, onTime] : [early];
     });
   });
