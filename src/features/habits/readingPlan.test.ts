@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { addDays } from '../dates/calendarDate';
 import {
   advancePlan,
+  countDailyPages,
   createPlan,
   getPlanStatus,
   revisePlan,
@@ -59,6 +60,12 @@ test("a new end date keeps the day's progress", () => {
   const changes = { nextPage: 6, endDate: '2027-06-01' };
   const plan = revisePlan(advancePlan(PLAN, 5, FIRST_DATE), changes, FIRST_DATE);
   expect(getPlanStatus(plan, FIRST_DATE).target).toMatchObject({ pageCount: 6, pagesRead: 5 });
+});
+
+test("the daily pages of a revised plan include today's read pages", () => {
+  const plan = advancePlan(createPlan(585, FIRST_DATE, SECOND_DATE), 10, FIRST_DATE);
+  const changes = { nextPage: plan.nextPage, endDate: SECOND_DATE };
+  expect(countDailyPages(revisePlan(plan, changes, FIRST_DATE))).toBe(10);
 });
 
 test('a corrected page restarts the day there', () => {

@@ -42,13 +42,9 @@ export function countPagesFrom(page: number): number {
   return PAGE_COUNT - page + 1;
 }
 
-/** Rounds up. `today` and `endDate` both count as reading days. */
-export function countDailyPages(
-  startPage: number,
-  today: CalendarDate,
-  endDate: CalendarDate,
-): number {
-  const dayCount = Math.max(countDaysBetween(today, endDate) + 1, 1);
+/** Returns the target of `startDate`, rounded up. `startDate` and `endDate` are both reading days. */
+export function countDailyPages({ startPage, startDate, endDate }: ReadingPlan): number {
+  const dayCount = Math.max(countDaysBetween(startDate, endDate) + 1, 1);
   return Math.ceil(countPagesFrom(startPage) / dayCount);
 }
 
@@ -68,8 +64,9 @@ export function wasPlanFinishedBefore(plan: ReadingPlan, today: CalendarDate): b
 export function getPlanStatus(plan: ReadingPlan, today: CalendarDate): PlanStatus {
   if (isPlanFinished(plan)) return { type: 'finished' };
   if (today > plan.endDate) return { type: 'overdue' };
-  const { startPage, startDate, endDate, nextPage } = startDay(plan, today);
-  const pageCount = countDailyPages(startPage, startDate, endDate);
+  const todaysPlan = startDay(plan, today);
+  const { startPage, nextPage } = todaysPlan;
+  const pageCount = countDailyPages(todaysPlan);
   const endPage = startPage + pageCount - 1;
   return {
     type: 'active',

@@ -24,7 +24,7 @@ type Props = { sheet: Disclosure; suggestedPageCount?: number };
 
 /** Logs pages read outside a group and outside the app's reader. */
 export function LogPagesSheet({ sheet, suggestedPageCount = 1 }: Props): ReactElement {
-  const { t } = useTranslation(['habits', 'groups', 'common']);
+  const { t } = useTranslation(['habits', 'groups', 'groupTools', 'common']);
   const { clock } = useServices();
   const { pageLogQueue } = useSession();
   const { getPagesName } = useGroupText();
@@ -56,7 +56,7 @@ export function LogPagesSheet({ sheet, suggestedPageCount = 1 }: Props): ReactEl
     if (pageCount === null) return setIsInvalid(true);
     pageLogQueue.enqueue(createSoloLog(pageCount));
     if (advancedPlan && isForPlan) savePlan(advancedPlan, clock.now());
-    showToast(t('logged', { pages: t('pageCount', { count: pageCount }) }));
+    showToast(t('logged', { pages: t('groupTools:pageCount', { count: pageCount }) }));
     close();
   }
 

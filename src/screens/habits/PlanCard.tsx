@@ -22,7 +22,7 @@ import { LogPagesSheet } from './LogPagesSheet';
 
 /** Today's pages of the personal plan, or what to do with a finished or overdue one. */
 export function PlanCard({ plan }: { plan: ReadingPlan }): ReactElement {
-  const { t } = useTranslation('habits');
+  const { t } = useTranslation(['habits', 'groupTools']);
   const navigation = useNavigation();
   const { language } = useTheme();
   const { getPagesName } = useGroupText();
@@ -36,7 +36,7 @@ export function PlanCard({ plan }: { plan: ReadingPlan }): ReactElement {
 
   function describeStatus(): [title: string, detail: string] {
     if (status.type === 'finished') return [t('planFinished'), t('celebration')];
-    const pages = t('pageCount', { count: countPagesFrom(plan.nextPage) });
+    const pages = t('groupTools:pageCount', { count: countPagesFrom(plan.nextPage) });
     if (!target) return [t('planOverdue'), t('planRemaining', { pages })];
     if (unreadPageCount === 0) return [t('planTodayDone'), t('planRemaining', { pages })];
     return [getPagesName(target), t('planToday', target)];

@@ -35,7 +35,7 @@ const DEFAULT_DAY_COUNT = 90;
 
 /** Starts, changes or ends the personal plan. */
 export function PlanScreen(): ReactElement {
-  const { t } = useTranslation(['habits', 'common']);
+  const { t } = useTranslation(['habits', 'common', 'groupTools']);
   const navigation = useNavigation();
   const { clock } = useServices();
   const { language } = useTheme();
@@ -54,7 +54,7 @@ export function PlanScreen(): ReactElement {
   const [endDate, setEndDate] = useState(initialValues.endDate);
   const [isSaved, setIsSaved] = useState(false);
   const nextPage = parsePageNumber(pageText);
-  const dailyPageCount = countDailyPages(nextPage ?? 1, today, endDate);
+  const revisedPlan = revisePlan(openPlan, { nextPage: nextPage ?? 1, endDate }, today);
   const hasChanges = nextPage !== initialValues.nextPage || endDate !== initialValues.endDate;
 
   function save(plan: ReadingPlan | null): void {
@@ -74,13 +74,15 @@ export function PlanScreen(): ReactElement {
         <Button
           label={t(openPlan ? 'common:save' : 'startPlan')}
           isDisabled={nextPage === null}
-          onPress={() => nextPage && save(revisePlan(openPlan, { nextPage, endDate }, today))}
+          onPress={() => save(revisedPlan)}
         />
       }
     >
       <HeroCard>
         <AppText aria-live="polite" variant="headline" color="onHero">
-          {t('dailyPages', { pages: t('pageCount', { count: dailyPageCount }) })}
+          {t('dailyPages', {
+            pages: t('groupTools:pageCount', { count: countDailyPages(revisedPlan) }),
+          })}
         </AppText>
         <AppText variant="caption" color="onHeroMuted" maxScale={1.5}>
           {t('planHint')}
