@@ -52,6 +52,13 @@ test("after Isha, the countdown names tomorrow's Fajr", async () => {
   await phone.waitForText('Tomorrow 06:49');
 });
 
+test('after the last iftar, the Ramadan screen announces Eid', async () => {
+  const phone = await openPhoneIn('Europe/Istanbul', Date.parse('2027-03-08T20:00+03:00'));
+  await choosePrayerLocation(phone, 'İstanbul');
+  await phone.press('Ramadan');
+  await phone.waitForText('Tomorrow is Eid');
+});
+
 test('only the first location asks for the notification permission', async () => {
   const phone = await openPhoneIn('Europe/Istanbul');
   await phone.page.evaluate(() => {

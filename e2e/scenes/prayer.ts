@@ -58,6 +58,9 @@ async function captureRamadan(phone: Phone, capture: Capture): Promise<void> {
   await capture(phone, 'ramadan-fasting');
   await scrollTo(phone, 'Suhur and iftar');
   await capture(phone, 'ramadan-table');
+  await phone.setTime(Date.parse('2027-03-08T20:00+03:00'));
+  await phone.getByText('Tomorrow is Eid').scrollIntoViewIfNeeded();
+  await capture(phone, 'ramadan-last-evening');
   await phone.setTime(Date.parse('2027-03-09T09:00+03:00'));
   await phone.getByText('Eid Mubarak').scrollIntoViewIfNeeded();
   await capture(phone, 'ramadan-eid');

@@ -25,6 +25,7 @@ export function AlarmScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const alarm = useRingingAlarm();
   const [hasFailed, setHasFailed] = useState(false);
+  const hasRoomForRing = !(isLargeText && hasFailed);
 
   function showFailure(error: unknown): void {
     console.warn('Ending the alarm failed.', error);
@@ -38,14 +39,16 @@ export function AlarmScreen(): ReactElement {
       {alarm && (
         <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <ScrollView contentContainerStyle={styles.message}>
-            <SegmentRing size={isLargeText ? 120 : 184} isOnHero>
-              <IconBadge
-                icon={AlarmClock}
-                size={isLargeText ? 72 : 112}
-                fill="heroOverlay"
-                color="heroAccent"
-              />
-            </SegmentRing>
+            {hasRoomForRing && (
+              <SegmentRing size={isLargeText ? 120 : 184} isOnHero>
+                <IconBadge
+                  icon={AlarmClock}
+                  size={isLargeText ? 72 : 112}
+                  fill="heroOverlay"
+                  color="heroAccent"
+                />
+              </SegmentRing>
+            )}
             <Column gap="xs">
               <AppText role="heading" variant="headline" color="onHero" isCentered>
                 {alarm.title}

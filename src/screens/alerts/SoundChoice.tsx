@@ -1,5 +1,5 @@
+import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +50,7 @@ export function SoundChoice({ prayer, value, onChange }: Props): ReactElement {
                 />
               </Column>
               <IconButton
-                icon={isPlaying ? Square : Play}
+                icon={isPlaying ? Pause : Play}
                 fill={isPlaying ? 'accentFill' : 'background'}
                 color={isPlaying ? 'onAccentFill' : 'brand'}
                 label={`${t(isPlaying ? 'stop' : 'listen')}: ${t(mode)}`}

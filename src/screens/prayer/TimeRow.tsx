@@ -52,7 +52,7 @@ export function TimeRow({ name, timeText, note, isCurrent }: Props): ReactElemen
     <Row style={[styles.row, { backgroundColor: colors[isCurrent ? 'brandFill' : 'section'] }]}>
       {!isLargeText && <Icon icon={ICONS[name]} color={isCurrent ? 'onBrandFill' : 'brand'} />}
       <View accessible style={isLargeText ? styles.stackedText : styles.text}>
-        <Row gap="xs" isWrapping style={styles.name}>
+        <Row gap="xs" isWrapping style={[styles.name, !isCurrent && styles.stackedName]}>
           <AppText variant="bodyStrong" color={color} maxScale={1.6}>
             {getTimeName(name)}
           </AppText>
@@ -93,5 +93,7 @@ const styles = StyleSheet.create({
   },
   stackedText: { flex: 1, paddingVertical: spacing.xxs },
   name: { flexShrink: 1, rowGap: 0 },
+  // Beside a long name, the note would push the time out of its column.
+  stackedName: { flexDirection: 'column', alignItems: 'flex-start' },
   alert: { width: MIN_TARGET_SIZE, marginStart: -spacing.xs },
 });

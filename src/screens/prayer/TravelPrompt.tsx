@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/atoms/AppText';
-import { Button } from '../../components/atoms/Button';
 import { Card } from '../../components/atoms/Card';
-import { Row } from '../../components/atoms/Row';
+import { ButtonRow } from '../../components/molecules/ButtonRow';
 import type { PrayerLocation } from '../../features/location/location';
 import { isSameTimeZone } from '../../features/location/timeZoneTable';
 import { useOnForeground } from '../../hooks/useOnForeground';
@@ -27,19 +26,20 @@ export function TravelPrompt({ location }: { location: PrayerLocation }): ReactE
       <AppText aria-live="polite" variant="captionStrong" maxScale={1.5} color="onAccentFill">
         {t('travelNotice', { name: location.name })}
       </AppText>
-      <Row gap="xs" isWrapping>
-        <Button
-          size="small"
-          label={t('updateLocation')}
-          onPress={() => navigation.navigate('LocationPicker')}
-        />
-        <Button
-          size="small"
-          variant="accent"
-          label={t('keepLocation')}
-          onPress={() => setPrayerLocation(location, phoneTimeZone)}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          {
+            variant: 'primary',
+            label: t('updateLocation'),
+            onPress: () => navigation.navigate('LocationPicker'),
+          },
+          {
+            variant: 'accent',
+            label: t('keepLocation'),
+            onPress: () => setPrayerLocation(location, phoneTimeZone),
+          },
+        ]}
+      />
     </Card>
   );
 }
