@@ -11,12 +11,8 @@ import {
 } from '../../functions/src/groups/groupDocuments';
 import { generateInviteCode } from '../../functions/src/groups/inviteCodes';
 import { createFreeUnit, getUnitId } from '../../functions/src/units/unitDocuments';
-import type { CreatedGroup } from '../../src/features/groups/groupRequests';
-import {
-  DEFAULT_PAGES_PER_UNIT,
-  planUnits,
-  type UnitRange,
-} from '../../src/features/groups/planUnits';
+import { DEFAULT_GROUP_SETTINGS, type CreatedGroup } from '../../src/features/groups/groupRequests';
+import { planUnits, type UnitRange } from '../../src/features/groups/planUnits';
 import { applyPageChange } from '../../src/features/groups/unitProgress';
 import { getJuzPages, PAGE_COUNT } from '../../src/features/quran/juzPages';
 import { firestore } from './admin';
@@ -103,17 +99,10 @@ export async function createTestGroup(options: TestGroupOptions): Promise<TestGr
     ...overrides
   } = options;
   const settings: RoundSettings = {
+    ...DEFAULT_GROUP_SETTINGS,
     seriesId: randomUUID(),
     roundNumber: 1,
     title: 'Family hatim',
-    description: '',
-    type: 'quran',
-    visibility: 'private',
-    splitMode: 'juz',
-    pagesPerUnit: DEFAULT_PAGES_PER_UNIT,
-    dueDate: null,
-    autoStartNextRound: false,
-    maxOpenUnitCount: null,
     inviteCode: generateInviteCode(),
     creatorId: creator.userId,
     creatorName: creator.displayName,

@@ -1,6 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createGroupSchema, type CreatedGroup } from '../../../src/features/groups/groupRequests';
-import { DEFAULT_PAGES_PER_UNIT, planUnits } from '../../../src/features/groups/planUnits';
+import {
+  createGroupSchema,
+  DEFAULT_GROUP_SETTINGS,
+  type CreatedGroup,
+} from '../../../src/features/groups/groupRequests';
+import { planUnits } from '../../../src/features/groups/planUnits';
 import { stageActiveProfile } from '../accounts/stageActiveProfile';
 import { createCallable } from '../callables/createCallable';
 import { commitWithRetry } from '../database/commitWithRetry';
@@ -25,7 +29,8 @@ function deriveSeriesId(userId: string, operationId: string): string {
 }
 
 export const createGroup = createCallable(createGroupSchema, (input, caller) => {
-  const seriesId = deriveSeriesId(caller.userId, input.operationId ?? randomUUID());
+  const { operationId = randomUUID(), ...chosenSettings } = input;
+  const seriesId = deriveSeriesId(caller.userId, operationId);
   const groupId = getRoundId(seriesId, 1);
 
   return commitWithRetry<CreatedGroup>(async batch => {
@@ -33,17 +38,11 @@ export const createGroup = createCallable(createGroupSchema, (input, caller) => 
     if (series) return { groupId, inviteCode: series.data.inviteCode };
 
     const settings: RoundSettings = {
+      ...DEFAULT_GROUP_SETTINGS,
+      ...chosenSettings,
+      splitMode: input.type === 'jawshan' ? 'juz' : input.splitMode,
       seriesId,
       roundNumber: 1,
-      title: input.title,
-      description: input.description ?? '',
-      type: input.type,
-      visibility: input.visibility,
-      splitMode: input.type === 'jawshan' ? 'juz' : input.splitMode,
-      pagesPerUnit: input.pagesPerUnit ?? DEFAULT_PAGES_PER_UNIT,
-      dueDate: input.dueDate ?? null,
-      autoStartNextRound: input.autoStartNextRound ?? false,
-      maxOpenUnitCount: input.maxOpenUnitCount ?? null,
       inviteCode: generateInviteCode(),
       creatorId: caller.userId,
       creatorName: caller.displayName,

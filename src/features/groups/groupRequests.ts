@@ -5,7 +5,7 @@ import { PAGE_COUNT } from '../quran/juzPages';
 import { createSingleLineSchema } from '../text/singleLineSchema';
 import { GROUP_TYPES, MAX_MEMBER_COUNT, SPLIT_MODES, VISIBILITIES, type Unit } from './group';
 import { inviteCodeSchema } from './inviteCode';
-import { MAX_JUZ_PAGE_COUNT, MAX_PAGES_PER_UNIT } from './planUnits';
+import { DEFAULT_PAGES_PER_UNIT, MAX_JUZ_PAGE_COUNT, MAX_PAGES_PER_UNIT } from './planUnits';
 
 const MAX_TITLE_LENGTH = 60;
 const MAX_DESCRIPTION_LENGTH = 500;
@@ -36,6 +36,17 @@ export const createGroupSchema = groupSettingsSchema
     /** A repeated call with the same id returns the group that the first call created. */
     operationId: documentIdSchema.optional(),
   });
+
+export const DEFAULT_GROUP_SETTINGS = {
+  description: '',
+  type: 'quran',
+  visibility: 'private',
+  splitMode: 'juz',
+  pagesPerUnit: DEFAULT_PAGES_PER_UNIT,
+  dueDate: null,
+  autoStartNextRound: false,
+  maxOpenUnitCount: null,
+} satisfies Omit<CreateGroupInput, 'title'>;
 
 export const groupPreviewSchema = z.object({ inviteCode: inviteCodeSchema });
 export const groupReferenceSchema = z.object({ groupId: documentIdSchema });

@@ -10,25 +10,12 @@ import { FormField } from '../../components/molecules/FormField';
 import { DiscardGuard } from '../../components/organisms/DiscardGuard';
 import { Screen } from '../../components/organisms/Screen';
 import type { Visibility } from '../../features/groups/group';
-import { createGroupSchema, type CreateGroupInput } from '../../features/groups/groupRequests';
-import { DEFAULT_PAGES_PER_UNIT } from '../../features/groups/planUnits';
+import { createGroupSchema, DEFAULT_GROUP_SETTINGS } from '../../features/groups/groupRequests';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServices } from '../../hooks/useServices';
 import { createId } from '../../services/createId';
 import { ReadingFields } from './ReadingFields';
 import { SettingsFields } from './SettingsFields';
-
-const DEFAULT_VALUES: CreateGroupInput = {
-  title: '',
-  description: '',
-  type: 'quran',
-  visibility: 'private',
-  splitMode: 'juz',
-  pagesPerUnit: DEFAULT_PAGES_PER_UNIT,
-  dueDate: null,
-  autoStartNextRound: false,
-  maxOpenUnitCount: null,
-};
 
 type Props = StaticScreenProps<{ visibility: Visibility } | undefined>;
 
@@ -40,7 +27,7 @@ export function CreateGroupScreen({ route }: Props): ReactElement {
   const [operationId] = useState(createId);
   const form = useForm({
     resolver: zodResolver(createGroupSchema),
-    defaultValues: { ...DEFAULT_VALUES, ...route.params },
+    defaultValues: { ...DEFAULT_GROUP_SETTINGS, title: '', ...route.params },
   });
   const { control, handleSubmit, formState } = form;
   const creation = useServerAction(groups.createGroup);
