@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { coversExactly, moveBoundary, splitAround, splitEvenly } from './pageRanges';
 import { planShareOut } from './planShareOut';
 import { planUnits } from './planUnits';
+import { countPages } from './unitProgress';
 
 const JUZ_5 = { startPage: 82, endPage: 101 };
 const toPairs = ranges => ranges.map(range => [range.startPage, range.endPage]);
@@ -53,6 +54,11 @@ describe('planShareOut', () => {
       }),
       { seed: 604 },
     );
+  });
+
+  test('splits a whole juz, not a short range, so that every reader gets a similar share', () => {
+    const shares = planShareOut([JUZ_5, { startPage: 603, endPage: 604 }], listReaders(6)).flat();
+    expect(shares.map(countPages)).toEqual([4, 4, 4, 4, 4, 2]);
   });
 
   test('gives one page each to as many readers as there are pages', () => {
