@@ -25,7 +25,19 @@ async function countWrongCode(userId: string): Promise<void> {
   });
 }
 
-/** Returns the id of the open round, or else of the latest. A wrong code counts against `userId`. */
+/**
+ * Automatic rounds fill oldest first. A round that the creator started supersedes the earlier ones:
+ * the next round copies only its members.
+ */
+async function findInvitedRoundId(seriesId: string): Promise<string> {
+  const latestRound = await readLatestRound(seriesId);
+  if (!latestRound) throw new AppError('groupNotFound');
+  const { status, autoStartNextRound } = latestRound.data;
+  if (status === 'active' && !autoStartNextRound) return latestRound.id;
+  return ((await findOpenRound(seriesId)) ?? latestRound).id;
+}
+
+/** Returns the id of the round that `inviteCode` leads to. A wrong code counts against `userId`. */
 export async function resolveInviteCode(inviteCode: string, userId: string): Promise<string> {
   const [[invite]] = await Promise.all([
     readDocuments(collections.inviteCodes().doc(inviteCode)),
@@ -36,8 +48,5 @@ export async function resolveInviteCode(inviteCode: string, userId: string): Pro
     throw new AppError('inviteCodeNotFound');
   }
 
-  const { seriesId } = invite.data;
-  const round = (await findOpenRound(seriesId)) ?? (await readLatestRound(seriesId));
-  if (!round) throw new AppError('groupNotFound');
-  return round.id;
+  return findInvitedRoundId(invite.data.seriesId);
 }

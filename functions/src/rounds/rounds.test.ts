@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Timestamp } from 'firebase-admin/firestore';
 import { assertGroupInvariants } from '../../../dev/testing/assertGroupInvariants';
 import { collections } from '../../../dev/testing/admin';
 import { callInProcess as call } from '../../../dev/testing/callInProcess';
@@ -13,6 +14,7 @@ import {
   readUnits,
 } from '../../../dev/testing/readState';
 import { waitUntil } from '../../../dev/testing/waitUntil';
+import { countDaysBetween } from '../../../src/features/dates/calendarDate';
 import { queryMemberships } from '../database/references';
 import { completeGroup } from '../groups/completeGroup';
 import { inboxPush } from '../push/inboxPush';
@@ -101,12 +103,42 @@ describe('takeNextFreeUnit', () => {
     await createGroup({ getHolding: holdJuzUpTo(30) });
     await expect(takeNext(member)).rejects.toMatchObject({ reason: 'noFreeUnit' });
   });
+});
 
-  test('prefers a juz that became free in an older round', async () => {
-    await createGroup({ getHolding: holdJuzUpTo(29) });
+describe('with a free juz left in the previous round', () => {
+  async function startSecondRound(options) {
+    await createGroup({ getHolding: holdJuzUpTo(29), ...options });
     await startNext();
+  }
+  const takeInSecondRound = async () => {
     const input = { groupId: secondRoundId, operationId: 'operation' };
-    expect((await call(member, 'takeNextFreeUnit', input)).units).toMatchObject([{ groupId }]);
+    return (await call(member, 'takeNextFreeUnit', input)).units;
+  };
+
+  test('the link leads to the round that the creator started', async () => {
+    await startSecondRound();
+    expect(await call(newcomer, 'joinGroup', { inviteCode })).toEqual({ groupId: secondRoundId });
+  });
+
+  test("takeNextFreeUnit stays in the caller's round", async () => {
+    await startSecondRound();
+    expect(await takeInSecondRound()).toMatchObject([{ groupId: secondRoundId }]);
+  });
+
+  test("takeNextFreeUnit takes that juz once the caller's round is full", async () => {
+    await startSecondRound();
+    await call(creator, 'shareOutUnits', { groupId: secondRoundId, userIds: [creator.userId] });
+    expect(await takeInSecondRound()).toMatchObject([{ groupId }]);
+  });
+
+  test('the link of automatic rounds leads to that juz', async () => {
+    await startSecondRound({ autoStartNextRound: true });
+    expect(await call(newcomer, 'joinGroup', { inviteCode })).toEqual({ groupId });
+  });
+
+  test('takeNextFreeUnit in automatic rounds prefers that juz', async () => {
+    await startSecondRound({ autoStartNextRound: true });
+    expect(await takeInSecondRound()).toMatchObject([{ groupId }]);
   });
 });
 
@@ -121,6 +153,25 @@ describe('autoStartNextRound', () => {
   test('the link leads to a new round even before the trigger has started it', async () => {
     await createGroup({ autoStartNextRound: true, getHolding: holdJuzUpTo(30) });
     expect(await call(newcomer, 'joinGroup', { inviteCode })).toEqual({ groupId: secondRoundId });
+  });
+
+  test('an overdue weekly series keeps its weekday, whenever its last round started', async () => {
+    const dueDate = '2021-01-08';
+    const createdAt = Date.parse('2021-01-01T12:00Z');
+    await createGroup({
+      autoStartNextRound: true,
+      getHolding: holdJuzUpTo(30),
+      createdAt,
+      dueDate,
+    });
+    await startNext();
+    const secondStart = Timestamp.fromMillis(Date.parse('2021-01-06T12:00Z'));
+    await collections.groups().doc(secondRoundId).update({ dueDate, createdAt: secondStart });
+
+    await call(creator, 'shareOutUnits', { groupId: secondRoundId, userIds: [creator.userId] });
+    const thirdRound = await call(newcomer, 'joinGroup', { inviteCode });
+
+    expect(countDaysBetween(dueDate, (await readGroup(thirdRound.groupId)).dueDate) % 7).toBe(0);
   });
 
   test('a member who found no part in a full round moves to the next', async () => {

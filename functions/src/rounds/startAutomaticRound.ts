@@ -1,23 +1,29 @@
 import type { CalendarDate } from '../../../src/features/dates/calendarDate';
-import { advanceDueDate } from '../../../src/features/groups/rounds';
+import { suggestNextDueDate, type RoundSchedule } from '../../../src/features/groups/rounds';
 import type { GroupDocument } from '../database/documents';
-import { readDocuments } from '../database/readDocuments';
+import { readDocuments, readQuery } from '../database/readDocuments';
 import { collections } from '../database/references';
 import { toUtcDate } from '../dates/serverDates';
 import { getGroupParameters } from '../push/notificationParameters';
 import { commitAndNotify } from '../push/outbox';
-import { readLatestRound, readOpenRound } from './readRounds';
+import { queryRounds, readLatestRound, readOpenRound } from './readRounds';
 import { stageNextRound } from './stageNextRound';
 
 export function isAwaitingNextRound(group: GroupDocument): boolean {
   return group.autoStartNextRound && group.freeUnitCount === 0;
 }
 
+function toSchedule(round: GroupDocument): RoundSchedule {
+  return { ...round, createdAt: round.createdAt.toMillis() };
+}
+
 /** Rounds that fill up before the due date share it, such as all hatims for one night. */
-function getDueDate({ dueDate, createdAt }: GroupDocument): CalendarDate | null {
+async function readNextDueDate(source: GroupDocument): Promise<CalendarDate | null> {
   const today = toUtcDate(Date.now());
-  if (dueDate === null || dueDate >= today) return dueDate;
-  return advanceDueDate({ startDate: toUtcDate(createdAt.toMillis()), dueDate }, today);
+  if (source.dueDate === null || source.dueDate >= today) return source.dueDate;
+  const rounds = await readQuery(queryRounds(source.seriesId));
+  const schedules = rounds.map(round => toSchedule(round.data));
+  return suggestNextDueDate(toSchedule(source), schedules, today);
 }
 
 /** Starts a round with only the creator if the series asks for it and has no free unit left. */
@@ -40,7 +46,7 @@ export function startAutomaticRound(seriesId: string): Promise<void> {
       series,
       source,
       isSourceGuarded: false,
-      dueDate: getDueDate(source.data),
+      dueDate: await readNextDueDate(source.data),
       members: [creator.data],
     });
     notify([creator.id], { type: 'roundStarted', ...getGroupParameters(round) });

@@ -25,16 +25,32 @@ const RETRY_CANDIDATE_COUNT = 30;
 
 type FreeUnit = { group: Loaded<GroupDocument>; unit: Loaded<UnitDocument> };
 
-async function findFreeUnit(seriesId: string, candidateCount: number): Promise<FreeUnit | null> {
-  const group = await findOpenRound(seriesId);
-  if (!group) return null;
+async function pickFreeUnit(
+  group: Loaded<GroupDocument>,
+  candidateCount: number,
+): Promise<FreeUnit | null> {
   const units = await readQuery(queryFreeUnits(group.id).limit(candidateCount));
   const unit = units[randomInt(Math.max(units.length, 1))];
-  // Without a unit, others have filled the round since it was read.
-  return unit ? { group, unit } : findFreeUnit(seriesId, candidateCount);
+  return unit ? { group, unit } : null;
 }
 
-/** Takes the first free unit of the series' open round, and joins that round if necessary. */
+/** Automatic rounds fill oldest first; otherwise `origin`, the caller's round, comes first. */
+async function findFreeUnit(
+  origin: Loaded<GroupDocument>,
+  candidateCount: number,
+): Promise<FreeUnit | null> {
+  const { seriesId, autoStartNextRound } = origin.data;
+  let free = autoStartNextRound ? null : await pickFreeUnit(origin, candidateCount);
+  // Others can fill the open round between the two reads.
+  while (!free) {
+    const openRound = await findOpenRound(seriesId);
+    if (!openRound) return null;
+    free = await pickFreeUnit(openRound, candidateCount);
+  }
+  return free;
+}
+
+/** Takes the first free unit of the series, and joins its round if necessary. */
 export const takeNextFreeUnit = createCallable(
   takeNextFreeUnitSchema,
   ({ groupId, operationId }, caller) =>
@@ -43,7 +59,7 @@ export const takeNextFreeUnit = createCallable(
       const origin = await readMembership(groupId, userId);
       const { seriesId } = origin.group.data;
       const candidateCount = attempt > 1 ? RETRY_CANDIDATE_COUNT : 1;
-      const free = origin.member && (await findFreeUnit(seriesId, candidateCount));
+      const free = origin.member && (await findFreeUnit(origin.group, candidateCount));
       const [member] =
         free && free.group.id !== groupId
           ? await readDocuments(collections.members(free.group.id).doc(userId))

@@ -2,6 +2,12 @@ import { addDays, countDaysBetween, toLocalDate, type CalendarDate } from '../da
 import type { Group, GroupType } from './group';
 import { listIndexRanges, type UnitRange } from './planUnits';
 
+const WEEK_DAYS = 7;
+/** A weekly hatim is usually created during its first week, so a first round this long counts as a week. */
+const MIN_FIRST_WEEK_DAYS = 4;
+
+export type RoundSchedule = Pick<Group, 'seriesId' | 'roundNumber' | 'dueDate' | 'createdAt'>;
+
 /**
  * Moves the units of each juz or section to the next one, and those of the last to the first.
  * Where the next juz is shorter, units past its end are dropped; where it is longer, the last grows.
@@ -22,17 +28,7 @@ export function rotateUnits<T extends UnitRange>(type: GroupType, units: T[]): T
   });
 }
 
-/** Moves `dueDate` on by whole periods, the days since `startDate`, to a date after `today`. */
-export function advanceDueDate(
-  { startDate, dueDate }: { startDate: CalendarDate; dueDate: CalendarDate },
-  today: CalendarDate,
-): CalendarDate {
-  const periodDays = Math.max(countDaysBetween(startDate, dueDate), 1);
-  const elapsedPeriodCount = Math.floor(Math.max(countDaysBetween(dueDate, today), 0) / periodDays);
-  return addDays(dueDate, (elapsedPeriodCount + 1) * periodDays);
-}
-
-function listRounds(seriesId: string, groups: Group[]): Group[] {
+function listRounds<T extends RoundSchedule>(seriesId: string, groups: T[]): T[] {
   return groups
     .filter(group => group.seriesId === seriesId)
     .sort((a, b) => b.roundNumber - a.roundNumber);
@@ -43,19 +39,30 @@ export function findLaterRound(group: Group, groups: Group[]): Group | undefined
   return listRounds(group.seriesId, groups).find(round => round.roundNumber > group.roundNumber);
 }
 
-/** Keeps the interval since the previous round's due date, so a weekly hatim keeps its weekday. */
+/** The days to `dueDate` from the previous due date of `rounds`, or else from their start. */
+function getIntervalDays(dueDate: CalendarDate, rounds: RoundSchedule[]): number {
+  const earlierRound = rounds.find(round => round.dueDate !== null && round.dueDate < dueDate);
+  if (earlierRound?.dueDate) return countDaysBetween(earlierRound.dueDate, dueDate);
+
+  const startTimes = rounds
+    .filter(round => round.dueDate === dueDate)
+    .map(round => round.createdAt);
+  const dayCount = countDaysBetween(toLocalDate(Math.min(...startTimes)), dueDate);
+  return dayCount >= MIN_FIRST_WEEK_DAYS ? Math.max(dayCount, WEEK_DAYS) : Math.max(dayCount, 1);
+}
+
+/**
+ * Moves the due date of `group` on by whole intervals of its series to a date after `today`, so a
+ * weekly hatim keeps its weekday. `groups` includes the other rounds.
+ */
 export function suggestNextDueDate(
-  group: Group,
-  groups: Group[],
+  group: RoundSchedule,
+  groups: RoundSchedule[],
   today: CalendarDate,
 ): CalendarDate | null {
-  const { seriesId, dueDate, createdAt } = group;
+  const { seriesId, dueDate } = group;
   if (dueDate === null) return null;
-  const earlierRound = listRounds(seriesId, groups).find(
-    round => round.dueDate !== null && round.dueDate < dueDate,
-  );
-  return advanceDueDate(
-    { startDate: earlierRound?.dueDate ?? toLocalDate(createdAt), dueDate },
-    today,
-  );
+  const intervalDays = getIntervalDays(dueDate, listRounds(seriesId, [group, ...groups]));
+  const elapsedCount = Math.floor(Math.max(countDaysBetween(dueDate, today), 0) / intervalDays);
+  return addDays(dueDate, (elapsedCount + 1) * intervalDays);
 }
