@@ -2,12 +2,40 @@ import { createTestGroup } from '../../dev/testing/createTestGroup';
 import { createTestUser } from '../../dev/testing/createTestUser';
 import { interruptReads } from '../support/interruptReads';
 import { openPhone } from '../support/openPhone';
+import type { Phone } from '../support/Phone';
 import type { Scene } from '../support/scene';
+
+/** The buttons that lead from a group to each screen. */
+const BUTTONS_BY_SCREEN = {
+  members: ['1 member'],
+  juz: ['Juz 2, Free'],
+  invite: ['Invite'],
+  edit: ['Group options', 'Edit group'],
+  behind: ['Group options', 'Who is behind'],
+  'next-round': ['Group options', 'Start the next round'],
+  'part-reader': ['Continue juz 1 · page 1'],
+};
+
+/** A group's screens share its data. With another id in its snapshots, they have to load their own. */
+async function replaceGroupId(phone: Phone): Promise<void> {
+  await phone.page.evaluate(() => {
+    const { groups } = window.halqa.services;
+    const { watchGroup } = groups;
+    groups.watchGroup = (groupId, observer) =>
+      watchGroup(groupId, {
+        ...observer,
+        next: group => observer.next({ ...group, id: 'other_1' }),
+      });
+  });
+}
 
 /** Each screen of the groups while its data loads, and after that has failed. */
 export const runScene: Scene = async capture => {
   const user = await createTestUser({ displayName: 'Elif' });
-  const { groupId, inviteCode } = await createTestGroup({ creator: user });
+  const { groupId, inviteCode } = await createTestGroup({
+    creator: user,
+    getHolding: ({ index }) => (index === 1 ? { holder: user } : null),
+  });
 
   for (const [outcome, stateName] of [
     ['pending', 'loading'],
@@ -41,14 +69,19 @@ export const runScene: Scene = async capture => {
     await phone.openLink(`halqa://join/${inviteCode}`);
     await phone.waitForText('Join a group');
     await captureState('join');
+
+    await replaceGroupId(phone);
     await phone.openLink(`halqa://groups/${groupId}`);
-    await phone.press('1 member');
-    await captureState('members');
+    await phone.waitForControl('1 member');
     await interruptReads(phone, outcome, ['watchGroup', 'watchUnits']);
-    await phone.openLink('halqa://groups/other_1');
-    await phone.getByText('1 member').waitFor({ state: 'hidden' });
+    for (const [screenName, buttonNames] of Object.entries(BUTTONS_BY_SCREEN)) {
+      for (const buttonName of buttonNames) await phone.press(buttonName);
+      await captureState(screenName);
+      await phone.press('Back');
+    }
+    await phone.openLink('halqa://groups/other_2');
     await captureState('group');
-    await phone.openLink('halqa://groups/other_2/completion');
+    await phone.openLink('halqa://groups/other_3/completion');
     await captureState('completion');
   }
 };
