@@ -2,9 +2,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, type CalendarDate } from '../features/dates/calendarDate';
 import type { Group, GroupType } from '../features/groups/group';
-import { hasWholeJuzUnits, type GroupShape, type UnitRange } from '../features/groups/planUnits';
-import { countPages, type PageRange } from '../features/groups/unitProgress';
-import { getJuzPages } from '../features/quran/juzPages';
+import {
+  hasWholeJuzUnits,
+  isWholeJuz,
+  type GroupShape,
+  type UnitRange,
+} from '../features/groups/planUnits';
+import type { PageRange } from '../features/groups/unitProgress';
 import { getSurahName } from '../features/quran/surahs';
 import { getPageVerseRange, type VerseKey } from '../features/quran/verses';
 import { formatDate } from '../i18n/formatDate';
@@ -49,8 +53,7 @@ export function useGroupText(): GroupText {
 
       getPartName: (type, range) => {
         const indexName = text.getIndexName(type, range.index);
-        const isWhole =
-          type === 'jawshan' || countPages(range) === countPages(getJuzPages(range.index));
+        const isWhole = type === 'jawshan' || isWholeJuz(range);
         return isWhole ? indexName : `${indexName} · ${text.getPagesName(range)}`;
       },
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Group, Member, Series, Unit } from '../features/groups/group';
-import { keepNewerUnits } from '../features/groups/unitRevisions';
+import { keepNewerUnits, upsertUnits } from '../features/groups/unitRevisions';
 import { applyPendingLogs, type DisplayedUnit } from '../features/pageLog/pendingProgress';
 import type { Observer, Unsubscribe } from '../services/subscription';
 import { getUnitsKey, MY_OPEN_UNITS_KEY } from '../services/unitCache';
@@ -84,6 +84,31 @@ export function useGroupWithUnits(groupId: string): LiveQuery<GroupWithUnits> {
     refetch: () => {
       group.refetch();
       units.refetch();
+    },
+  };
+}
+
+/**
+ * A group with the units for which `isSelected` holds. Home's copy of the user's open units also
+ * serves, because offline the phone may have no copy of the group's units, or an older one.
+ */
+export function useSelectedUnits(
+  groupId: string,
+  isSelected: (unit: Unit) => boolean,
+): LiveQuery<GroupWithUnits> {
+  const groupQuery = useGroup(groupId);
+  const unitsQuery = useUnits(groupId);
+  const myGroup = useMyGroups().data?.find(({ id }) => id === groupId);
+  const myUnits = useMyUnits().data?.filter(unit => unit.groupId === groupId && isSelected(unit));
+  const group = groupQuery.data ?? myGroup;
+  const units = upsertUnits(unitsQuery.data?.filter(isSelected) ?? [], myUnits ?? []);
+  const hasUnits = unitsQuery.data !== undefined || units.length > 0;
+  return {
+    data: group && hasUnits ? { group, units } : undefined,
+    error: groupQuery.error ?? unitsQuery.error,
+    refetch: () => {
+      groupQuery.refetch();
+      unitsQuery.refetch();
     },
   };
 }

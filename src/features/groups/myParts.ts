@@ -4,7 +4,12 @@ import { getUnitKey } from './unitRevisions';
 
 export type MyPart = { group: Group; unit: DisplayedUnit };
 
-/** Returns the open ones of `myUnits` and `finishedUnits`, in the order of `groups`, then by page. */
+/** The user's own units come before those of guests, which could otherwise fill Home. */
+function compareUnits(a: Unit, b: Unit): number {
+  return Number(!!a.guestName) - Number(!!b.guestName) || a.startPage - b.startPage;
+}
+
+/** Returns the open ones of `myUnits` and `finishedUnits`, in the order of `groups`. */
 export function listMyParts(
   groups: Group[],
   myUnits: DisplayedUnit[],
@@ -20,7 +25,7 @@ export function listMyParts(
   );
   const activeGroups = groups.filter(group => group.status === 'active');
   const unitsByGroup = new Map(activeGroups.map(group => [group.id, [] as DisplayedUnit[]]));
-  for (const unit of [...unitsByKey.values()].sort((a, b) => a.startPage - b.startPage)) {
+  for (const unit of [...unitsByKey.values()].sort(compareUnits)) {
     unitsByGroup.get(unit.groupId)?.push(unit);
   }
   return activeGroups.flatMap(

@@ -45,6 +45,10 @@ export function planUnits(options: {
   );
 }
 
+export function isWholeJuz(range: UnitRange): boolean {
+  return countPages(range) === countPages(getJuzPages(range.index));
+}
+
 /** A preview has no `unitCount`, and is then judged by its split mode alone. */
 export type GroupShape = Pick<Group, 'type' | 'splitMode'> & Partial<Pick<Group, 'unitCount'>>;
 

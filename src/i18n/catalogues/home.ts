@@ -66,7 +66,7 @@ export const home = defineCatalogue({
     jawshanCaption: 'Una súplica en 100 secciones',
   },
   ja: {
-    greeting: 'アッサラーム・アライクム、{{name}}さん',
+    greeting: 'アッサラーム・\nアライクム、{{name}}さん',
     activeGroups: '進行中のグループ',
     moreParts_other: 'ほか{{count}}件の担当',
     toRamadan: 'ラマダーンまで',

@@ -9,7 +9,9 @@ import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
 import { QueryView } from '../../components/molecules/QueryView';
 import { Screen } from '../../components/organisms/Screen';
+import { AppError } from '../../features/errors/AppError';
 import { useGroupWithUnits } from '../../hooks/useGroups';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, spacing } from '../../theme/spacing';
 import { ClosingPrayerCard } from './ClosingPrayerCard';
 import { CompletionSummary } from './CompletionSummary';
@@ -23,11 +25,12 @@ export function CompletionScreen({ route }: StaticScreenProps<{ groupId: string 
   const query = useGroupWithUnits(route.params.groupId);
   // The stored copy can be from before the completion.
   const data = query.data?.group.status === 'completed' ? query.data : undefined;
+  const error = useIsOnline() ? query.error : new AppError('offline');
 
   if (!data) {
     return (
       <Screen header={{}}>
-        <QueryView query={{ ...query, data }} skeletonHeights={[320, 180]}>
+        <QueryView query={{ ...query, data, error }} skeletonHeights={[320, 180]}>
           {() => null}
         </QueryView>
       </Screen>

@@ -26,6 +26,8 @@ export function DueDateField({ value, onChange }: Props): ReactElement {
   const { language } = useTheme();
   const today = useToday();
   const picker = useDisclosure();
+  // The date of an overdue group lies before the picker's minimum.
+  const pickerDate = value && value >= today ? value : addDays(today, SUGGESTED_DAY_COUNT);
   return (
     <ListSection>
       <ListRow
@@ -46,7 +48,7 @@ export function DueDateField({ value, onChange }: Props): ReactElement {
         isOpen={picker.isOpen}
         mode="date"
         title={t('dueDate')}
-        value={toLocalNoon(value ?? addDays(today, SUGGESTED_DAY_COUNT))}
+        value={toLocalNoon(pickerDate)}
         minimumDate={dayjs(today).toDate()}
         onCancel={picker.close}
         onConfirm={date => {

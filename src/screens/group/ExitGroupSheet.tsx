@@ -20,7 +20,9 @@ export function ExitGroupSheet({ group, exit, sheet }: Props): ReactElement {
   const { userId } = useSession();
   const rounds = useMyGroups().data?.filter(({ seriesId }) => seriesId === group.seriesId) ?? [];
   const action = useGroupAction(exit === 'leave' ? groups.leaveGroup : groups.deleteGroup, {
-    onSuccess: () => navigation.dispatch(StackActions.popToTop()),
+    onSuccess: () => {
+      if (navigation.isFocused()) navigation.dispatch(StackActions.popToTop());
+    },
   });
   const sentences =
     exit === 'leave'

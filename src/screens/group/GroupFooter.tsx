@@ -9,14 +9,15 @@ import { getResumePage } from '../../features/reader/partReading';
 import type { GroupWithUnits } from '../../hooks/useGroups';
 import { useGroupText } from '../../hooks/useGroupText';
 import { useSession } from '../../hooks/useSession';
+import { useTheme } from '../../theme/useTheme';
 import { useTakeNext } from './useTakeNext';
 
 /** The user's next step in the group. */
 export function GroupFooter({ group, units }: GroupWithUnits): ReactElement | null {
-  const { t } = useTranslation(['groups', 'groupTools']);
+  const { t } = useTranslation(['groups', 'groupTools', 'quran']);
   const navigation = useNavigation();
   const { userId } = useSession();
-
+  const { isLargeText } = useTheme();
   const { getIndexName } = useGroupText();
   const takeNext = useTakeNext(group);
   const groupId = group.id;
@@ -32,10 +33,15 @@ export function GroupFooter({ group, units }: GroupWithUnits): ReactElement | nu
     );
   }
   if (!unit) return takeNext && <Button {...takeNext} />;
+  const page = getResumePage(unit);
   return group.type === 'quran' ? (
     <Button
       icon={BookOpen}
-      label={t('groupTools:continueAtPage', { index: unit.index, page: getResumePage(unit) })}
+      label={
+        isLargeText
+          ? t('quran:readPage', { page })
+          : t('groupTools:continueAtPage', { index: unit.index, page })
+      }
       onPress={() => navigation.navigate('Reader', { groupId, unitId: unit.id })}
     />
   ) : (

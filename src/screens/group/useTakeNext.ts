@@ -24,7 +24,8 @@ export function useTakeNext(
     onError: useErrorToast(),
     onSuccess: ({ units: [unit] }) => {
       setOperationId(createId());
-      if (!unit) return;
+      // The user may have left the screen during a slow call.
+      if (!unit || !navigation.isFocused()) return;
       // The take can move the user to another round and end their membership of this one.
       if (unit.groupId !== group.id) openGroup(unit.groupId);
       navigation.navigate('Juz', { groupId: unit.groupId, index: unit.index });

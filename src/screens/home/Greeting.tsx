@@ -11,13 +11,13 @@ import { InboxButton } from './InboxButton';
 export function Greeting(): ReactElement {
   const { t } = useTranslation('home');
   const { displayName } = useProfile();
-  const { language, isLargeText } = useTheme();
+  const { language, fontScale } = useTheme();
   const date = formatDate(useToday(), 'weekdayDayMonth', language);
   const hijriDate = useHijriDate();
   return (
     <PageTitle
       title={t('greeting', { name: displayName })}
-      subtitle={[date, hijriDate].join(isLargeText ? '\n' : ' · ')}
+      subtitle={[date, hijriDate].join(fontScale > 1 ? '\n' : ' · ')}
       actions={<InboxButton />}
     />
   );

@@ -11,6 +11,7 @@ import { ProgressBar } from '../../components/atoms/ProgressBar';
 import { Row } from '../../components/atoms/Row';
 import { Tappable } from '../../components/atoms/Tappable';
 import { PendingChip } from '../../components/molecules/PendingChip';
+import { isWholeJuz } from '../../features/groups/planUnits';
 import { countPages } from '../../features/groups/unitProgress';
 import type { HomePart } from '../../features/home/homeParts';
 import { useGroupText } from '../../hooks/useGroupText';
@@ -33,7 +34,7 @@ export function PartCard({
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const { fontScale } = useTheme();
-  const part = useGroupText().getPartName(group.type, unit);
+  const { getIndexName, getPagesName, getPartName } = useGroupText();
   const count = countPages(unit);
 
   return (
@@ -47,7 +48,7 @@ export function PartCard({
             {`${unit.guestName ?? t('yourPart')} · ${group.title}`}
           </AppText>
           <Row isWrapping gap="xs" style={styles.titleRow}>
-            <AppText variant="title">{part}</AppText>
+            <AppText variant="title">{getIndexName(group.type, unit.index)}</AppText>
             {group.type === 'quran' && (
               <AppText
                 variant="caption"
@@ -63,6 +64,11 @@ export function PartCard({
               </AppText>
             )}
           </Row>
+          {group.type === 'quran' && !isWholeJuz(unit) && (
+            <AppText variant="captionStrong" maxScale={MAX_DETAIL_SCALE} style={styles.pages}>
+              {getPagesName(unit)}
+            </AppText>
+          )}
           <ProgressBar fraction={unit.pagesRead / count} />
         </Tappable>
         {unit.status === 'done' ? (
@@ -71,7 +77,7 @@ export function PartCard({
           <Button
             size="large"
             label={ADD_PAGE_LABEL}
-            accessibleName={t('addPageTo', { part })}
+            accessibleName={t('addPageTo', { part: getPartName(group.type, unit) })}
             isDisabled={!isOpen}
             onPress={onAddPage}
             style={styles.button}
@@ -89,6 +95,7 @@ const styles = StyleSheet.create({
   row: { gap: spacing.md },
   summary: { flex: 1, gap: spacing.xxs },
   titleRow: { alignItems: 'baseline', rowGap: 0, marginBottom: spacing.xxs },
+  pages: { marginTop: -spacing.xs, marginBottom: spacing.xxs },
   count: { flexGrow: 1, flexShrink: 1 },
   button: { width: BUTTON_SIZE, paddingHorizontal: 0 },
   // On the card's edge, so that its appearance moves nothing under the user's finger.

@@ -14,17 +14,16 @@ import { FreePartCard } from './FreePartCard';
 import { HeldPartCard } from './HeldPartCard';
 import { MyPartCard } from './MyPartCard';
 
-/** The parts of the juz or section `index`. The user's own come first. */
+/** `units` are the parts of the juz or section `index`. The user's own come first. */
 export function JuzParts({
   group,
-  units: groupUnits,
+  units,
   index,
 }: GroupWithUnits & { index: number }): ReactElement {
   const { t } = useTranslation('groupTools');
   const navigation = useNavigation();
   const { userId } = useSession();
   const { logChange, confirmation } = usePageLogger();
-  const units = groupUnits.filter(unit => unit.index === index);
   const myUnits = units.filter(unit => unit.holderId === userId && group.status === 'active');
   const otherUnits = units.filter(unit => !myUnits.includes(unit));
 
@@ -41,7 +40,6 @@ export function JuzParts({
           key={unit.id}
           group={group}
           unit={unit}
-          isOnlyPart={units.length === 1}
           onChange={change => logChange(group, unit, change)}
         />
       ))}

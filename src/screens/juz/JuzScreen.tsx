@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Deferred } from '../../components/atoms/Deferred';
 import { QueryView } from '../../components/molecules/QueryView';
 import { Screen } from '../../components/organisms/Screen';
-import { useGroupWithUnits } from '../../hooks/useGroups';
+import { useSelectedUnits } from '../../hooks/useGroups';
 import { JuzParts } from './JuzParts';
 import { JuzTitle } from './JuzTitle';
 
@@ -12,7 +12,7 @@ export function JuzScreen({
   route,
 }: StaticScreenProps<{ groupId: string; index: number }>): ReactElement {
   const { groupId, index } = route.params;
-  const query = useGroupWithUnits(groupId);
+  const query = useSelectedUnits(groupId, unit => unit.index === index);
   return (
     <Screen header={{ title: query.data?.group.title }}>
       <QueryView query={query} skeletonHeights={[64, 320, 84]}>

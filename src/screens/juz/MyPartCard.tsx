@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
@@ -11,6 +11,7 @@ import { LazyMount } from '../../components/atoms/LazyMount';
 import { Row } from '../../components/atoms/Row';
 import { PendingChip } from '../../components/molecules/PendingChip';
 import type { MyPart } from '../../features/groups/myParts';
+import { isWholeJuz } from '../../features/groups/planUnits';
 import type { PageChange } from '../../features/groups/unitProgress';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGroupText } from '../../hooks/useGroupText';
@@ -23,14 +24,22 @@ import { ListenToPartButton } from '../recitation/ListenToPartButton';
 import { PageCounter } from './PageCounter';
 import { ReleaseSheet } from './ReleaseSheet';
 
-type Props = MyPart & { isOnlyPart: boolean; onChange: (change: PageChange) => void };
+type Props = MyPart & { onChange: (change: PageChange) => void };
 
-export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactElement {
+export function MyPartCard({ group, unit, onChange }: Props): ReactElement {
   const { t } = useTranslation('groups');
   const { colors } = useTheme();
   const { getIndexName, getPagesName, getVersesName } = useGroupText();
   const releaseSheet = useDisclosure();
   const isQuran = group.type === 'quran';
+  // "Finished" is one tap, and after an accidental one the reader may not remember their page.
+  const [previousPagesRead, setPreviousPagesRead] = useState<number | null>(null);
+  const undoPagesRead = isQuran ? previousPagesRead : 0;
+
+  function changePages(change: PageChange): void {
+    if (unit.status !== 'done') setPreviousPagesRead(unit.pagesRead);
+    onChange(change);
+  }
 
   return (
     <Card style={styles.card}>
@@ -41,13 +50,13 @@ export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactE
         <AppText variant="title">
           {isQuran ? getPagesName(unit) : getIndexName(group.type, unit.index)}
         </AppText>
-        {isQuran && !isOnlyPart && (
+        {isQuran && !isWholeJuz(unit) && (
           <AppText variant="caption" color="textMuted" maxScale={1.4}>
             {getVersesName(unit)}
           </AppText>
         )}
       </Column>
-      {isQuran && <PageCounter unit={unit} onChange={onChange} />}
+      {isQuran && <PageCounter unit={unit} onChange={changePages} />}
       {unit.status === 'done' ? (
         // As tall as the button that it replaces, so a repeated tap lands on no other control.
         <Row gap="xs" style={[styles.finished, { backgroundColor: colors.brandSoft }]}>
@@ -65,15 +74,15 @@ export function MyPartCard({ group, unit, isOnlyPart, onChange }: Props): ReactE
         <Button
           size="large"
           label={t(isQuran ? 'addPage' : 'markRead')}
-          onPress={() => onChange({ pageDelta: 1 })}
+          onPress={() => changePages({ pageDelta: 1 })}
         />
       )}
-      {unit.status === 'done' && !isQuran && (
+      {unit.status === 'done' && undoPagesRead !== null && (
         <Button
           variant="plain"
           size="small"
           label={t('undo')}
-          onPress={() => onChange({ pageDelta: -1 })}
+          onPress={() => onChange({ pagesRead: undoPagesRead })}
         />
       )}
       {isQuran && unit.status !== 'done' && unit.guestName === null && (

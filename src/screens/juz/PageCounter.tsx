@@ -33,6 +33,7 @@ export function PageCounter({ unit, onChange }: Props): ReactElement {
         <Row gap="xs">
           <IconButton
             icon={Minus}
+            fill="track"
             size={BUTTON_SIZE}
             label={t('undoPage')}
             isDisabled={pagesRead === 0}
@@ -54,6 +55,7 @@ export function PageCounter({ unit, onChange }: Props): ReactElement {
           </Tappable>
           <IconButton
             icon={CheckCheck}
+            fill="track"
             size={BUTTON_SIZE}
             label={t('finishPart')}
             isDisabled={pagesRead === count}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '../../components/atoms/Button';
+import type { ButtonProps, ButtonVariant } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/organisms/ConfirmSheet';
 import type { Unit } from '../../features/groups/group';
 import { countPages } from '../../features/groups/unitProgress';
@@ -24,24 +24,37 @@ export function ReleaseSheet({ unit, sheet }: Props): ReactElement {
         keepLabel: t('releaseKeep', { count, rest: countPages(unit) - count }),
       }
     : {
-        message: t('groupTools:releaseForOther', { name: unit.holderName ?? t('formerMember') }),
+        message: [
+          t('groupTools:releaseForOther', { name: unit.holderName ?? t('formerMember') }),
+          count > 0 && t('groupTools:releaseLossForOther', { total: count }),
+        ]
+          .filter(Boolean)
+          .join(' '),
         keepLabel: t('groupTools:releaseUnread'),
       };
 
-  function createAction(label: string, keepPagesRead: boolean): ButtonProps {
+  function createAction(
+    label: string,
+    keepPagesRead: boolean,
+    variant: ButtonVariant,
+  ): ButtonProps {
     return {
       label,
-      variant: keepPagesRead ? 'primary' : 'danger',
+      variant,
       isBusy: release.isPending && release.variables.keepPagesRead === keepPagesRead,
       isDisabled: release.isPending,
       onPress: () => release.mutate({ groupId: unit.groupId, unitId: unit.id, keepPagesRead }),
     };
   }
 
+  // With no page on screen, a page that is logged in the meantime must be kept.
   const actions =
     count > 0
-      ? [createAction(text.keepLabel, true), createAction(t('releaseAll'), false)]
-      : [createAction(t('release'), false)];
+      ? [
+          createAction(text.keepLabel, true, 'primary'),
+          createAction(t('releaseAll'), false, 'danger'),
+        ]
+      : [createAction(t('release'), true, 'danger')];
 
   return (
     <ConfirmSheet

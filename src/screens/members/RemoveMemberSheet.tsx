@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '../../components/atoms/Button';
+import type { ButtonProps, ButtonVariant } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/organisms/ConfirmSheet';
 import type { Member, Unit } from '../../features/groups/group';
+import { sumPagesRead } from '../../features/groups/indexProgress';
 import type { Disclosure } from '../../hooks/useDisclosure';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServices } from '../../hooks/useServices';
@@ -16,21 +17,36 @@ export function RemoveMemberSheet({ member, heldUnits, sheet }: Props): ReactEle
   const removal = useServerAction(groups.removeMember, { onSuccess: sheet.close });
   const { groupId, userId } = member;
   const finishedCount = heldUnits.filter(unit => unit.status === 'done').length;
+  const lostPageCount = sumPagesRead(heldUnits.filter(unit => unit.status === 'taken'));
   const sentences = [
     heldUnits.length > 0 && t('removeFreesParts'),
+    lostPageCount > 0 && t('removeLoss', { total: lostPageCount }),
     finishedCount > 0 && t('removeFinished', { count: finishedCount }),
     t('removeMessage'),
   ];
 
-  function createAction(label: string, keepFinishedUnits: boolean): ButtonProps {
+  function createAction(
+    label: string,
+    keepFinishedUnits: boolean,
+    variant: ButtonVariant,
+  ): ButtonProps {
     return {
       label,
-      variant: keepFinishedUnits ? 'primary' : 'danger',
+      variant,
       isBusy: removal.isPending && removal.variables.keepFinishedUnits === keepFinishedUnits,
       isDisabled: removal.isPending,
       onPress: () => removal.mutate({ groupId, userId, keepFinishedUnits }),
     };
   }
+
+  // With no finished unit on screen, one that is finished in the meantime must be kept.
+  const actions =
+    finishedCount > 0
+      ? [
+          createAction(t('removeKeep'), true, 'primary'),
+          createAction(t('removeAll'), false, 'danger'),
+        ]
+      : [createAction(t('remove'), true, 'danger')];
 
   return (
     <ConfirmSheet
@@ -39,11 +55,7 @@ export function RemoveMemberSheet({ member, heldUnits, sheet }: Props): ReactEle
       title={t('removeTitle', { name: member.displayName })}
       message={sentences.filter(Boolean).join(' ')}
       error={removal.error}
-      actions={
-        finishedCount > 0
-          ? [createAction(t('removeKeep'), true), createAction(t('removeAll'), false)]
-          : [createAction(t('remove'), false)]
-      }
+      actions={actions}
     />
   );
 }
