@@ -146,8 +146,12 @@ test('with a damaged queue the user is told, and the intact page reaches the ser
 test('a take whose response is lost still shows the juz as the user’s', async () => {
   const phone = await openJuzAs((await createFamilyWithJuz5()).member, 7);
   await phone.page.route('**/takeUnit', route => route.fetch().then(() => route.abort()));
+  const lostResponse = phone.page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/takeUnit'),
+  );
 
   await phone.press('Take: Juz 7');
+  await lostResponse;
 
   await phone.waitForControl('+1 page');
 });
