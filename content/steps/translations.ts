@@ -2,6 +2,7 @@ import { TRANSLATION_IDS } from '../../src/features/quran/editions';
 import type { ContentStep } from '../contentStep';
 import { writeSurahFiles } from '../quran/surahFiles';
 import { readEncodedTranslation, readTanzilText, removeHtmlTags } from '../quran/tanzilTexts';
+import { convertTransliteration } from '../quran/transliteration';
 
 /** The translations and transliterations. */
 export const step: ContentStep = {
@@ -9,9 +10,9 @@ export const step: ContentStep = {
     for (const id of TRANSLATION_IDS) {
       writeSurahFiles(context, `translation/${id}`, readEncodedTranslation(id));
     }
-    for (const language of ['en', 'tr'] as const) {
-      const texts = readTanzilText(language, 'transliteration').map(removeHtmlTags);
-      writeSurahFiles(context, `transliteration/${language}`, texts);
-    }
+    const english = readTanzilText('en', 'transliteration').map(convertTransliteration);
+    const turkish = readTanzilText('tr', 'transliteration').map(removeHtmlTags);
+    writeSurahFiles(context, 'transliteration/en', english);
+    writeSurahFiles(context, 'transliteration/tr', turkish);
   },
 };
