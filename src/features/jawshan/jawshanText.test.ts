@@ -30,3 +30,13 @@ test('a line without Arabic is never blank', () => {
     translation: 'Text',
   });
 });
+
+test.each([
+  ['tr', 'Yā mujība d-da‘awāt', 'Yâ mucîba d-da‘avât'],
+  ['tr', 'Yā khayra dh-dhākirīn', 'Yâ ḫayra z-zâkirîn'],
+  ['tr', 'Wa shahīd', 'Va şahîd'],
+  ['en', 'Yā mujība d-da‘awāt', 'Yā mujība d-da‘awāt'],
+])('in %s, "%s" is spelled "%s"', (language, transliteration, expectedText) => {
+  const texts = selectLineTexts({ ...line, transliteration }, language, ALL_SHOWN);
+  expect(texts.transliteration).toBe(expectedText);
+});

@@ -1,5 +1,6 @@
 import type { Language } from '../accounts/profile';
 import { JAWSHAN_SECTION_COUNT } from '../groups/planUnits';
+import { convertToTurkishSpelling } from './turkishSpelling';
 
 /** The final prayer follows the 100 sections and is addressed like one. No group shares it out. */
 export const FINAL_PRAYER_SECTION = JAWSHAN_SECTION_COUNT + 1;
@@ -45,10 +46,13 @@ export function isRefrain(section: number, lineNumber: number): boolean {
 
 /** The Arabic interface shows only the Arabic. A line without Arabic shows both other texts. */
 export function selectLineTexts(
-  { arabic, transliteration, translations }: JawshanLine,
+  line: JawshanLine,
   language: Language,
   visibility: LineVisibility,
 ): DisplayedLine {
+  const { arabic, translations } = line;
+  const transliteration =
+    language === 'tr' ? convertToTurkishSpelling(line.transliteration) : line.transliteration;
   if (arabic === null) {
     const translation = translations[language === 'ar' ? 'en' : language];
     return { arabic, transliteration, translation };

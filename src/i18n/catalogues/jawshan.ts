@@ -11,6 +11,7 @@ export const jawshan = defineCatalogue({
     startAgainTitle: 'Start from the beginning?',
     startAgainMessage:
       'The marks on the sections you have read will be cleared. Your streak and your groups stay as they are.',
+    markRead: 'Mark as read',
     read: 'Read',
     blessing: 'May Allah accept it.',
     countsFor: 'Your part in “{{title}}”',
@@ -38,6 +39,7 @@ export const jawshan = defineCatalogue({
     startAgainTitle: 'Baştan başlansın mı?',
     startAgainMessage:
       'Okuduğunuz bablardaki işaretler silinir. Okuma seriniz ve gruplarınız olduğu gibi kalır.',
+    markRead: 'Okudum',
     read: 'Okundu',
     blessing: 'Allah kabul etsin.',
     countsFor: '“{{title}}” grubundaki bölümünüz',
@@ -48,7 +50,8 @@ export const jawshan = defineCatalogue({
     textSize: 'Yazı boyutu',
     transliteration: 'Okunuş',
     translation: 'Meal',
-    machineMade: 'Okunuş ve meal makine ile hazırlanmıştır; bir âlim tarafından incelenmemiştir.',
+    machineMade:
+      'Okunuş ve meal yapay zekâ ile hazırlanmıştır; bir âlim tarafından incelenmemiştir.',
     arabicMissing: 'Uygulamanın bu sürümünde Arapça metin yok. Okunuş ve meal gösteriliyor.',
     editionNote:
       'Bu, Türkiye’de okunan nüshadır. Duasında Said Nursî ve Risale-i Nur talebeleri anılır.',
@@ -62,6 +65,7 @@ export const jawshan = defineCatalogue({
     startAgain: 'ابدأ من جديد',
     startAgainTitle: 'هل تبدأ من البداية؟',
     startAgainMessage: 'ستُمسح علامات الفصول التي قرأتها، وتبقى مداومتك وختماتك كما هي.',
+    markRead: 'قرأته',
     read: 'تمت القراءة',
     blessing: 'تقبّل الله منك.',
     countsFor: 'وردك في «{{title}}»',
@@ -88,7 +92,8 @@ export const jawshan = defineCatalogue({
     startAgainTitle: 'Von vorn beginnen?',
     startAgainMessage:
       'Die Markierungen der gelesenen Abschnitte werden entfernt. Deine Serie und deine Gruppen bleiben, wie sie sind.',
-    read: 'Gelesen',
+    markRead: 'Gelesen',
+    read: 'Erledigt',
     blessing: 'Möge Allah es annehmen.',
     countsFor: 'Dein Teil in „{{title}}“',
     loggedFor: 'Für „{{title}}“ gezählt',
@@ -115,6 +120,7 @@ export const jawshan = defineCatalogue({
     startAgainTitle: '¿Empezar desde el principio?',
     startAgainMessage:
       'Se borrarán las marcas de las secciones leídas. Tu racha y tus grupos no cambian.',
+    markRead: 'Ya la leí',
     read: 'Leída',
     blessing: 'Que Allah lo acepte.',
     countsFor: 'Tu parte en «{{title}}»',
@@ -138,9 +144,10 @@ export const jawshan = defineCatalogue({
     yourReading: 'あなたの読誦',
     startReading: '読み始める',
     continueAt: '続きから：{{name}}',
-    startAgain: '最初からやり直す',
+    startAgain: '最初から読み直す',
     startAgainTitle: '最初から読み直しますか？',
     startAgainMessage: '読了した節の印が消えます。連続記録とグループはそのまま残ります。',
+    markRead: '読みました',
     read: '読了',
     blessing: 'アッラーがお受け入れくださいますように。',
     countsFor: '「{{title}}」のあなたの担当',

@@ -92,7 +92,7 @@ export function SectionFooter({ section, groupId, isTextMissing, onOpen }: Props
             style={[styles.mark, { backgroundColor: colors.brandFill }]}
           >
             <AppText variant="subtitle" color="onBrandFill" isCentered maxScale={MAX_TEXT_SCALE}>
-              {t('groups:markRead')}
+              {t('markRead')}
             </AppText>
           </Tappable>
         )}
