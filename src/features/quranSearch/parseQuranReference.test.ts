@@ -27,6 +27,7 @@ describe('parseQuranReference', () => {
     '2:255-257',
     '\u200f٢:٢٥٥',
     'bakara 255',
+    'Bakara suresinin 255. ayeti',
     'bakara 255-257',
     'bakara 2-255',
     'Quran 2:255',
@@ -137,6 +138,7 @@ describe('searchQuranReferences', () => {
     ["Mu'min", 40],
     ['Dahr', 76],
     ['Lahab', 111],
+    ['baraat', 9],
     ['albaqara', 2],
     ['the cow', 2],
     ['Kuh', 2],
@@ -159,6 +161,12 @@ describe('searchQuranReferences', () => {
       (name, index) => searchQuranReferences(name, nameIndex).matches[0]?.surah !== index + 1,
     );
     expect(misranked).toEqual([]);
+  });
+
+  test('finds the end of al-Hashr by its Turkish name', () => {
+    expect(searchQuranReferences('huvallahullezi', nameIndex).matches).toEqual([
+      { type: 'verse', surah: 59, verse: 22 },
+    ]);
   });
 
   test.each(['Ayetel Kürsi', 'ayatul kursi', 'آية الكرسي'])('finds the verse named "%s"', query => {

@@ -11,7 +11,8 @@ export type QueryTokens = {
 };
 
 const KEYWORDS: Record<ReferenceKind, string> = {
-  surah: 'surah sura surat suratul soorah chapter sure suresi capítulo azora سورة السورة 章 スーラ',
+  surah:
+    'surah sura surat suratul soorah chapter sure suresi suresinin capítulo azora سورة السورة 章 スーラ',
   verse: 'verse verses v ayah aya ayat ayet ayeti vers aleya versículo آية الآية 節',
   page: 'page p pg sayfa sayfası sf seite página pág صفحة الصفحة ページ 頁',
   juz: 'juz juzz para sipara part cüz cüzü dschuz teil yuz parte جزء الجزء ジュズ ジュズウ 部 巻',

@@ -3,7 +3,7 @@ export const SURAH_ALIASES: Record<number, readonly string[]> = {
   1: ['Fateha', 'Al-Hamd', 'Elham', 'Umm al-Kitab', 'أم الكتاب', 'الحمد'],
   3: ['Ali Imran', 'Aal-e-Imran', 'Imran'],
   5: ['Maeda'],
-  9: ["Bara'ah", 'Berâe', 'براءة'],
+  9: ["Bara'ah", "Bara'at", 'Berâe', 'براءة'],
   17: ['Bani Israil', 'Benî İsrâil', 'بني إسرائيل'],
   35: ["Al-Mala'ikah", 'Melâike', 'الملائكة'],
   36: ['Yasin-i Şerif', 'ياسين', 'ヤーシーン'],
@@ -43,4 +43,5 @@ export const NAMED_VERSES = [
     ],
   },
   { surah: 2, verse: 285, names: ['Amana ar-Rasul', 'Âmenerrasûlü', 'Amenerresulü', 'آمن الرسول'] },
+  { surah: 59, verse: 22, names: ['Hüvallahüllezî', 'Huwallahulladhi'] },
 ] as const;
