@@ -72,6 +72,22 @@ test('the same verse stays in view when the font, size, layout or mode changes',
   await waitForTopVerse(phone, '2:255');
 });
 
+test('with large text, choosing a list scrolls its first row into view', async () => {
+  const phone = await openPhone({ user: await createTestUser() });
+  await phone.page.setViewportSize({ width: 320, height: 694 });
+  await phone.setState({ fontScale: 2 });
+  await phone.press('Quran', 'tab');
+
+  await phone.press('Juz', 'radio');
+
+  const row = phone.getByRole('button', /Al-Fatihah 1:1/);
+  const dock = await phone.getByRole('tablist').boundingBox();
+  await waitUntil(async () => {
+    const { y, height } = await row.boundingBox();
+    return y + height < dock.y;
+  });
+});
+
 test('the mushaf opens at page 1 and turns right to left in English and in Arabic', async () => {
   const phone = await openReaderAt('page 1', /^Page 1/);
   await chooseSettings(phone, 'Mushaf pages');

@@ -35,6 +35,12 @@ async function capturePages(capture: Capture): Promise<void> {
   for (let count = 0; count < 3; count++) await phone.press('Zoom in');
   await capture(phone, 'zoomed');
 
+  await phone.press('Back');
+  await phone.fill(SEARCH_FIELD, '2:256');
+  await phone.press(/^Al-Baqarah 2:256/);
+  await phone.page.getByTestId('mushaf-highlight').first().waitFor();
+  await capture(phone, 'zoomed-at-verse');
+
   await damageContent(phone, 'quran/mushaf/43.json');
   await phone.press('Next page');
   await phone.waitForControl('Try again');

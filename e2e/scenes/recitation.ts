@@ -29,7 +29,7 @@ export const runScene: Scene = async capture => {
   await phone.getByRole('dialog').getByRole('button', { name: 'Download all' }).click();
   await phone.waitForText('Failed downloads: 1');
   await capture(phone, 'reciter-downloading');
-  await phone.press('Delete Al-Fatihah');
+  await phone.press('Delete the recording of Al-Fatihah');
   await capture(phone, 'delete-surah');
   await phone.press('Cancel');
   await phone.press('Delete all');

@@ -9,5 +9,5 @@ export function useSurahSummary(surah: number): string {
   const { language } = useTheme();
   const description = getSurahMeaning(surah, language) ?? t(getRevelationPlace(surah));
   const verseCount = t('verseCount', { count: getVerseCount(surah) });
-  return `${description} · ${verseCount.replace(' ', '\u00a0')}`;
+  return `${description}\u00a0· ${verseCount.replace(' ', '\u00a0')}`;
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Column } from '../../components/atoms/Column';
 import { Deferred } from '../../components/atoms/Deferred';
@@ -59,6 +60,9 @@ function SearchButton(): ReactElement {
 export function QuranScreen(): ReactElement {
   const { t } = useTranslation(['quran', 'common']);
   const [listName, setListName] = useState<ListName>('surahs');
+  const { isLargeText } = useTheme();
+  const listRef = useRef<FlashListRef<QuranReference>>(null);
+  const selectorOffset = useRef(0);
   const bookmarks = useBookmarkStore();
   const lists = useMemo(
     (): Record<ListName, QuranReference[]> => ({
@@ -69,17 +73,26 @@ export function QuranScreen(): ReactElement {
     [bookmarks],
   );
 
+  function showList(name: ListName): void {
+    setListName(name);
+    // With large text the header fills the screen, and the change would happen out of view.
+    if (isLargeText)
+      listRef.current?.scrollToOffset({ offset: selectorOffset.current, animated: false });
+  }
+
   const header = (
     <Column gap="md" style={styles.header}>
       <PageTitle title={t('common:tabQuran')} />
       <SearchButton />
       <PositionHero />
-      <SegmentedControl
-        label={t('common:tabQuran')}
-        options={LIST_NAMES.map(name => ({ value: name, label: t(name) }))}
-        value={listName}
-        onChange={setListName}
-      />
+      <View onLayout={({ nativeEvent }) => (selectorOffset.current = nativeEvent.layout.y)}>
+        <SegmentedControl
+          label={t('common:tabQuran')}
+          options={LIST_NAMES.map(name => ({ value: name, label: t(name) }))}
+          value={listName}
+          onChange={showList}
+        />
+      </View>
     </Column>
   );
 
@@ -87,6 +100,7 @@ export function QuranScreen(): ReactElement {
     <Screen hasOwnScroll>
       <Deferred>
         <ItemList
+          ref={listRef}
           data={lists[listName]}
           keyExtractor={reference => JSON.stringify(reference)}
           getItemType={reference => reference.type}

@@ -70,5 +70,5 @@ export const WordMatchRow = memo(function WordMatchRow(props: WordMatch): ReactE
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xxs },
+  card: { gap: spacing.xs },
 });

@@ -74,6 +74,12 @@ function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement 
     <>
       {failure && <Banner tone="error" message={t(failure)} />}
       <TransportCard verse={verse} />
+      <ButtonRow
+        buttons={[
+          { icon: BookOpen, label: t('showVerse'), onPress: openReader },
+          { icon: Square, label: t('stop'), onPress: playback.stop },
+        ]}
+      />
       <RepeatOptions verse={verse} />
       <ListSection>
         <ReciterRow surah={verse.surah} />
@@ -89,12 +95,6 @@ function PlayerContent({ verse, onClose }: Omit<Props, 'isOpen'>): ReactElement 
           />
         </View>
       </ListSection>
-      <ButtonRow
-        buttons={[
-          { icon: BookOpen, label: t('showVerse'), onPress: openReader },
-          { icon: Square, label: t('stop'), onPress: playback.stop },
-        ]}
-      />
     </>
   );
 }
