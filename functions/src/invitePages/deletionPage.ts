@@ -1,10 +1,11 @@
 import { getAuth } from 'firebase-admin/auth';
+import { logger } from 'firebase-functions';
 import type { Request } from 'firebase-functions/https';
 import { z } from 'zod';
 import { emailSchema } from '../../../src/features/accounts/credentials';
 import { emailCodeSchema } from '../../../src/features/accounts/emailCode';
 import type { Language } from '../../../src/features/accounts/profile';
-import { AppError, type ErrorReason } from '../../../src/features/errors/AppError';
+import { AppError, getErrorReason, type ErrorReason } from '../../../src/features/errors/AppError';
 import { auth } from '../../../src/i18n/catalogues/auth';
 import { emailCode } from '../../../src/i18n/catalogues/emailCode';
 import { errors } from '../../../src/i18n/catalogues/errors';
@@ -19,10 +20,10 @@ import { renderPage } from './renderPage';
 import { renderSections } from './staticPages';
 
 const formSchema = z
-  .object({ email: z.string(), code: z.string().optional() })
+  .object({ email: z.string(), code: z.string().optional(), resend: z.string().optional() })
   .catch({ email: '' });
 
-/** The first step has no `code` field; the second has one. */
+/** The first step has no `code` field; the second has one, and `resend` if it asks for a new code. */
 type Form = z.infer<typeof formSchema>;
 
 function renderEmailFields(language: Language, email: string): Html {
@@ -44,7 +45,9 @@ function renderCodeFields(language: Language, email: string): Html {
     </label>
     <p>${settings[language].deleteMessage}</p>
     <button class="button danger">${settings[language].deleteConfirm}</button>
-    <a class="button plain" href="?lang=${language}">${emailCode[language].resend}</a>`;
+    <button class="button plain" name="resend" formnovalidate>
+      ${emailCode[language].resend}
+    </button>`;
 }
 
 export function renderDeletionPage(
@@ -75,7 +78,7 @@ async function advanceDeletion(
 ): Promise<string> {
   const email = emailSchema.safeParse(form.email).data;
   if (!email) throw new AppError('emailInvalid');
-  if (form.code === undefined) {
+  if (form.code === undefined || form.resend !== undefined) {
     await sendEmailCode(email, language, networkId);
     return renderDeletionPage(language, { email, code: '' });
   }
@@ -91,13 +94,16 @@ async function advanceDeletion(
   });
 }
 
-/** Handles a posted step of the form, and returns the next page or the same one with its error. */
+/** Handles a posted step of the form, and returns the next page or a step with its error. */
 export async function submitDeletionForm(language: Language, request: Request): Promise<string> {
   const form = formSchema.parse(request.body);
   try {
     return await advanceDeletion(language, form, getNetworkId(request.get('X-Forwarded-For')));
   } catch (error) {
-    if (error instanceof AppError) return renderDeletionPage(language, form, error.reason);
-    throw error;
+    if (!(error instanceof AppError)) logger.error('The account deletion form failed.', error);
+    const reason = getErrorReason(error);
+    // A double tap posts the first step twice, and the first post has mailed a code.
+    const code = reason === 'emailCodeMinuteLimit' ? '' : form.code;
+    return renderDeletionPage(language, { email: form.email, code }, reason);
   }
 }

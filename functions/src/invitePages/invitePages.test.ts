@@ -2,9 +2,10 @@ import { EMULATOR_REGION } from '../../../dev/emulators/runDirectory';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../../dev/ports';
 import { auth, collections, ports } from '../../../dev/testing/admin';
 import { createTestGroup } from '../../../dev/testing/createTestGroup';
-import { createTestUser } from '../../../dev/testing/createTestUser';
+import { createTestUser, createUniqueEmail } from '../../../dev/testing/createTestUser';
 import { createWrongCode, readEmailCode } from '../../../dev/testing/readEmailCode';
 import { LANGUAGES } from '../../../src/features/accounts/profile';
+import { getAddressId } from '../emailCode/emailCodeDocument';
 
 const BASE_URL = `http://${LOOPBACK_HOST}:${ports.functions}/${EMULATOR_PROJECT_ID}/${EMULATOR_REGION}/invitePages`;
 
@@ -100,6 +101,25 @@ test('the deletion form keeps the account after a wrong code', async () => {
   const page = await postDeletionForm({ email, code: createWrongCode(await readEmailCode(email)) });
   expect(page).toContain('That code is wrong.');
   expect((await collections.users().doc(userId).get()).data().isDeleting).toBe(false);
+});
+
+test('the deletion form asks for the code after its first step is posted twice', async () => {
+  const email = createUniqueEmail();
+  await postDeletionForm({ email });
+  expect(await postDeletionForm({ email })).toContain('<input name="code"');
+});
+
+test('the second step of the deletion form mails a new code to the same address', async () => {
+  const email = createUniqueEmail();
+  await postDeletionForm({ email, code: '', resend: '' });
+  expect(await readEmailCode(email)).toMatch(/^\d{6}$/);
+});
+
+test('the deletion form stays usable after an unexpected error', async () => {
+  const email = createUniqueEmail();
+  await collections.emailCodes().doc(getAddressId(email)).set({ expiresAt: 'not a timestamp' });
+  const page = await postDeletionForm({ email, code: '123456' });
+  expect(page).toMatch(/Something went wrong.*<input name="code"/s);
 });
 
 test('markup typed into the deletion form stays text', async () => {
