@@ -12,7 +12,7 @@ jest.mock('firebase-functions/logger');
 const CASES = [...CALLABLE_CASES, ...TRIGGER_CASES];
 const LONG_AGO = Timestamp.fromMillis(0);
 
-/** They write nothing, are tested in emailCode.test.ts, or are the recovery itself. */
+/** They write nothing, are tested in emailCodeRestarts.test.ts, or are the recovery itself. */
 const FUNCTIONS_WITHOUT_CASE = [
   'getGroupPreview',
   'listRemovedMembers',

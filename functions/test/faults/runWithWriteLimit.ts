@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { WriteBatch } from 'firebase-admin/firestore';
+import { createTransport, type Transporter } from 'nodemailer';
 import { auth } from '../../../dev/testing/admin';
 
 type Run = { writeCount: number; maxWriteCount: number };
@@ -23,11 +24,14 @@ function limitCalls<Name extends string>(
 
 // Every Firestore write, also that of a single document, ends in WriteBatch.commit.
 limitCalls(WriteBatch.prototype, 'commit');
-limitCalls(auth, 'deleteUser');
+for (const name of ['createUser', 'updateUser', 'revokeRefreshTokens', 'deleteUser'] as const) {
+  limitCalls(auth, name);
+}
+limitCalls(Object.getPrototypeOf(createTransport({})) as Transporter, 'sendMail');
 
 /**
  * Runs `operation` like a function instance that stops after `maxWriteCount` writes: every later
- * write fails. Returns the number of writes that it attempted.
+ * write or mail fails. Returns the number of writes that it attempted.
  */
 export async function runWithWriteLimit(
   operation: () => Promise<unknown>,
