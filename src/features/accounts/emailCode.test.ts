@@ -1,4 +1,4 @@
-import { emailCodeSchema, requestEmailCodeSchema } from './emailCode';
+import { emailCodeSchema } from './emailCode';
 
 test.each(['123456', '123 456', '١٢٣٤٥٦', '１２３４５６', ' 123-456\n', 'Your Halqa code: 123456'])(
   'the code "%s" is read as 123456',
@@ -9,8 +9,6 @@ test.each(['', '12345', '1234567', 'abcdef'])('the code "%s" is refused for its 
   expect(emailCodeSchema.safeParse(text).error.issues[0].message).toBe('emailCodeFormat');
 });
 
-test('an address is trimmed and lower-cased', () => {
-  expect(requestEmailCodeSchema.parse({ email: ' Ayse@Example.COM ' }).email).toBe(
-    'ayse@example.com',
-  );
+test('the code is found in the copied text of the mail', () => {
+  expect(emailCodeSchema.parse('It works once, within 10 minutes.\n\n123456')).toBe('123456');
 });

@@ -6,10 +6,17 @@ import { languageSchema } from './profile';
 export const EMAIL_CODE_LENGTH = 6;
 export const EMAIL_CODE_INTERVAL_MS = 60_000;
 
-/** Keeps only the digits, so that a code typed with spaces or copied with its sentence is accepted. */
+const UNBROKEN_CODE = new RegExp(`\\b\\d{${EMAIL_CODE_LENGTH}}\\b`);
+
+/** Accepts a code typed with separators, or copied with the mail's text, which has other digits. */
+function extractEmailCode(input: string): string {
+  const text = normalizeDigits(input);
+  return UNBROKEN_CODE.exec(text)?.[0] ?? text.replace(/\D/g, '');
+}
+
 export const emailCodeSchema = z
   .string()
-  .overwrite(text => normalizeDigits(text).replace(/\D/g, ''))
+  .overwrite(extractEmailCode)
   .length(EMAIL_CODE_LENGTH, 'emailCodeFormat');
 
 export const requestEmailCodeSchema = z.object({
