@@ -25,8 +25,8 @@ const CARD_HEIGHT = 160;
 export function DiscoverScreen(): ReactElement {
   const { t } = useTranslation(['discover', 'groups']);
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const query = useDiscoverGroups(searchText);
+  const [typedText, setTypedText] = useState('');
+  const { query, searchText } = useDiscoverGroups(typedText);
   const myGroupIds = new Set(useMyGroups().data?.map(group => group.id));
   const join = useJoinGroup(groupId => navigation.navigate('Group', { groupId }), useErrorToast());
   const joiningInput = join.isPending && 'groupId' in join.variables ? join.variables : null;
@@ -78,7 +78,7 @@ export function DiscoverScreen(): ReactElement {
           )}
           onEndReached={loadNextPage}
           ListHeaderComponent={
-            <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
+            <SearchField label={t('search')} value={typedText} onChange={setTypedText} />
           }
           ListEmptyComponent={
             <QueryView query={query} skeletonHeights={[CARD_HEIGHT, CARD_HEIGHT, CARD_HEIGHT]}>

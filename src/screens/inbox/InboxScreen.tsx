@@ -11,25 +11,27 @@ import { ItemList } from '../../components/organisms/ItemList';
 import { Screen } from '../../components/organisms/Screen';
 import type { InboxNotification } from '../../features/notifications/notification';
 import { useInbox } from '../../hooks/useInbox';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { NotificationCard } from './NotificationCard';
 
-/** Marks `notifications` as read, and returns the ids that were unread during this visit. */
+/** Marks `notifications` as read while the screen is visible, and returns the ids that it marked. */
 function useMarkAsRead(notifications: InboxNotification[] = []): string[] {
   const { inbox } = useServices();
   const { userId } = useSession();
+  const isVisible = useIsScreenVisible();
   const [markedIds, setMarkedIds] = useState<string[]>([]);
   useEffect(() => {
     const ids = notifications
       .filter(({ id, readAt }) => !readAt && !markedIds.includes(id))
       .map(({ id }) => id);
-    if (ids.length === 0) return;
+    if (!isVisible || ids.length === 0) return;
     setMarkedIds([...markedIds, ...ids]);
     inbox.markAsRead(userId, ids).catch(error => console.warn('Setting readAt failed.', error));
-  }, [notifications, markedIds, inbox, userId]);
+  }, [notifications, isVisible, markedIds, inbox, userId]);
   return markedIds;
 }
 

@@ -41,12 +41,12 @@ export function NotificationCard({ notification, isNew, today }: Props): ReactEl
   const date = toLocalDate(notification.createdAt);
   const namedDays = { [today]: t('today'), [addDays(today, -1)]: t('yesterday') };
   const dateText = namedDays[date] ?? formatDate(date, 'dayMonth', language);
+  const hasDestination = notification.type !== 'removedFromGroup';
+  const openDestination = (): void =>
+    usePendingLinkStore.setState({ path: getNotificationPath(notification) });
 
   return (
-    <Card
-      fill={isNew ? 'card' : 'section'}
-      onPress={() => usePendingLinkStore.setState({ path: getNotificationPath(notification) })}
-    >
+    <Card fill={isNew ? 'card' : 'section'} onPress={hasDestination ? openDestination : undefined}>
       <Row>
         {!isLargeText && (
           <IconBadge

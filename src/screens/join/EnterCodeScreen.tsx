@@ -23,8 +23,11 @@ export function EnterCodeScreen(): ReactElement {
     defaultValues: { inviteCode: '' },
   });
   const lookup = useServerAction(groups.getGroupPreview, {
-    onSuccess: (preview, { inviteCode }) =>
-      navigation.dispatch(StackActions.replace('Join', { inviteCode, preview })),
+    onSuccess: (preview, { inviteCode }) => {
+      // After the user has left this screen, the action would replace the one now on top.
+      if (!navigation.isFocused()) return;
+      navigation.dispatch(StackActions.replace('Join', { inviteCode, preview }));
+    },
   });
   const submit = handleSubmit(input => lookup.mutate(input));
 
