@@ -15,7 +15,7 @@ body {
   max-width: 600px; margin: auto; padding: 20px; overflow-wrap: break-word;
   background: var(--background); color: var(--text); font: 1.0625rem/1.6 system-ui, sans-serif;
 }
-h1 { font-size: 1.875rem; line-height: 1.3; font-weight: 800; }
+h1 { font-size: min(1.875rem, 11vw); line-height: 1.3; font-weight: 800; text-wrap: balance; }
 h2 { font-size: 1.1875rem; line-height: 1.35; color: var(--brand); }
 a { color: var(--brand); }
 :focus-visible { outline: 3px solid var(--accent); outline-offset: 2px; }
@@ -35,7 +35,8 @@ header :focus-visible { outline-color: var(--onHero); }
 svg { width: 96px; fill: none; stroke: var(--heroAccent); }
 .label { color: var(--heroAccent); font-size: 0.9375rem; font-weight: 600; }
 .inviteCode { width: 100%; padding: 12px; border-radius: 20px; background: var(--heroOverlay); }
-.inviteCode strong { font-size: 1.875rem; letter-spacing: 0.08em; -webkit-user-select: all; user-select: all; }
+.inviteCode p { font-size: min(1em, 7vw); }
+.inviteCode strong { font-size: min(1.875rem, 10vw); letter-spacing: 0.08em; -webkit-user-select: all; user-select: all; }
 .buttons { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 8px; }
 .buttons > * { flex: 1 1 130px; }
 .button {
@@ -55,8 +56,8 @@ input {
 }
 footer { font-size: 0.9375rem; text-align: center; }
 nav { display: flex; flex-wrap: wrap; justify-content: center; margin-bottom: 8px; }
-footer a { display: inline-block; padding: 10px; border-radius: 22px; }
-.languages { display: grid; grid-template-columns: repeat(3, 1fr); }
+footer a { display: inline-block; max-width: 100%; padding: 10px; border-radius: 22px; }
+.languages { display: grid; grid-template-columns: repeat(auto-fit, minmax(max(5.5rem, 30%), 1fr)); }
 .languages a { text-decoration: none; }
 .languages [aria-current='true'] { background: var(--section); font-weight: 700; }
 `;

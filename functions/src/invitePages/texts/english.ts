@@ -11,7 +11,7 @@ export const english: PageTexts = {
   deletionHint:
     'In the app, open More and choose “Delete account”. You can also do it here: we will e-mail you a code to confirm that the account is yours.',
   deletedData:
-    'Your name, address, reading history, badges, bookmarks, notifications, feedback and reports are erased at once.',
+    'Your name, e-mail address, reading history, badges, bookmarks, notifications, feedback and reports are erased at once.',
   deletionDone:
     'No Halqa account uses this address any more. Remove the app from your phone to erase the data there too.',
   privacy: [
