@@ -41,6 +41,9 @@ export const runScene: Scene = async capture => {
   await phone.press('Close');
   await phone.press('Sign out');
   await capture(phone, 'sign-out');
+  await phone.setOffline(true);
+  await capture(phone, 'sign-out-offline');
+  await phone.setOffline(false);
 
   const invitedPhone = await openPhone({ link: 'halqa://join/ABCDEFGH' });
   await invitedPhone.waitForText(/You have been invited/);

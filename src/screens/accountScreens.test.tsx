@@ -39,7 +39,7 @@ const NOTIFICATION = {
   readAt: null,
 };
 
-let backend;
+let fakes;
 
 const findButton = name => screen.findByRole('button', { name });
 const press = async name => fireEvent.press(await findButton(name));
@@ -63,7 +63,7 @@ function holdResponse(service, methodName) {
 async function launchApp() {
   const services = {
     ...createNativeServices(),
-    ...backend,
+    ...fakes,
     media: createFakeMediaStore(mediaFiles, ports),
     settings: createDevSettings(ports),
   };
@@ -73,7 +73,7 @@ async function launchApp() {
 
 async function openGroupsTab() {
   await launchApp();
-  await act(() => backend.auth.signIn());
+  await act(() => fakes.auth.signIn());
   await press('Groups');
 }
 
@@ -85,7 +85,7 @@ function openLink(path) {
 /** Opens the inbox, and returns a function that delivers a snapshot to it. */
 async function openInbox() {
   let observer;
-  backend.inbox.watchNotifications = (_userId, newObserver) => {
+  fakes.inbox.watchNotifications = (_userId, newObserver) => {
     observer = newObserver;
     return () => undefined;
   };
@@ -102,7 +102,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   Linking.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(null);
-  backend = createFakeBackend();
+  fakes = createFakeBackend();
 });
 
 describe('a response that arrives after Back', () => {
@@ -113,8 +113,8 @@ describe('a response that arrives after Back', () => {
   }
 
   test('to a join leaves the tabs in place', async () => {
-    backend.groups.getGroupPreview = async () => PUBLIC_GROUP;
-    const respond = holdResponse(backend.groups, 'joinGroup');
+    fakes.groups.getGroupPreview = async () => PUBLIC_GROUP;
+    const respond = holdResponse(fakes.groups, 'joinGroup');
     await openGroupsTab();
     openLink('join/ABCD2345');
     await pressAndGoBack('Join');
@@ -125,7 +125,7 @@ describe('a response that arrives after Back', () => {
   });
 
   test('to an invite code lookup leaves the tabs in place', async () => {
-    const respond = holdResponse(backend.groups, 'getGroupPreview');
+    const respond = holdResponse(fakes.groups, 'getGroupPreview');
     await openGroupsTab();
     await press('Enter a code');
     fill('Invite code', 'ABCD2345');
@@ -137,7 +137,7 @@ describe('a response that arrives after Back', () => {
   });
 
   test('to an e-mail code request leaves the password form on top', async () => {
-    const respond = holdResponse(backend.auth, 'requestEmailCode');
+    const respond = holdResponse(fakes.auth, 'requestEmailCode');
     await launchApp();
     await press('Sign in');
     fill('E-mail address', 'reader@example.com');
@@ -153,7 +153,7 @@ describe('a response that arrives after Back', () => {
 describe('Discover', () => {
   test('lists the groups that follow whole pages of a blocked creator', async () => {
     const spam = [{ ...PUBLIC_GROUP, id: 'spam', title: 'Spam', creatorId: 'spammer' }];
-    backend.discover.searchGroups = async () =>
+    fakes.discover.searchGroups = async () =>
       createPage(spam, createPage(spam, createPage([PUBLIC_GROUP])));
     await openGroupsTab();
     act(() => useBlockedUsersStore.setState({ userIds: ['spammer'] }));
@@ -169,7 +169,7 @@ describe('Discover', () => {
     await runPendingTimers();
     fill('Search public groups', 'no such title');
     await runPendingTimers();
-    holdResponse(backend.discover, 'searchGroups');
+    holdResponse(fakes.discover, 'searchGroups');
 
     await press('Clear');
     await runPendingTimers();
@@ -180,15 +180,15 @@ describe('Discover', () => {
 
 describe('the inbox', () => {
   test('marks a notification that arrives behind another screen only when it is seen', async () => {
-    backend.inbox.markAsRead = jest.fn(async () => undefined);
+    fakes.inbox.markAsRead = jest.fn(async () => undefined);
     const deliver = await openInbox();
     openLink('groups/family');
 
     await deliver([NOTIFICATION]);
-    expect(backend.inbox.markAsRead).not.toHaveBeenCalled();
+    expect(fakes.inbox.markAsRead).not.toHaveBeenCalled();
 
     await press('Back');
-    expect(backend.inbox.markAsRead).toHaveBeenCalledWith('reader', ['first']);
+    expect(fakes.inbox.markAsRead).toHaveBeenCalledWith('reader', ['first']);
   });
 
   test('shows a removal as text, because it leads to no screen', async () => {
@@ -199,4 +199,14 @@ describe('the inbox', () => {
     expect(screen.getByText('You were removed from this group')).toBeTruthy();
     expect(screen.queryByRole('button', { name: /You were removed/ })).toBeNull();
   });
+});
+
+test('signing out while offline names the changes that will be lost', async () => {
+  fakes.network = { isOnline: () => false, subscribe: () => () => undefined };
+  await openGroupsTab();
+  await press('More');
+
+  await press('Sign out');
+
+  expect(await screen.findByText(/bookmarks.*will be lost.*Connect to the internet/)).toBeTruthy();
 });

@@ -13,10 +13,11 @@ export const settings = defineCatalogue({
     signOutTitle: 'Sign out?',
     signOutMessage:
       'Your groups and progress stay in your account. Their copy on this phone is removed.',
-    signOutUnsynced_one:
-      '{{count}} page you logged has not been sent yet and will be lost. Connect to the internet first to keep it.',
-    signOutUnsynced_other:
-      '{{count}} pages you logged have not been sent yet and will be lost. Connect to the internet first to keep them.',
+    signOutUnsynced_one: '{{count}} page you logged has not been sent yet and will be lost.',
+    signOutUnsynced_other: '{{count}} pages you logged have not been sent yet and will be lost.',
+    signOutOffline:
+      'Offline changes to your bookmarks, reading position, plan and Jawshan progress will be lost.',
+    signOutConnectFirst: 'Connect to the internet first to keep everything.',
     editName: 'Change your name',
     nameSaved: 'Your name is saved.',
     help: 'Help and feedback',
@@ -34,7 +35,7 @@ export const settings = defineCatalogue({
     privacy: 'Privacy',
     terms: 'Terms of use',
     deleteAccount: 'Delete account',
-    deleteSubtitle: 'This deletes the account of {{email}} for good.',
+    deleteSubtitle: 'The account {{email}} will be deleted for good.',
     deleteData: 'Your data is erased',
     deleteDataHint: 'Your name, e-mail address, streak, badges and bookmarks, also on this phone.',
     deleteParts: 'Unfinished parts become free',
@@ -68,10 +69,11 @@ export const settings = defineCatalogue({
     signOutTitle: 'Çıkış yapılsın mı?',
     signOutMessage:
       'Gruplarınız ve ilerlemeniz hesabınızda kalır. Bu telefondaki kopyaları silinir.',
-    signOutUnsynced_one:
-      'İşaretlediğiniz {{count}} sayfa henüz gönderilmedi ve kaybolacak. Korumak için önce internete bağlanın.',
-    signOutUnsynced_other:
-      'İşaretlediğiniz {{count}} sayfa henüz gönderilmedi ve kaybolacak. Korumak için önce internete bağlanın.',
+    signOutUnsynced_one: 'İşaretlediğiniz {{count}} sayfa henüz gönderilmedi ve kaybolacak.',
+    signOutUnsynced_other: 'İşaretlediğiniz {{count}} sayfa henüz gönderilmedi ve kaybolacak.',
+    signOutOffline:
+      'İnternet yokken değiştirdiğiniz yer imleri, kaldığınız yer, planınız ve Cevşen işaretleri kaybolacak.',
+    signOutConnectFirst: 'Kaybetmemek için önce internete bağlanın.',
     editName: 'Adınızı değiştirin',
     nameSaved: 'Adınız kaydedildi.',
     help: 'Yardım ve geri bildirim',
@@ -122,20 +124,18 @@ export const settings = defineCatalogue({
     signOut: 'تسجيل الخروج',
     signOutTitle: 'تسجيل الخروج؟',
     signOutMessage: 'تبقى ختماتك وتقدّمك في حسابك، وتُحذف نسختها من هذا الهاتف.',
-    signOutUnsynced_zero:
-      'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
-    signOutUnsynced_one: 'سجّلت صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
-    signOutUnsynced_two: 'سجّلت صفحتين لم تُرسلا بعد وستضيعان. اتصل بالإنترنت أولًا للاحتفاظ بهما.',
-    signOutUnsynced_few:
-      'سجّلت {{count}} صفحات لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
-    signOutUnsynced_many:
-      'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
-    signOutUnsynced_other:
-      'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع. اتصل بالإنترنت أولًا للاحتفاظ بها.',
+    signOutUnsynced_zero: 'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع.',
+    signOutUnsynced_one: 'سجّلت صفحة لم تُرسل بعد وستضيع.',
+    signOutUnsynced_two: 'سجّلت صفحتين لم تُرسلا بعد وستضيعان.',
+    signOutUnsynced_few: 'سجّلت {{count}} صفحات لم تُرسل بعد وستضيع.',
+    signOutUnsynced_many: 'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع.',
+    signOutUnsynced_other: 'سجّلت {{count}} صفحة لم تُرسل بعد وستضيع.',
+    signOutOffline: 'سيضيع ما غيّرته دون اتصال من العلامات وموضع القراءة والخطة وتقدّمك في الجوشن.',
+    signOutConnectFirst: 'اتصل بالإنترنت أولًا كي لا تفقد شيئًا.',
     editName: 'تغيير اسمك',
     nameSaved: 'حُفظ اسمك.',
     help: 'المساعدة والملاحظات',
-    about: 'عن حلقة',
+    about: 'عن التطبيق',
     feedback: 'إرسال ملاحظات',
     feedbackSubtitle: 'هل وجدت خطأً أو ينقصك شيء؟ أخبرنا من فضلك.',
     feedbackLabel: 'رسالتك',
@@ -145,11 +145,11 @@ export const settings = defineCatalogue({
     send: 'إرسال',
     feedbackSentTitle: 'جزاك الله خيرًا',
     feedbackSent: 'وصلتنا رسالتك.',
-    rate: 'قيّم حلقة',
+    rate: 'تقييم التطبيق',
     privacy: 'الخصوصية',
     terms: 'شروط الاستخدام',
     deleteAccount: 'حذف الحساب',
-    deleteSubtitle: 'سيُحذف حساب {{email}} نهائيًا.',
+    deleteSubtitle: 'سيُحذف حساب \u2066{{email}}\u2069 نهائيًا.',
     deleteData: 'تُمحى بياناتك',
     deleteDataHint: 'اسمك وبريدك ومداومتك وأوسمتك وعلاماتك، ومعها نسختها على هذا الهاتف.',
     deleteParts: 'تُتاح أورادك غير المكتملة',
@@ -183,9 +183,12 @@ export const settings = defineCatalogue({
     signOutMessage:
       'Deine Gruppen und dein Fortschritt bleiben in deinem Konto. Die Kopie auf diesem Handy wird entfernt.',
     signOutUnsynced_one:
-      '{{count}} eingetragene Seite wurde noch nicht gesendet und geht verloren. Verbinde dich zuerst mit dem Internet, um sie zu behalten.',
+      '{{count}} eingetragene Seite wurde noch nicht gesendet und geht verloren.',
     signOutUnsynced_other:
-      '{{count}} eingetragene Seiten wurden noch nicht gesendet und gehen verloren. Verbinde dich zuerst mit dem Internet, um sie zu behalten.',
+      '{{count}} eingetragene Seiten wurden noch nicht gesendet und gehen verloren.',
+    signOutOffline:
+      'Was du offline an Lesezeichen, Leseposition, Plan und Dschauschan geändert hast, geht verloren.',
+    signOutConnectFirst: 'Verbinde dich zuerst mit dem Internet, um alles zu behalten.',
     editName: 'Namen ändern',
     nameSaved: 'Dein Name ist gespeichert.',
     help: 'Hilfe und Feedback',
@@ -203,7 +206,7 @@ export const settings = defineCatalogue({
     privacy: 'Datenschutz',
     terms: 'Bedingungen',
     deleteAccount: 'Konto löschen',
-    deleteSubtitle: 'Das Konto von {{email}} wird endgültig gelöscht.',
+    deleteSubtitle: 'Das Konto {{email}} wird endgültig gelöscht.',
     deleteData: 'Deine Daten werden gelöscht',
     deleteDataHint:
       'Name, E-Mail-Adresse, Serie, Abzeichen und Lesezeichen, auch auf diesem Handy.',
@@ -239,10 +242,11 @@ export const settings = defineCatalogue({
     signOutTitle: '¿Cerrar sesión?',
     signOutMessage:
       'Tus grupos y tu progreso siguen en tu cuenta. Se borra su copia en este teléfono.',
-    signOutUnsynced_one:
-      '{{count}} página anotada aún no se ha enviado y se perderá. Conéctate primero a internet para conservarla.',
-    signOutUnsynced_other:
-      '{{count}} páginas anotadas aún no se han enviado y se perderán. Conéctate primero a internet para conservarlas.',
+    signOutUnsynced_one: '{{count}} página anotada aún no se ha enviado y se perderá.',
+    signOutUnsynced_other: '{{count}} páginas anotadas aún no se han enviado y se perderán.',
+    signOutOffline:
+      'Se perderán los cambios hechos sin conexión en tus marcadores, posición de lectura, plan y avance del Yaushan.',
+    signOutConnectFirst: 'Conéctate primero a internet para conservarlo todo.',
     editName: 'Cambiar tu nombre',
     nameSaved: 'Nombre guardado.',
     help: 'Ayuda y opiniones',
@@ -294,8 +298,10 @@ export const settings = defineCatalogue({
     signOut: 'ログアウト',
     signOutTitle: 'ログアウトしますか？',
     signOutMessage: 'グループと進み具合はアカウントに残ります。この端末のデータは削除されます。',
-    signOutUnsynced_other:
-      '記録した{{count}}ページが未送信のため失われます。残すには先にインターネットに接続してください。',
+    signOutUnsynced_other: '記録した{{count}}ページが未送信のため失われます。',
+    signOutOffline:
+      'オフライン中に変更したしおり、読んでいる位置、計画、ジャウシャンの記録は失われます。',
+    signOutConnectFirst: '残すには先にインターネットに接続してください。',
     editName: '名前を変更',
     nameSaved: '名前を保存しました。',
     help: 'ヘルプとご意見',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/molecules/ListRow';
 import { ConfirmSheet } from '../../components/organisms/ConfirmSheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePageLogEntries } from '../../hooks/usePageLogEntries';
 import { useSignOut } from '../../hooks/useSignOut';
 
@@ -11,10 +12,16 @@ export function SignOutRow(): ReactElement {
   const { t } = useTranslation('settings');
   const sheet = useDisclosure();
   const signOut = useSignOut();
+  const isOnline = useIsOnline();
   const unsentPageCount = usePageLogEntries().reduce(
     (sum, entry) => sum + Math.abs(entry.pageCount),
     0,
   );
+  const warnings = [
+    unsentPageCount > 0 && t('signOutUnsynced', { count: unsentPageCount }),
+    !isOnline && t('signOutOffline'),
+  ].filter(Boolean);
+
   return (
     <>
       <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={sheet.open} />
@@ -23,8 +30,8 @@ export function SignOutRow(): ReactElement {
         onClose={sheet.close}
         title={t('signOutTitle')}
         message={
-          unsentPageCount > 0
-            ? t('signOutUnsynced', { count: unsentPageCount })
+          warnings.length > 0
+            ? [...warnings, t('signOutConnectFirst')].join(' ')
             : t('signOutMessage')
         }
         actions={[
