@@ -10,11 +10,11 @@ export const tour = defineCatalogue({
     circleText: 'Start a hatim, send the link to your family or mosque, and share out the 30 juz.',
     tapTitle: 'One tap for each page',
     tapText:
-      'Take a juz and tap +1 as you read. Everyone sees the progress, and no page is lost without a connection.',
+      'Take a juz and tap +1 as you read. Everyone sees the progress, and pages count even offline.',
     readTitle: 'Read and listen',
     readText: 'Read the mushaf or a translation, and follow the recitation word by word.',
     prayerTitle: 'Every prayer on time',
-    prayerText: 'Prayer times for your town, the adhan and the Ramadan timetable, also offline.',
+    prayerText: 'Prayer times for your town, the adhan and the Ramadan timetable, even offline.',
     habitTitle: 'A little every day',
     habitText:
       'One page a day keeps your streak. Set a plan, earn badges and let Halqa remind you.',
@@ -62,11 +62,10 @@ export const tour = defineCatalogue({
     finish: 'Los geht’s',
     position: 'Schritt {{step}} von {{stepCount}}',
     circleTitle: 'Den Koran gemeinsam lesen',
-    circleText:
-      'Starte einen Hatim, schick den Link an Familie oder Gemeinde und verteile die 30 Dschuz.',
-    tapTitle: 'Einmal tippen je Seite',
+    circleText: 'Starte einen Hatim, lade Familie oder Gemeinde ein und verteile 30 Dschuz.',
+    tapTitle: 'Einmal tippen pro Seite',
     tapText:
-      'Nimm einen Dschuz und tippe beim Lesen auf +1. Alle sehen den Fortschritt, und auch offline geht keine Seite verloren.',
+      'Nimm einen Dschuz und tippe beim Lesen auf +1. Alle sehen den Fortschritt. Es zählt auch offline.',
     readTitle: 'Lesen und zuhören',
     readText: 'Lies im Mushaf oder in der Übersetzung und folge der Rezitation Wort für Wort.',
     prayerTitle: 'Jedes Gebet zu seiner Zeit',
@@ -84,7 +83,7 @@ export const tour = defineCatalogue({
     circleText: 'Empieza un jatm, envía el enlace a tu familia o mezquita y reparte los 30 yuz.',
     tapTitle: 'Un toque por página',
     tapText:
-      'Toma un yuz y toca +1 al leer. Todos ven el avance y ninguna página se pierde sin conexión.',
+      'Toma un yuz y toca +1 al leer. Todos ven el avance, y las páginas cuentan incluso sin conexión.',
     readTitle: 'Lee y escucha',
     readText: 'Lee el mushaf o una traducción y sigue la recitación palabra por palabra.',
     prayerTitle: 'Cada oración a su hora',
@@ -99,8 +98,9 @@ export const tour = defineCatalogue({
     next: '次へ',
     finish: 'はじめる',
     position: 'ステップ {{step}} / {{stepCount}}',
-    circleTitle: 'みんなでクルアーンを読了',
-    circleText: 'ハトムを始めて家族やモスクの仲間にリンクを送り、30のジュズを分担しましょう。',
+    circleTitle: 'みんなで読み通す',
+    circleText:
+      'ハトムを始めて家族やモスクの仲間にリンクを送り、クルアーンの30ジュズを分担しましょう。',
     tapTitle: '1ページごとに1タップ',
     tapText:
       'ジュズを選び、読むたびに「+1」をタップ。進み具合は全員に伝わり、オフラインでも記録は失われません。',

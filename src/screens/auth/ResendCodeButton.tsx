@@ -37,7 +37,7 @@ export function ResendCodeButton({ email, isJustSent, onSent }: Props): ReactEle
 
   if (isWaiting) {
     return (
-      <AppText color="textMuted" isCentered isTabular>
+      <AppText color="textMuted" maxScale={1.5} isCentered isTabular>
         {t('resendIn', { seconds })}
       </AppText>
     );

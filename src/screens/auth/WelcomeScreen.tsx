@@ -9,10 +9,10 @@ import { Column } from '../../components/atoms/Column';
 import { SegmentRing } from '../../components/atoms/SegmentRing';
 import { HeroCard } from '../../components/molecules/HeroCard';
 import { Screen } from '../../components/organisms/Screen';
+import { usePendingLinkStore } from '../../store/pendingLinkStore';
 import { spacing } from '../../theme/spacing';
 import { ARABIC_FONT } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
-import { InviteWaitingBanner } from './InviteWaitingBanner';
 import { LanguageGrid } from './LanguageGrid';
 
 const ARABIC_APP_NAME = 'حلقة';
@@ -22,6 +22,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const { fontScale } = useTheme();
+  const hasInvite = usePendingLinkStore(state => state.path?.startsWith('join/'));
   // The languages must be visible without scrolling.
   const hasRoomForMark = useWindowDimensions().height / fontScale >= MIN_HEIGHT_FOR_MARK;
   return (
@@ -40,7 +41,6 @@ export function WelcomeScreen(): ReactElement {
         </>
       }
     >
-      <InviteWaitingBanner />
       <HeroCard>
         <Column gap="xs" style={styles.hero}>
           {hasRoomForMark && (
@@ -53,8 +53,13 @@ export function WelcomeScreen(): ReactElement {
           <AppText role="heading" variant="headline" color="onHero" isCentered>
             {t('appName')}
           </AppText>
-          <AppText color="onHeroMuted" maxScale={1.3} isCentered>
-            {t('tagline')}
+          <AppText
+            variant={hasInvite ? 'bodyStrong' : 'body'}
+            color={hasInvite ? 'heroAccent' : 'onHeroMuted'}
+            maxScale={1.3}
+            isCentered
+          >
+            {t(hasInvite ? 'inviteWaiting' : 'tagline')}
           </AppText>
         </Column>
       </HeroCard>

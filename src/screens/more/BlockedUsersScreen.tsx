@@ -21,7 +21,7 @@ export function BlockedUsersScreen(): ReactElement {
         data={Object.entries(displayNames)}
         keyExtractor={([userId]) => userId}
         renderItem={({ item: [userId, name] }) => (
-          <Card fill="section">
+          <Card>
             <Row isWrapping>
               <Avatar name={name} />
               <AppText variant="bodyStrong" style={styles.name}>
@@ -33,6 +33,7 @@ export function BlockedUsersScreen(): ReactElement {
                 label={t('unblock')}
                 accessibleName={t('unblockUser', { name })}
                 onPress={() => unblockUser(userId)}
+                style={styles.button}
               />
             </Row>
           </Card>
@@ -44,5 +45,7 @@ export function BlockedUsersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexBasis: 96 },
+  // The name takes the free width of a shared line; a wrapped button fills its own line.
+  name: { flexGrow: 100, flexBasis: 96 },
+  button: { flexGrow: 1 },
 });

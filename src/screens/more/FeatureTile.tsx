@@ -1,26 +1,32 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Card } from '../../components/atoms/Card';
 import { IconBadge } from '../../components/atoms/IconBadge';
-import { spacing } from '../../theme/spacing';
+import { SCREEN_PADDING, spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 
 type Props = { icon: LucideIcon; title: string; onPress: () => void };
 
+const TILE_COUNT = 3;
 const MIN_WIDTH = 100;
 
-/** One of a wrapping row of tiles. It widens with the text size, so that words stay whole. */
+/** One of three tiles in a wrapping row. Where they would not fit side by side, each is a row. */
 export function FeatureTile({ icon, title, onPress }: Props): ReactElement {
   const { fontScale, isLargeText } = useTheme();
+  const contentWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
+  const isStacked =
+    isLargeText || contentWidth < TILE_COUNT * MIN_WIDTH * fontScale + 2 * spacing.xs;
   return (
-    <Card
-      onPress={onPress}
-      style={isLargeText ? styles.row : [styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}
-    >
+    <Card onPress={onPress} style={isStacked ? styles.row : styles.tile}>
       <IconBadge icon={icon} fill="accentFill" color="onAccentFill" />
-      <AppText variant="captionStrong" isCentered={!isLargeText} style={styles.title}>
+      <AppText
+        variant={isStacked ? 'bodyStrong' : 'captionStrong'}
+        maxScale={1.7}
+        isCentered={!isStacked}
+        style={styles.title}
+      >
         {title}
       </AppText>
     </Card>
@@ -29,12 +35,17 @@ export function FeatureTile({ icon, title, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
+    flex: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,
   },
-  row: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+  },
   title: { flexShrink: 1 },
 });

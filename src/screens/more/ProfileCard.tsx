@@ -24,7 +24,13 @@ export function ProfileCard(): ReactElement {
           <AppText variant="title" color="onHero">
             {displayName}
           </AppText>
-          <AppText variant="caption" color="onHeroMuted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="onHeroMuted"
+            maxScale={1.2}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {email}
           </AppText>
         </Column>

@@ -11,12 +11,19 @@ import type { TourStep } from './tourSteps';
 
 type Props = { step: TourStep; width: number; height: number };
 
-const DRAWING_HEIGHT_FRACTION = { normal: 0.64, largeText: 0.3 };
+const MAX_TEXT_SCALE = 1.5;
+/** A title of two lines and a text of four, with their margins, at scale 1. */
+const TEXT_HEIGHT = 230;
+
+/** The drawing gets the height that the text leaves, within a quarter and 64% of the slide. */
+function getPanelHeight(slideHeight: number, fontScale: number): number {
+  const freeHeight = slideHeight - TEXT_HEIGHT * Math.min(fontScale, MAX_TEXT_SCALE);
+  return Math.min(Math.max(freeHeight, 0.25 * slideHeight), 0.64 * slideHeight);
+}
 
 export const TourSlide = memo(function TourSlide({ step, width, height }: Props): ReactElement {
   const { t } = useTranslation('tour');
-  const { isLargeText } = useTheme();
-  const panelHeight = height * DRAWING_HEIGHT_FRACTION[isLargeText ? 'largeText' : 'normal'];
+  const panelHeight = getPanelHeight(height, useTheme().fontScale);
   const size = Math.min(width - 2 * SCREEN_PADDING, panelHeight);
   return (
     <ScrollView style={{ width, height }} contentContainerStyle={styles.content}>
@@ -34,7 +41,7 @@ export const TourSlide = memo(function TourSlide({ step, width, height }: Props)
       <AppText role="heading" variant="headline" color="brand" isCentered>
         {t(`${step.name}Title`)}
       </AppText>
-      <AppText color="textMuted" maxScale={1.5} isCentered>
+      <AppText color="textMuted" maxScale={MAX_TEXT_SCALE} isCentered>
         {t(`${step.name}Text`)}
       </AppText>
     </ScrollView>
