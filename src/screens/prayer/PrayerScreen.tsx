@@ -29,9 +29,11 @@ export function PrayerScreen(): ReactElement {
   const query = useUpcomingTimetable();
   const today = useLocationToday();
   const dates = [formatDate(today, 'weekdayDayMonth', language), useHijriDate(today)];
+  // Most Hijri months have long names in Japanese, which breaks a line at any character.
+  const dateSeparator = fontScale > 1 || language === 'ja' ? '\n' : ' · ';
   return (
     <Screen>
-      <PageTitle title={t('title')} subtitle={dates.join(fontScale > 1 ? '\n' : ' · ')} />
+      <PageTitle title={t('title')} subtitle={dates.join(dateSeparator)} />
       {location ? (
         <>
           <QueryView query={query} skeletonHeights={TODAY_SKELETON_HEIGHTS}>
