@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../atoms/AppText';
 import { Column } from '../atoms/Column';
@@ -70,7 +71,12 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { minHeight: 56, alignContent: 'center' },
+  stepper: {
+    minHeight: 56,
+    alignContent: 'center',
+    paddingVertical: spacing.xs,
+    rowGap: spacing.xxs,
+  },
   text: { flexGrow: 1, flexShrink: 1 },
   value: { minWidth: 36 },
 });
