@@ -8,11 +8,11 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DockedMiniPlayer } from '../components/organisms/MiniPlayer';
 import { TabDock } from '../components/organisms/TabDock';
-import { GroupsStack } from './groupRoutes';
-import { HomeStack } from './homeRoutes';
-import { MoreStack } from './moreRoutes';
-import { PrayerStack } from './prayerRoutes';
-import { QuranStack } from './quranRoutes';
+import { GroupListScreen } from '../screens/groups/GroupListScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { PrayerScreen } from '../screens/prayer/PrayerScreen';
+import { QuranScreen } from '../screens/quran/QuranScreen';
 
 /** In the order of the navigator's screens. */
 const TAB_BUTTONS = [
@@ -32,7 +32,6 @@ const TabBar = memo(function TabBar({ navigation, activeIndex }: TabBarProps): R
     (index: number) => {
       const route = navigation.getState().routes[index];
       if (!route) return;
-      // The active tab's stack listens for this event and returns to its first screen.
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       navigation.navigate(route.name);
     },
@@ -50,10 +49,10 @@ export const MainTabs = createBottomTabNavigator({
   tabBar: ({ navigation, state }) => <TabBar navigation={navigation} activeIndex={state.index} />,
   screenOptions: { headerShown: false },
   screens: {
-    HomeTab: HomeStack,
-    GroupsTab: GroupsStack,
-    QuranTab: QuranStack,
-    PrayerTab: PrayerStack,
-    MoreTab: MoreStack,
+    HomeTab: HomeScreen,
+    GroupsTab: GroupListScreen,
+    QuranTab: QuranScreen,
+    PrayerTab: { screen: PrayerScreen, linking: 'prayer' },
+    MoreTab: MoreScreen,
   },
 });

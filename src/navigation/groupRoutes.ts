@@ -1,5 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { GroupListScreen } from '../screens/groups/GroupListScreen';
 import { CompletionScreen } from '../screens/completion/CompletionScreen';
 import { HandOverScreen } from '../screens/completion/HandOverScreen';
 import { CreateGroupScreen } from '../screens/createGroup/CreateGroupScreen';
@@ -15,12 +13,6 @@ import { AssignScreen } from '../screens/members/AssignScreen';
 import { BehindScreen } from '../screens/members/BehindScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
 import { ShareOutScreen } from '../screens/members/ShareOutScreen';
-import { STACK_OPTIONS } from './navigationOptions';
-
-export const GroupsStack = createNativeStackNavigator({
-  screenOptions: STACK_OPTIONS,
-  screens: { GroupList: GroupListScreen },
-});
 
 export const GROUP_SCREENS = {
   CreateGroup: CreateGroupScreen,

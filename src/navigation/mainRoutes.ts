@@ -10,7 +10,7 @@ import { RECITATION_SCREENS } from './recitationRoutes';
 import { MainTabs } from './MainTabs';
 import { STACK_OPTIONS } from './navigationOptions';
 
-/** Screens that more than one tab opens cover the dock, so that Back returns to the opening tab. */
+/** Every pushed screen covers the dock, so that Back returns to the tab that opened it. */
 export const MainStack = createNativeStackNavigator({
   screenOptions: STACK_OPTIONS,
   screens: {
