@@ -1,9 +1,19 @@
-import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+
+type Props = PropsWithChildren<{ fallback?: ReactNode }>;
 
 /**
- * Leaves `children` out of a screen's first commit and renders them right after it, in a render
- * that React can interrupt. The screen's transition thus starts without waiting for them.
+ * Leaves `children` out of the commit that mounts it and renders them right after, in a render that
+ * React can interrupt. A nested Deferred adds a further commit; with `useDeferredValue` it would not.
  */
-export function Deferred({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) && children;
+export function Deferred({ fallback, children }: Props): ReactNode {
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => startTransition(() => setIsShown(true)), []);
+  return isShown ? children : fallback;
 }

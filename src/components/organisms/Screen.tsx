@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING, spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
+import { Deferred } from '../atoms/Deferred';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 type Props = PropsWithChildren<{
@@ -15,12 +16,26 @@ type Props = PropsWithChildren<{
   hasOwnScroll?: boolean;
 }>;
 
-/** The frame of every screen: safe areas, keyboard avoidance and scrolling. */
+/**
+ * The frame of every screen: safe areas, keyboard avoidance and scrolling. A screen with `header`
+ * is pushed; its first commit leaves out `children`, so that the transition starts at once.
+ */
 export function Screen({ header, footer, hasOwnScroll, children }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveDock = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = { paddingTop: insets.top, paddingBottom: isAboveDock ? 0 : insets.bottom };
+
+  const body = hasOwnScroll ? (
+    children
+  ) : (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, !header && styles.contentWithoutHeader]}
+    >
+      {children}
+    </ScrollView>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -29,16 +44,7 @@ export function Screen({ header, footer, hasOwnScroll, children }: Props): React
     >
       <View style={[styles.column, safeArea]}>
         {header && <ScreenHeader {...header} />}
-        {hasOwnScroll ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !header && styles.contentWithoutHeader]}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {header ? <Deferred fallback={<View style={styles.fill} />}>{body}</Deferred> : body}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
