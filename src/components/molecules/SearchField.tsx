@@ -10,8 +10,8 @@ type Props = {
   label: string;
   value: string;
   onChange: (value: string) => void;
-  /** Called for the keyboard's search key. */
-  onSubmit?: () => void;
+  /** Called with the field's text for the keyboard's search key. */
+  onSubmit?: (text: string) => void;
   autoFocus?: boolean;
 };
 
@@ -26,7 +26,7 @@ export function SearchField({ label, value, onChange, onSubmit, autoFocus }: Pro
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      onSubmitEditing={onSubmit}
+      onSubmitEditing={() => onSubmit?.(value)}
       maxLength={MAX_QUERY_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"
