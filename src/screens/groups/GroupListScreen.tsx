@@ -44,7 +44,8 @@ export function GroupListScreen(): ReactElement {
   );
   const openCreateGroup = (): void => navigation.navigate('CreateGroup');
 
-  // With large text they follow the list, which they would otherwise push off the screen.
+  // With large text they follow the groups, which they would otherwise push off the screen.
+  const areShortcutsLast = isLargeText && myGroups.data?.length !== 0;
   const shortcuts = (
     <ButtonRow
       buttons={[
@@ -72,7 +73,7 @@ export function GroupListScreen(): ReactElement {
         }
       />
       <OfflineBanner />
-      {!isLargeText && shortcuts}
+      {!areShortcutsLast && shortcuts}
       <SegmentedControl
         label={t('common:tabGroups')}
         options={[
@@ -93,7 +94,7 @@ export function GroupListScreen(): ReactElement {
         keyExtractor={group => group.id}
         renderItem={({ item }) => <GroupCard group={item} today={today} onOpen={openGroup} />}
         ListHeaderComponent={header}
-        ListFooterComponent={isLargeText ? shortcuts : null}
+        ListFooterComponent={areShortcutsLast ? shortcuts : null}
         ListFooterComponentStyle={styles.margin}
         ListEmptyComponent={
           <QueryView query={myGroups} skeletonHeights={[104, 104, 104]}>
