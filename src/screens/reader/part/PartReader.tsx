@@ -5,7 +5,7 @@ import { AppError } from '../../../features/errors/AppError';
 import type { MyPart } from '../../../features/groups/myParts';
 import { getPageVerseRange } from '../../../features/quran/verses';
 import { getResumePage, isPageInPart, type PartParams } from '../../../features/reader/partReading';
-import { useGroup, useMyGroups, useMyUnits, useUnits } from '../../../hooks/useGroups';
+import { useSelectedUnits } from '../../../hooks/useGroups';
 import type { LiveQuery } from '../../../hooks/useLiveQuery';
 import { useSession } from '../../../hooks/useSession';
 import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
@@ -14,24 +14,13 @@ import { ReaderLayout } from '../ReaderLayout';
 import { useReaderCursor } from '../useReaderCursor';
 import { PartBar } from './PartBar';
 
-/** Offline, the phone may hold only Home's copy of the part or only the group's, so either serves. */
 function usePart({ groupId, unitId }: PartParams): LiveQuery<MyPart> {
-  const groupQuery = useGroup(groupId);
-  const unitsQuery = useUnits(groupId);
-  const myGroups = useMyGroups().data;
-  const myUnits = useMyUnits().data;
-  const group = groupQuery.data ?? myGroups?.find(({ id }) => id === groupId);
-  const [unit] = [...(unitsQuery.data ?? []), ...(myUnits ?? [])]
-    .filter(candidate => candidate.groupId === groupId && candidate.id === unitId)
-    .sort((left, right) => right.revision - left.revision);
-  const missingError = unitsQuery.data && !unit ? new AppError('unitNotFound') : null;
+  const query = useSelectedUnits(groupId, unit => unit.id === unitId);
+  const unit = query.data?.units[0];
   return {
-    data: group && unit && { group, unit },
-    error: groupQuery.error ?? unitsQuery.error ?? missingError,
-    refetch: () => {
-      groupQuery.refetch();
-      unitsQuery.refetch();
-    },
+    ...query,
+    data: query.data && unit && { group: query.data.group, unit },
+    error: query.error ?? (query.data && !unit ? new AppError('unitNotFound') : null),
   };
 }
 
