@@ -27,28 +27,28 @@ export class Phone {
 
   /** Presses the control with the accessible name `name`; the one in a sheet, if both have it. */
   async press(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    await this.getByRole(role, name).last().click();
+    await this.reportScreenOnFailure(this.getByRole(role, name).last().click());
   }
 
   async fill(label: string, text: string): Promise<void> {
-    await this.getByRole('textbox', label).last().fill(text);
+    await this.reportScreenOnFailure(this.getByRole('textbox', label).last().fill(text));
   }
 
   async waitForText(text: string | RegExp): Promise<void> {
-    await this.waitForVisible(this.getByText(text));
+    await this.reportScreenOnFailure(this.getByText(text).first().waitFor());
   }
 
   async waitForControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    await this.waitForVisible(this.getByRole(role, name));
+    await this.reportScreenOnFailure(this.getByRole(role, name).first().waitFor());
   }
 
-  /** On a timeout, the error includes the text that the screen shows instead. */
-  private async waitForVisible(locator: Locator): Promise<void> {
+  /** If `action` fails, the error includes the text that the screen shows. */
+  private async reportScreenOnFailure(action: Promise<void>): Promise<void> {
     try {
-      await locator.first().waitFor();
+      await action;
     } catch (cause) {
       const screenText = (await this.page.innerText('body')).replaceAll('\n', ' | ');
-      throw new Error(`Expected ${locator}, but the screen shows: ${screenText}`, { cause });
+      throw new Error(`The action failed while the screen showed: ${screenText}`, { cause });
     }
   }
 
