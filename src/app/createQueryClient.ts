@@ -4,7 +4,13 @@ import { QueryClient } from '@tanstack/react-query';
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        // The default reports only fields already read, and a deferred child reads `error` late.
+        notifyOnChangeProps: 'all',
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -18,7 +18,5 @@ export function useContentQuery<Data>(
     enabled: isEnabled,
     staleTime: Infinity,
     gcTime: 0,
-    // The default reports only fields already read, and a deferred child reads `error` late.
-    notifyOnChangeProps: 'all',
   });
 }

@@ -28,7 +28,13 @@ export function createLiveCache(queryClient: QueryClient, storage: AccountStorag
   }
 
   const cache: LiveCache = {
-    getLiveQuery: key => ({ queryKey: ['live', key], queryFn: skipToken, gcTime: Infinity }),
+    getLiveQuery: key => ({
+      queryKey: ['live', key],
+      queryFn: skipToken,
+      gcTime: Infinity,
+      // A snapshot with equal data renders nothing.
+      notifyOnChangeProps: ['data'],
+    }),
 
     getStoredQuery: <T>(key: string) => ({
       queryKey: ['stored', key],
