@@ -12,28 +12,23 @@ import { PageTitle } from '../../components/molecules/PageTitle';
 import { QueryView } from '../../components/molecules/QueryView';
 import { Screen } from '../../components/organisms/Screen';
 import { resolveSettings } from '../../features/prayerTimes/prayerSettings';
-import { useHijriDate } from '../../hooks/useHijriDate';
+import { useDateSubtitle } from '../../hooks/useDateSubtitle';
 import { useLocationToday } from '../../hooks/useLocationToday';
 import { useUpcomingTimetable } from '../../hooks/useTimetable';
-import { formatDate } from '../../i18n/formatDate';
 import { usePrayerStore } from '../../store/prayerStore';
-import { useTheme } from '../../theme/useTheme';
 import { LocationInvitation } from './LocationInvitation';
 import { TODAY_SKELETON_HEIGHTS, TodayTimes } from './TodayTimes';
 
 export function PrayerScreen(): ReactElement {
   const { t } = useTranslation(['prayer', 'ramadan']);
   const navigation = useNavigation();
-  const { language, fontScale } = useTheme();
   const { location, settings } = usePrayerStore();
   const query = useUpcomingTimetable();
   const today = useLocationToday();
-  const dates = [formatDate(today, 'weekdayDayMonth', language), useHijriDate(today)];
-  // Most Hijri months have long names in Japanese, which breaks a line at any character.
-  const dateSeparator = fontScale > 1 || language === 'ja' ? '\n' : ' · ';
+  const dateSubtitle = useDateSubtitle(today);
   return (
     <Screen>
-      <PageTitle title={t('title')} subtitle={dates.join(dateSeparator)} />
+      <PageTitle title={t('title')} subtitle={dateSubtitle} />
       {location ? (
         <>
           <QueryView query={query} skeletonHeights={TODAY_SKELETON_HEIGHTS}>
