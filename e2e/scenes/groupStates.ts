@@ -24,7 +24,9 @@ async function replaceGroupId(phone: Phone): Promise<void> {
     groups.watchGroup = (groupId, observer) =>
       watchGroup(groupId, {
         ...observer,
-        next: group => observer.next({ ...group, id: 'other_1' }),
+        next(group) {
+          observer.next({ ...group, id: 'other_1' });
+        },
       });
   });
 }

@@ -53,7 +53,10 @@ export function NextRoundScreen({ route }: StaticScreenProps<{ groupId: string }
 
   return (
     <Screen header={{ title: query.data?.title }} footer={footer}>
-      <PageTitle title={t('nextRoundTitle')} subtitle={t('nextRoundHint')} />
+      <PageTitle
+        title={t('nextRoundTitle')}
+        subtitle={query.error ? undefined : t('nextRoundHint')}
+      />
       <QueryView query={query} skeletonHeights={[160, 72]}>
         {({ type }) => (
           <>

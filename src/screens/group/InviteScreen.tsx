@@ -27,7 +27,9 @@ export function InviteScreen({ route }: StaticScreenProps<{ groupId: string }>):
   const showError = useErrorToast();
   const query = useGroup(route.params.groupId);
   const group = query.data;
-  const pageTitle = <PageTitle title={t('inviteTitle')} subtitle={t('inviteHint')} />;
+  const pageTitle = (
+    <PageTitle title={t('inviteTitle')} subtitle={query.error ? undefined : t('inviteHint')} />
+  );
 
   if (!group) {
     return (

@@ -15,7 +15,7 @@ import { useToday } from '../../hooks/useToday';
 const MAX_GROUP_COUNT = 3;
 
 function ActiveGroupList({ groups }: { groups: Group[] }): ReactElement {
-  const { t } = useTranslation(['home', 'groups', 'common']);
+  const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const today = useToday();
   const activeGroups = groups.filter(group => group.status === 'active');
@@ -23,6 +23,32 @@ function ActiveGroupList({ groups }: { groups: Group[] }): ReactElement {
     (groupId: string) => navigation.navigate('Group', { groupId }),
     [navigation],
   );
+
+  return (
+    <>
+      {activeGroups.slice(0, MAX_GROUP_COUNT).map(group => (
+        <GroupCard key={group.id} group={group} today={today} onOpen={openGroup} />
+      ))}
+      {activeGroups.length === 0 && (
+        <Card>
+          {groups.length === 0 && <AppText variant="subtitle">{t('emptyTitle')}</AppText>}
+          <AppText color="textMuted">{t('emptyActive')}</AppText>
+          <Button label={t('newGroup')} onPress={() => navigation.navigate('CreateGroup')} />
+          <Button
+            variant="tonal"
+            label={t('enterCode')}
+            onPress={() => navigation.navigate('EnterCode')}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function ActiveGroups(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const navigation = useNavigation();
+  const query = useMyGroups();
   const seeAll = {
     label: t('common:seeAll'),
     onPress: () => navigation.navigate('Tabs', { screen: 'GroupsTab' }),
@@ -30,30 +56,10 @@ function ActiveGroupList({ groups }: { groups: Group[] }): ReactElement {
 
   return (
     <Column gap="sm">
-      <SectionHeader title={t('activeGroups')} action={groups.length > 0 ? seeAll : undefined} />
-      {activeGroups.slice(0, MAX_GROUP_COUNT).map(group => (
-        <GroupCard key={group.id} group={group} today={today} onOpen={openGroup} />
-      ))}
-      {activeGroups.length === 0 && (
-        <Card>
-          {groups.length === 0 && <AppText variant="subtitle">{t('groups:emptyTitle')}</AppText>}
-          <AppText color="textMuted">{t('groups:emptyActive')}</AppText>
-          <Button label={t('groups:newGroup')} onPress={() => navigation.navigate('CreateGroup')} />
-          <Button
-            variant="tonal"
-            label={t('groups:enterCode')}
-            onPress={() => navigation.navigate('EnterCode')}
-          />
-        </Card>
-      )}
+      <SectionHeader title={t('activeGroups')} action={query.data?.length ? seeAll : undefined} />
+      <QueryView query={query} skeletonHeights={[104, 104]}>
+        {groups => <ActiveGroupList groups={groups} />}
+      </QueryView>
     </Column>
-  );
-}
-
-export function ActiveGroups(): ReactElement {
-  return (
-    <QueryView query={useMyGroups()} skeletonHeights={[104, 104]}>
-      {groups => <ActiveGroupList groups={groups} />}
-    </QueryView>
   );
 }

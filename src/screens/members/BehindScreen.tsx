@@ -67,7 +67,9 @@ export function BehindScreen({ route }: StaticScreenProps<{ groupId: string }>):
             />
           ) : null
         }
-        ListHeaderComponent={<PageTitle title={t('behind')} subtitle={t('behindHint')} />}
+        ListHeaderComponent={
+          <PageTitle title={t('behind')} subtitle={query.error ? undefined : t('behindHint')} />
+        }
         ListEmptyComponent={
           <QueryView query={query} skeletonHeights={[180, 180]}>
             {() => (
