@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../../components/atoms/Deferred';
 import { HeroBackground } from '../../components/atoms/HeroBackground';
 import { IconButton } from '../../components/atoms/IconButton';
 import { Row } from '../../components/atoms/Row';
@@ -49,11 +50,13 @@ export function CompletionScreen({ route }: StaticScreenProps<{ groupId: string 
           onPress={navigation.goBack}
         />
       </Row>
-      <ScrollView contentContainerStyle={styles.content}>
-        <CompletionSummary {...data} />
-        <ClosingPrayerCard group={data.group} />
-        <NextRoundButton group={data.group} />
-      </ScrollView>
+      <Deferred>
+        <ScrollView contentContainerStyle={styles.content}>
+          <CompletionSummary {...data} />
+          <ClosingPrayerCard group={data.group} />
+          <NextRoundButton group={data.group} />
+        </ScrollView>
+      </Deferred>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred } from '../../components/atoms/Deferred';
 import { Screen } from '../../components/organisms/Screen';
 import type { Member } from '../../features/groups/group';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -32,15 +31,13 @@ export function MembersScreen({ route }: StaticScreenProps<{ groupId: string }>)
       header={{ title, subtitle: group?.title, actions: group && <InviteButton group={group} /> }}
       hasOwnScroll
     >
-      <Deferred>
-        <MemberList
-          groupId={groupId}
-          header={group?.creatorId === userId && <RemovedMembers group={group} />}
-          getRowProps={member =>
-            member.userId === userId ? undefined : { onPress: () => openMenu(member) }
-          }
-        />
-      </Deferred>
+      <MemberList
+        groupId={groupId}
+        header={group?.creatorId === userId && <RemovedMembers group={group} />}
+        getRowProps={member =>
+          member.userId === userId ? undefined : { onPress: () => openMenu(member) }
+        }
+      />
       {data && selectedMember && (
         <MemberMenu key={selectedMember.userId} {...data} member={selectedMember} menu={menu} />
       )}
