@@ -12,10 +12,11 @@ export const runScene: Scene = async capture => {
   await phone.openLink('halqa://downloads');
   await phone.waitForText('No recitations yet');
   await capture(phone, 'downloads-empty');
-  await phone.page.route('**/sizes.json', route => route.fulfill({ status: 404 }), { times: 1 });
+  await phone.page.route('**/sizes.json', route => route.fulfill({ status: 404 }));
   await openSampleDownloads(phone);
   await phone.waitForControl('Try again');
   await capture(phone, 'reciter-sizes-error');
+  await phone.page.unroute('**/sizes.json');
   await phone.press('Try again');
   await phone.waitForText(/^0\sMB of/);
   await capture(phone, 'reciter-empty');

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred } from '../../components/atoms/Deferred';
 import { QueryView } from '../../components/molecules/QueryView';
 import { ItemList } from '../../components/organisms/ItemList';
 import { Screen } from '../../components/organisms/Screen';
@@ -20,25 +19,23 @@ export function JawshanScreen(): ReactElement {
 
   return (
     <Screen header={{ title: t('title') }} hasOwnScroll>
-      <Deferred>
-        <ItemList
-          data={query.data ?? []}
-          ListHeaderComponent={<ProgressHero onOpen={openSection} />}
-          ListEmptyComponent={
-            <QueryView query={query} skeletonHeights={[68, 68, 68]}>
-              {() => null}
-            </QueryView>
-          }
-          renderItem={({ item, index }) => (
-            <SectionRow
-              section={index + 1}
-              preview={item}
-              groupTitle={findHeldSection(heldSections, index + 1)?.group.title}
-              onOpen={openSection}
-            />
-          )}
-        />
-      </Deferred>
+      <ItemList
+        data={query.data ?? []}
+        ListHeaderComponent={<ProgressHero onOpen={openSection} />}
+        ListEmptyComponent={
+          <QueryView query={query} skeletonHeights={[68, 68, 68]}>
+            {() => null}
+          </QueryView>
+        }
+        renderItem={({ item, index }) => (
+          <SectionRow
+            section={index + 1}
+            preview={item}
+            groupTitle={findHeldSection(heldSections, index + 1)?.group.title}
+            onOpen={openSection}
+          />
+        )}
+      />
     </Screen>
   );
 }

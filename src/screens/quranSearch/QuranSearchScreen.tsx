@@ -19,10 +19,8 @@ export function QuranSearchScreen(): ReactElement {
   const { data: nameIndex, error, refetch } = useContentQuery(['nameIndex'], loadNameIndex);
 
   // A name alone is left to the list, because it can also be a word to search for.
-  function openOnlyReference(): void {
-    const [reference, ...others] = nameIndex
-      ? parseQuranReference(typedText.trim(), nameIndex)
-      : [];
+  function openOnlyReference(text: string): void {
+    const [reference, ...others] = nameIndex ? parseQuranReference(text.trim(), nameIndex) : [];
     if (reference && others.length === 0) navigation.navigate('Reader', getFirstVerse(reference));
   }
 

@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import Type from 'lucide-react-native/icons/type';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column } from '../../components/atoms/Column';
@@ -54,6 +54,8 @@ export function ReaderLayout(props: Props): ReactElement {
     },
     [open],
   );
+  // The settings sheet shows the chosen mode before the other view mounts.
+  const viewMode = useDeferredValue(mode);
   const viewProps = { cursor, isDwellCounted, onSelect: selectVerse };
 
   // The more precise number comes first, because a narrow header has room for only one.
@@ -84,7 +86,7 @@ export function ReaderLayout(props: Props): ReactElement {
     <Screen header={header} hasOwnScroll>
       <Column isFlexible>
         <Deferred>
-          {mode === 'mushaf' ? (
+          {viewMode === 'mushaf' ? (
             <MushafReader
               {...viewProps}
               selectedVerse={isOpen ? selection : null}
