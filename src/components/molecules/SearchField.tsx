@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { startTransition, useOptimistic, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
@@ -17,16 +17,26 @@ type Props = {
 
 const MAX_QUERY_LENGTH = 100;
 
+/** Shows a keystroke at once and calls `onChange` in a transition, so results never delay typing. */
 export function SearchField({ label, value, onChange, onSubmit, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(nextText: string): void {
+    startTransition(() => {
+      setText(nextText);
+      onChange(nextText);
+    });
+  }
+
   return (
     <TextField
       label={label}
       isLabelHidden
       placeholder={label}
-      value={value}
-      onChangeText={onChange}
-      onSubmitEditing={() => onSubmit?.(value)}
+      value={text}
+      onChangeText={changeText}
+      onSubmitEditing={() => onSubmit?.(text)}
       maxLength={MAX_QUERY_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"
@@ -34,8 +44,13 @@ export function SearchField({ label, value, onChange, onSubmit, autoFocus }: Pro
       enterKeyHint="search"
       leading={<Icon icon={Search} color="textMuted" size={20} />}
       trailing={
-        value !== '' && (
-          <IconButton icon={X} fill="transparent" label={t('clear')} onPress={() => onChange('')} />
+        text !== '' && (
+          <IconButton
+            icon={X}
+            fill="transparent"
+            label={t('clear')}
+            onPress={() => changeText('')}
+          />
         )
       }
     />
