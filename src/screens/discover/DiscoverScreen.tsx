@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/atoms/Column';
-import { Deferred } from '../../components/atoms/Deferred';
 import { Skeleton } from '../../components/atoms/Skeleton';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { ErrorBanner } from '../../components/molecules/ErrorBanner';
@@ -64,30 +63,28 @@ export function DiscoverScreen(): ReactElement {
 
   return (
     <Screen header={{ title: t('title') }} hasOwnScroll>
-      <Deferred>
-        <ItemList
-          data={query.data}
-          keyExtractor={group => group.id}
-          renderItem={({ item }) => (
-            <DiscoverCard
-              group={item}
-              isMember={myGroupIds.has(item.id)}
-              isJoining={joiningInput?.groupId === item.id}
-              onJoin={join.mutate}
-            />
-          )}
-          onEndReached={loadNextPage}
-          ListHeaderComponent={
-            <SearchField label={t('search')} value={typedText} onChange={setTypedText} />
-          }
-          ListEmptyComponent={
-            <QueryView query={query} skeletonHeights={[CARD_HEIGHT, CARD_HEIGHT, CARD_HEIGHT]}>
-              {() => emptyState}
-            </QueryView>
-          }
-          ListFooterComponent={footer}
-        />
-      </Deferred>
+      <ItemList
+        data={query.data}
+        keyExtractor={group => group.id}
+        renderItem={({ item }) => (
+          <DiscoverCard
+            group={item}
+            isMember={myGroupIds.has(item.id)}
+            isJoining={joiningInput?.groupId === item.id}
+            onJoin={join.mutate}
+          />
+        )}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={
+          <SearchField label={t('search')} value={typedText} onChange={setTypedText} />
+        }
+        ListEmptyComponent={
+          <QueryView query={query} skeletonHeights={[CARD_HEIGHT, CARD_HEIGHT, CARD_HEIGHT]}>
+            {() => emptyState}
+          </QueryView>
+        }
+        ListFooterComponent={footer}
+      />
     </Screen>
   );
 }

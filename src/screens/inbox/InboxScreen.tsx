@@ -3,7 +3,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred } from '../../components/atoms/Deferred';
 import { Banner } from '../../components/molecules/Banner';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { QueryView } from '../../components/molecules/QueryView';
@@ -45,40 +44,38 @@ export function InboxScreen(): ReactElement {
 
   return (
     <Screen header={{ title: t('title') }} hasOwnScroll>
-      <Deferred>
-        <ItemList
-          data={inbox.data}
-          keyExtractor={notification => notification.id}
-          renderItem={({ item }) => (
-            <NotificationCard notification={item} isNew={newIds.includes(item.id)} today={today} />
-          )}
-          ListHeaderComponent={
-            permission.isGranted === false ? (
-              <Banner
-                icon={BellOff}
-                message={t('permissionDenied')}
-                action={{ label: t('enable'), onPress: permission.enable }}
+      <ItemList
+        data={inbox.data}
+        keyExtractor={notification => notification.id}
+        renderItem={({ item }) => (
+          <NotificationCard notification={item} isNew={newIds.includes(item.id)} today={today} />
+        )}
+        ListHeaderComponent={
+          permission.isGranted === false ? (
+            <Banner
+              icon={BellOff}
+              message={t('permissionDenied')}
+              action={{ label: t('enable'), onPress: permission.enable }}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <QueryView query={inbox} skeletonHeights={[88, 88, 88]}>
+            {() => (
+              <EmptyState
+                icon={Bell}
+                title={t('emptyTitle')}
+                message={t('empty')}
+                action={{
+                  label: t('seeGroups'),
+                  onPress: () =>
+                    navigation.navigate('Tabs', { screen: 'GroupsTab' }, { pop: true }),
+                }}
               />
-            ) : null
-          }
-          ListEmptyComponent={
-            <QueryView query={inbox} skeletonHeights={[88, 88, 88]}>
-              {() => (
-                <EmptyState
-                  icon={Bell}
-                  title={t('emptyTitle')}
-                  message={t('empty')}
-                  action={{
-                    label: t('seeGroups'),
-                    onPress: () =>
-                      navigation.navigate('Tabs', { screen: 'GroupsTab' }, { pop: true }),
-                  }}
-                />
-              )}
-            </QueryView>
-          }
-        />
-      </Deferred>
+            )}
+          </QueryView>
+        }
+      />
     </Screen>
   );
 }
