@@ -10,6 +10,13 @@ import { listWardNames } from './areaNames';
 import type { SourceTown } from './geoNames';
 
 const MAJOR_TOWN_COUNT = 1500;
+/**
+ * Many alternate names are obsolete: GeoNames lists "Corum" for Coro and "Waterloo" for Austin. One
+ * precedes another town's own name only with ten times its population, as "Mecca" for Makkah does.
+ */
+const ALTERNATE_NAME_WEIGHT = 0.1;
+/** For ranking only. GeoNames counts a Turkish district's centre alone, or nobody, as for Buca. */
+const MIN_DISTRICT_POPULATION = 20_000;
 
 /** The thresholds keep the index within its share of the app's size. */
 const MIN_POPULATION_FOR_ALL_LATIN_NAMES = 200_000;
@@ -34,7 +41,8 @@ const CHINESE_SPEAKING_COUNTRIES = 'CN HK TW';
 
 export type IndexedTown = SourceTown & { regionIndex: number };
 
-type IndexLine = { key: string; text: string };
+/** Of two lines that match equally well, the one with the higher `score` is listed first. */
+type IndexLine = { key: string; text: string; score: number };
 
 /** Europe, Cyprus and the Arab countries have the most towns with several Latin names in use. */
 function isSearchableLatinName(name: string, town: SourceTown): boolean {
@@ -82,7 +90,14 @@ function buildLines(town: IndexedTown, labels: string[]): IndexLine[] {
       if (!textsByKey.has(key)) textsByKey.set(key, formatIndexLine(key, entry));
     }
   }
-  return [...textsByKey].map(([key, text]) => ({ key, text }));
+  // A word of the own name, such as "León" of "León de los Aldama", has full weight too.
+  const ownKeys = [...listKeys(townName, town), ...splitFoldedWords(townName)];
+  const population = Math.max(town.population, countryCode === 'TR' ? MIN_DISTRICT_POPULATION : 0);
+  return [...textsByKey].map(([key, text]) => ({
+    key,
+    text,
+    score: population * (ownKeys.includes(key) ? 1 : ALTERNATE_NAME_WEIGHT),
+  }));
 }
 
 function listLabels(town: SourceTown): string[] {
@@ -95,7 +110,9 @@ function listLabels(town: SourceTown): string[] {
 /** Returns the text of each search file by its path. Empty shards exist too. */
 export function buildSearchFiles(towns: IndexedTown[]): Map<string, string> {
   const largestFirst = [...towns].sort((first, second) => second.population - first.population);
-  const townLines = largestFirst.flatMap(town => buildLines(town, listLabels(town)));
+  const townLines = largestFirst
+    .flatMap(town => buildLines(town, listLabels(town)))
+    .sort((first, second) => second.score - first.score);
   // A Turkish village leads to its district, and comes after every town of its name.
   const villageLines = largestFirst.flatMap(town =>
     buildLines(town, town.villages?.map(({ name }) => name) ?? []),

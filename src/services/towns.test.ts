@@ -126,6 +126,21 @@ describe('search', () => {
     expect(await findTown(`kale ${region}`)).toMatchObject({ name: 'Kale', region });
   });
 
+  test.each(['Çorum', 'Mudanya', 'Buca', 'Gera', 'Montgomery'])(
+    'lists %s before a larger town that has it as an alternate name',
+    async name => {
+      expect(await findTown(name)).toMatchObject({ name });
+    },
+  );
+
+  test.each([
+    ['Mecca', 'SA'],
+    ['Medina', 'SA'],
+    ['León', 'MX'],
+  ])('lists the city known as %s in %s before its small namesakes', async (text, countryCode) => {
+    expect(await findTown(text)).toMatchObject({ countryCode });
+  });
+
   test('offers no namesake from another region than the typed one', async () => {
     expect(await findTown('Akçay Balıkesir')).toMatchObject({ region: 'Balıkesir' });
   });

@@ -1,5 +1,5 @@
 /**
- * A search file has one line per entry, largest town first: `key|label|country|region|town`. Each
+ * A search file has one line per entry, best ranked first: `key|label|country|region|town`. Each
  * line follows a line break, so that `indexOf` finds a key without parsing the file. `label` is
  * empty if it is the capitalized key, and `town` is omitted if it equals the label.
  */

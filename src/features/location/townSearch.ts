@@ -42,7 +42,7 @@ async function findResults(
   ].map(entry => ({ ...entry, displayName: entry.townName }));
 }
 
-/** Returns each town that matches `text` once, best match first, and of equal matches the largest. */
+/** Returns each town that matches `text` once, best match first, and equal matches in index order. */
 export async function searchTowns(text: string, context: SearchContext): Promise<TownResult[]> {
   const queries = listTownQueries(text);
   const [wholeQueries, partialQueries] = [queries.slice(0, 1), queries.slice(1)];
