@@ -105,6 +105,11 @@ test("signing out keeps the push token of the account's other phone", async () =
   const user = await createTestUser();
   const first = await openRegisteredPhone(user);
   const second = await openRegisteredPhone(user);
+  // The first phone compares its token with that of its own copy of the profile.
+  await first.phone.page.waitForFunction(
+    pushToken => JSON.stringify({ ...sessionStorage }).includes(pushToken),
+    second.pushToken,
+  );
 
   await signOut(first.phone);
 

@@ -56,7 +56,8 @@ test("the test alert rings after 10 seconds with the next alert's sound", async 
   await phone.press('Send a test alert');
   await phone.waitForText(/^The test rings in 10 seconds/);
 
-  await phone.setTime(getIstanbulTimestamp('14:01'));
+  const { clockOffsetMs } = await phone.getState();
+  await phone.setTime(Date.now() + clockOffsetMs + 10_000);
   await phone.waitForText('This is only a test, not a prayer time.');
   expect((await getSystemAlerts(phone)).playingSound).toBe('asr');
 });

@@ -135,6 +135,8 @@ test.each([
   async (language, next, finish, getLabel) => {
     const phone = await openPhone({ user: await createTestUser({ language }) });
     await phone.openLink('halqa://tour');
+    // The footer mounts before the slides, and its button needs them.
+    await phone.getByRole('heading').waitFor();
     for (const step of [1, 2, 3, 4]) {
       await phone.waitForControl(getLabel(step), 'img');
       await phone.press(next);

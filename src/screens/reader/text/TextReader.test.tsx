@@ -3,16 +3,16 @@ import { NavigationContext } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { createFileContentService } from '../../../../dev/fakes/content';
 import { createPlaybackHarness } from '../../../../dev/fakes/playback';
 import { RecitationContext } from '../../../hooks/useRecitation';
 import { ServicesContext } from '../../../hooks/useServices';
 import { SessionContext } from '../../../hooks/useSession';
 import { createI18n } from '../../../i18n/createI18n';
+import { content } from '../../../services/native/content';
 import { useReaderCursor } from '../useReaderCursor';
 import { TextReader } from './TextReader';
 
-const services = { clock: { now: () => Date.now() }, content: createFileContentService() };
+const services = { clock: { now: () => Date.now() }, content };
 const navigation = { isFocused: () => true, addListener: () => () => undefined };
 const queryClient = new QueryClient();
 const i18n = createI18n('en');
@@ -45,7 +45,7 @@ test('the time on a page adds up across its surahs', async () => {
 
   for (const surah of [112, 113]) {
     screen.rerender(<Reader surah={surah} />);
-    await screen.findByTestId(`verse-row-${surah}:1`, {}, { interval: 1 });
+    await screen.findByTestId(`verse-row-${surah}:1`);
     act(() => jest.advanceTimersByTime(15_000));
   }
 
