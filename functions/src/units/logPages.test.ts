@@ -113,6 +113,22 @@ test.each([{ pageDelta: 3 }, { pagesRead: 13 }])(
   },
 );
 
+test.each([{ pageDelta: 3 }, { pagesRead: 13 }])(
+  'a queued %j for pages that the creator has freed is refused',
+  async change => {
+    await creator.call('releaseUnit', { groupId, unitId, keepPagesRead: true });
+    await expect(send(createLog({ ...change, endPage: 101 }))).rejects.toMatchObject({
+      reason: 'notHolder',
+    });
+  },
+);
+
+test('a page beyond the end of a finished unit that was never shortened is clamped', async () => {
+  await send(createLog({ pagesRead: 20 }));
+  const { units } = await send(createLog({ pageDelta: 1, endPage: 101 }));
+  expect(units).toMatchObject([{ pagesRead: 20 }]);
+});
+
 test('a log with no unit counts once for the day', async () => {
   const log = { operationId: 'alone', localDate, pageDelta: 4 };
   expect([await send(log), await send(log)]).toEqual([{ units: [] }, { units: [] }]);

@@ -31,6 +31,10 @@ async function stageUnitProgress(
 ): Promise<LogEffect> {
   const { group, member, unit } = await readUnitContext(input, userId);
   if (unit.data.holderId !== userId) throw new AppError('notHolder');
+  const pageDelta = 'pageDelta' in input ? input.pageDelta : input.pagesRead - unit.data.pagesRead;
+  // Clamping would drop pages that a release has freed without telling their reader.
+  const isShortened = input.endPage !== undefined && input.endPage > unit.data.endPage;
+  if (isShortened && unit.data.status === 'done' && pageDelta > 0) throw new AppError('notHolder');
 
   const nextUnit = {
     ...applyPageChange(unit.data, input),
@@ -43,8 +47,6 @@ async function stageUnitProgress(
   if (!member.data.heldUnitIds.includes(unit.id)) stageHeldUnitIds(batch, member, units);
   const isOwnReading = unit.data.guestName === null;
   const pages = isOwnReading ? nextUnit.pagesRead - unit.data.pagesRead : 0;
-  // Before clamping: a release may have shortened the unit while the log was queued.
-  const pageDelta = 'pageDelta' in input ? input.pageDelta : input.pagesRead - unit.data.pagesRead;
   const isReadingDate = isOwnReading && pageDelta > 0;
   return { groupId: group.id, unitId: unit.id, pages, units, isReadingDate };
 }

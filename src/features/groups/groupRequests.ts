@@ -103,7 +103,11 @@ export const shareOutUnitsSchema = groupReferenceSchema.extend({
 });
 
 const pageLogSchema = z.object({ operationId: documentIdSchema, localDate: calendarDateSchema });
-const unitLogSchema = pageLogSchema.extend(unitReferenceSchema.shape);
+const unitLogSchema = pageLogSchema.extend({
+  ...unitReferenceSchema.shape,
+  /** The unit's last page when the log was queued. A release can lower it before the log arrives. */
+  endPage: pageSchema.optional(),
+});
 
 export const logPagesSchema = z.union([
   unitLogSchema.extend({ pageDelta: z.int() }).strict(),

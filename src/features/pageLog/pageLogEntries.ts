@@ -8,7 +8,9 @@ export const pageLogEntrySchema = z.object({
   operationId: z.string(),
   localDate: calendarDateSchema,
   /** Null for pages read outside a group. */
-  unit: z.object({ groupId: z.string(), unitId: z.string() }).nullable(),
+  unit: z
+    .object({ groupId: z.string(), unitId: z.string(), endPage: z.int().optional() })
+    .nullable(),
   /** The net change as the user saw it; negative after an undo. */
   pageCount: z.int(),
   /** The absolute count to set, after a typed number or "finished"; otherwise null. */

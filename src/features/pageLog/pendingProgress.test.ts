@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { applyPageChange } from '../groups/unitProgress';
 import { keepNewerUnits, upsertUnits } from '../groups/unitRevisions';
-import { appendEntry } from './pageLogEntries';
+import { appendEntry, toLogPagesInput } from './pageLogEntries';
 import { applyPendingLogs, createUnitLog, isLastOpenUnit } from './pendingProgress';
 
 const UNIT = {
@@ -81,4 +81,9 @@ describe('isLastOpenUnit', () => {
       isLastOpenUnit({ unitCount: 30, doneUnitCount: 28 }, UNIT, [UNIT, finishedOffline]),
     ).toBe(true);
   });
+});
+
+test('a request has the endPage that the reader saw', () => {
+  const entry = createUnitLog(UNIT, { pageDelta: 1 });
+  expect(toLogPagesInput(entry).endPage).toBe(101);
 });

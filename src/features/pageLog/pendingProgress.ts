@@ -30,7 +30,7 @@ export function createUnitLog(unit: Unit, change: PageChange): PageLog | null {
   const { pagesRead } = applyPageChange(unit, change);
   if (pagesRead === unit.pagesRead) return null;
   return {
-    unit: { groupId: unit.groupId, unitId: unit.id },
+    unit: { groupId: unit.groupId, unitId: unit.id, endPage: unit.endPage },
     pageCount: pagesRead - unit.pagesRead,
     pagesRead: 'pagesRead' in change ? pagesRead : null,
     isForGuest: !!unit.guestName,
