@@ -71,6 +71,8 @@ export const groupTools = defineCatalogue({
     removeLoss: 'The pages read in unfinished parts ({{total}}) no longer count.',
     removeFinished_one: 'They have already finished {{count}} part.',
     removeFinished_other: 'They have already finished {{count}} parts.',
+    removeOtherRounds:
+      'They also leave the other active rounds, where their unfinished parts become free and those pages no longer count.',
     removeKeep: 'Remove, keep what is finished',
     removeAll: 'Remove and free everything',
     removedMembers: 'Removed members',
@@ -175,6 +177,8 @@ export const groupTools = defineCatalogue({
     removeLoss: 'Bitmemiş bölümlerde okuduğu {{total}} sayfa sayılmaz.',
     removeFinished_one: '{{count}} bölümü bitirmiş durumda.',
     removeFinished_other: '{{count}} bölümü bitirmiş durumda.',
+    removeOtherRounds:
+      'Devam eden diğer turlardan da çıkar; oradaki bitmemiş bölümleri boşa çıkar ve sayfaları sayılmaz.',
     removeKeep: 'Çıkar, bitenler kalsın',
     removeAll: 'Çıkar, hepsini boşalt',
     removedMembers: 'Çıkarılan üyeler',
@@ -309,6 +313,8 @@ export const groupTools = defineCatalogue({
     removeFinished_few: 'الأوراد التي أتمّها: {{count}}.',
     removeFinished_many: 'الأوراد التي أتمّها: {{count}}.',
     removeFinished_other: 'الأوراد التي أتمّها: {{count}}.',
+    removeOtherRounds:
+      'تشمل الإزالة الختمات الجارية الأخرى، فتصبح الأوراد غير المكتملة فيها متاحة ولا تُحتسب صفحاتها.',
     removeKeep: 'إزالة مع إبقاء المكتمل',
     removeAll: 'إزالة وإتاحة الكل',
     removedMembers: 'الأعضاء المُزالون',
@@ -422,6 +428,8 @@ export const groupTools = defineCatalogue({
     removeLoss: 'Gelesene Seiten offener Teile ({{total}}) zählen nicht mehr.',
     removeFinished_one: '{{count}} Teil ist schon beendet.',
     removeFinished_other: '{{count}} Teile sind schon beendet.',
+    removeOtherRounds:
+      'Das gilt auch für die anderen laufenden Runden: Offene Teile werden dort frei, und ihre Seiten zählen nicht mehr.',
     removeKeep: 'Entfernen, Beendetes behalten',
     removeAll: 'Entfernen, alles freigeben',
     removedMembers: 'Entfernte Mitglieder',
@@ -528,6 +536,8 @@ export const groupTools = defineCatalogue({
     removeLoss: 'Las páginas leídas de partes sin terminar ({{total}}) dejarán de contar.',
     removeFinished_one: 'Ya terminó {{count}} parte.',
     removeFinished_other: 'Ya terminó {{count}} partes.',
+    removeOtherRounds:
+      'También sale de las demás rondas en curso: sus partes sin terminar quedan libres y esas páginas dejan de contar.',
     removeKeep: 'Quitar y conservar lo terminado',
     removeAll: 'Quitar y liberar todo',
     removedMembers: 'Miembros retirados',
@@ -628,6 +638,8 @@ export const groupTools = defineCatalogue({
     removeFreesParts: '担当は空きに戻ります。',
     removeLoss: '未完了の担当で読んだ{{total}}ページは数えられなくなります。',
     removeFinished_other: 'すでに{{count}}件を読み終えています。',
+    removeOtherRounds:
+      '進行中のほかのラウンドからも外れます。未完了の担当は空きに戻り、そのページは数えられなくなります。',
     removeKeep: '外して、読了分は残す',
     removeAll: '外して、すべて空きに戻す',
     removedMembers: '外したメンバー',

@@ -52,7 +52,7 @@ export function MemberMenu({ group, units, member, menu }: Props): ReactElement 
           ],
         ]}
       />
-      <RemoveMemberSheet member={member} heldUnits={heldUnits} sheet={removeSheet} />
+      <RemoveMemberSheet group={group} member={member} heldUnits={heldUnits} sheet={removeSheet} />
     </>
   );
 }

@@ -2,26 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonProps, ButtonVariant } from '../../components/atoms/Button';
 import { ConfirmSheet } from '../../components/organisms/ConfirmSheet';
-import type { Member, Unit } from '../../features/groups/group';
+import type { Group, Member, Unit } from '../../features/groups/group';
 import { sumPagesRead } from '../../features/groups/indexProgress';
 import type { Disclosure } from '../../hooks/useDisclosure';
+import { useMyGroups } from '../../hooks/useGroups';
 import { useServerAction } from '../../hooks/useServerAction';
 import { useServices } from '../../hooks/useServices';
 
 /** `heldUnits` are the units that the removal would free. */
-type Props = { member: Member; heldUnits: Unit[]; sheet: Disclosure };
+type Props = { group: Group; member: Member; heldUnits: Unit[]; sheet: Disclosure };
 
-export function RemoveMemberSheet({ member, heldUnits, sheet }: Props): ReactElement {
+export function RemoveMemberSheet({ group, member, heldUnits, sheet }: Props): ReactElement {
   const { t } = useTranslation('groupTools');
   const { groups } = useServices();
   const removal = useServerAction(groups.removeMember, { onSuccess: sheet.close });
   const { groupId, userId } = member;
   const finishedCount = heldUnits.filter(unit => unit.status === 'done').length;
   const lostPageCount = sumPagesRead(heldUnits.filter(unit => unit.status === 'taken'));
+  const hasOtherActiveRound = useMyGroups().data?.some(
+    round => round.seriesId === group.seriesId && round.id !== groupId && round.status === 'active',
+  );
   const sentences = [
     heldUnits.length > 0 && t('removeFreesParts'),
     lostPageCount > 0 && t('removeLoss', { total: lostPageCount }),
     finishedCount > 0 && t('removeFinished', { count: finishedCount }),
+    hasOtherActiveRound && t('removeOtherRounds'),
     t('removeMessage'),
   ];
 
