@@ -1,3 +1,4 @@
+import { groupItems } from '../collections/groupItems';
 import type { DisplayedUnit } from '../pageLog/pendingProgress';
 import type { Group, Unit } from './group';
 import { getUnitKey } from './unitRevisions';
@@ -9,7 +10,14 @@ function compareUnits(a: Unit, b: Unit): number {
   return Number(!!a.guestName) - Number(!!b.guestName) || a.startPage - b.startPage;
 }
 
-/** Returns the open ones of `myUnits` and `finishedUnits`, in the order of `groups`. */
+/** A series' oldest round comes first, so starting a round moves no unfinished part down. */
+function sortRoundsInSeries(groups: Group[]): Group[] {
+  return [...groupItems(groups, group => group.seriesId).values()].flatMap(rounds =>
+    rounds.sort((a, b) => a.roundNumber - b.roundNumber),
+  );
+}
+
+/** Returns the open ones of `myUnits` and `finishedUnits`, with the series in the order of `groups`. */
 export function listMyParts(
   groups: Group[],
   myUnits: DisplayedUnit[],
@@ -23,7 +31,7 @@ export function listMyParts(
   const unitsByKey = new Map(
     [...settledUnits, ...currentUnits].map(unit => [getUnitKey(unit), unit]),
   );
-  const activeGroups = groups.filter(group => group.status === 'active');
+  const activeGroups = sortRoundsInSeries(groups.filter(group => group.status === 'active'));
   const unitsByGroup = new Map(activeGroups.map(group => [group.id, [] as DisplayedUnit[]]));
   for (const unit of [...unitsByKey.values()].sort(compareUnits)) {
     unitsByGroup.get(unit.groupId)?.push(unit);

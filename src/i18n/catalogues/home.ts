@@ -3,6 +3,7 @@ import { defineCatalogue } from '../defineCatalogue';
 export const home = defineCatalogue({
   en: {
     greeting: 'Assalamu alaikum, {{name}}',
+    shortGreeting: 'Assalamu alaikum',
     activeGroups: 'Active groups',
     moreParts_one: '{{count}} more part',
     moreParts_other: '{{count}} more parts',
@@ -15,6 +16,7 @@ export const home = defineCatalogue({
   },
   tr: {
     greeting: 'Selamün aleyküm, {{name}}',
+    shortGreeting: 'Selamün aleyküm',
     activeGroups: 'Devam eden gruplar',
     moreParts_one: '{{count}} bölüm daha',
     moreParts_other: '{{count}} bölüm daha',
@@ -27,6 +29,7 @@ export const home = defineCatalogue({
   },
   ar: {
     greeting: 'السلام عليكم يا {{name}}',
+    shortGreeting: 'السلام عليكم',
     activeGroups: 'الختمات الجارية',
     moreParts_zero: '{{count}} ورد آخر',
     moreParts_one: 'ورد آخر',
@@ -43,6 +46,7 @@ export const home = defineCatalogue({
   },
   de: {
     greeting: 'Assalamu alaikum, {{name}}',
+    shortGreeting: 'Assalamu alaikum',
     activeGroups: 'Aktive Gruppen',
     moreParts_one: '{{count}} weiterer Teil',
     moreParts_other: '{{count}} weitere Teile',
@@ -55,6 +59,7 @@ export const home = defineCatalogue({
   },
   es: {
     greeting: 'Assalamu alaikum, {{name}}',
+    shortGreeting: 'Assalamu alaikum',
     activeGroups: 'Grupos activos',
     moreParts_one: '{{count}} parte más',
     moreParts_other: '{{count}} partes más',
@@ -67,6 +72,7 @@ export const home = defineCatalogue({
   },
   ja: {
     greeting: 'アッサラーム・\nアライクム、{{name}}さん',
+    shortGreeting: 'アッサラーム・\nアライクム',
     activeGroups: '進行中のグループ',
     moreParts_other: 'ほか{{count}}件の担当',
     toRamadan: 'ラマダーンまで',

@@ -54,7 +54,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 11, 12) });
   Linking.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(null);
-  useSettingsStore.setState({ language: 'en' });
+  useSettingsStore.setState({ language: 'en', minFontScale: 0 });
   services = {
     ...createNativeServices(),
     ...createFakeBackend(),
@@ -72,6 +72,25 @@ test('a part on Home opens without a copy of its group', async () => {
   await press(/^YOUR PART/i);
 
   expect(await findButton('Read page 1')).toBeTruthy();
+});
+
+test('a part on Home names its round', async () => {
+  changeSnapshots('watchMyGroups', ([group]) => [{ ...group, roundNumber: 2 }]);
+  await openHome();
+  expect(await findButton(/^YOUR PART · ROUND 2/i)).toBeTruthy();
+});
+
+test('Home lists a group that was completed today', async () => {
+  const completion = { status: 'completed', completedAt: Date.now() };
+  changeSnapshots('watchMyGroups', ([group]) => [{ ...group, ...completion }]);
+  await openHome();
+  expect(await findButton(/Completed 11 January/)).toBeTruthy();
+});
+
+test('in large text, the greeting on Home omits the name', async () => {
+  useSettingsStore.setState({ minFontScale: 1.6 });
+  await openHome();
+  expect(await screen.findByText('Assalamu alaikum')).toBeTruthy();
 });
 
 test('Undo after "I finished all of it" restores the pages read', async () => {
@@ -125,6 +144,15 @@ describe('a part of another member', () => {
   test('a removal names the pages that it loses', async () => {
     await openRemoval();
     expect(screen.getByText(/unfinished parts \(17\) no longer count/)).toBeTruthy();
+  });
+
+  test('a removal names its effect on another active round', async () => {
+    changeSnapshots('watchMyGroups', ([group]) => [
+      { ...group, id: 'next', roundNumber: 2 },
+      group,
+    ]);
+    await openRemoval();
+    expect(screen.getByText(/also leave the other active rounds/)).toBeTruthy();
   });
 
   test('a removal keeps the part if its reader finishes it meanwhile', async () => {

@@ -9,6 +9,7 @@ import { QueryView } from '../../components/molecules/QueryView';
 import { SectionHeader } from '../../components/molecules/SectionHeader';
 import { GroupCard } from '../../components/organisms/GroupCard';
 import type { Group } from '../../features/groups/group';
+import { listHomeGroups } from '../../features/home/homeGroups';
 import { useMyGroups } from '../../hooks/useGroups';
 import { useToday } from '../../hooks/useToday';
 
@@ -18,7 +19,7 @@ function ActiveGroupList({ groups }: { groups: Group[] }): ReactElement {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
   const today = useToday();
-  const activeGroups = groups.filter(group => group.status === 'active');
+  const homeGroups = listHomeGroups(groups, today);
   const openGroup = useCallback(
     (groupId: string) => navigation.navigate('Group', { groupId }),
     [navigation],
@@ -26,10 +27,10 @@ function ActiveGroupList({ groups }: { groups: Group[] }): ReactElement {
 
   return (
     <>
-      {activeGroups.slice(0, MAX_GROUP_COUNT).map(group => (
+      {homeGroups.slice(0, MAX_GROUP_COUNT).map(group => (
         <GroupCard key={group.id} group={group} today={today} onOpen={openGroup} />
       ))}
-      {activeGroups.length === 0 && (
+      {homeGroups.length === 0 && (
         <Card>
           {groups.length === 0 && <AppText variant="subtitle">{t('emptyTitle')}</AppText>}
           <AppText color="textMuted">{t('emptyActive')}</AppText>

@@ -31,11 +31,17 @@ export function PartCard({
   isOpen,
   onAddPage,
 }: HomePart & { onAddPage: () => void }): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'groupTools']);
   const navigation = useNavigation();
   const { fontScale } = useTheme();
   const { getIndexName, getPagesName, getPartName } = useGroupText();
   const count = countPages(unit);
+  // The round precedes the title, which can be truncated.
+  const labels = [
+    unit.guestName ?? t('yourPart'),
+    group.roundNumber > 1 && t('groupTools:round', { number: group.roundNumber }),
+    group.title,
+  ];
 
   return (
     <Card>
@@ -45,7 +51,7 @@ export function PartCard({
           onPress={() => navigation.navigate('Juz', { groupId: group.id, index: unit.index })}
         >
           <AppText variant="label" color="accent" numberOfLines={2} maxScale={MAX_DETAIL_SCALE}>
-            {`${unit.guestName ?? t('yourPart')} · ${group.title}`}
+            {labels.filter(Boolean).join(' · ')}
           </AppText>
           <Row isWrapping gap="xs" style={styles.titleRow}>
             <AppText variant="title">{getIndexName(group.type, unit.index)}</AppText>
