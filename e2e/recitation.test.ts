@@ -42,6 +42,7 @@ describeWithSources(['sampleRecitation', 'wordTimings'], 'with the real al-Fatih
     const expectedWords = (await listWordStarts(1)).map(({ word }) => word);
     const phone = await openListenerPhone();
     await phone.openLink('halqa://quran');
+    await phone.page.getByTestId('verse-row-1:1').waitFor();
     const recording = recordHighlightedWords(phone, '7:8');
 
     await phone.press('Listen');
