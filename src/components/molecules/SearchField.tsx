@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { startTransition, useOptimistic, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOptimisticInput } from '../../hooks/useOptimisticInput';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { TextField } from './TextField';
@@ -17,18 +18,9 @@ type Props = {
 
 const MAX_QUERY_LENGTH = 100;
 
-/** Shows a keystroke at once and calls `onChange` in a transition, so results never delay typing. */
 export function SearchField({ label, value, onChange, onSubmit, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useOptimistic(value);
-
-  function changeText(nextText: string): void {
-    startTransition(() => {
-      setText(nextText);
-      onChange(nextText);
-    });
-  }
-
+  const [text, changeText] = useOptimisticInput(value, onChange);
   return (
     <TextField
       label={label}
