@@ -54,7 +54,7 @@ export function ReaderLayout(props: Props): ReactElement {
     },
     [open],
   );
-  // The settings sheet shows the chosen mode before the other view mounts.
+  // A part's mode comes from a store, whose updates are synchronous even in a transition.
   const viewMode = useDeferredValue(mode);
   const viewProps = { cursor, isDwellCounted, onSelect: selectVerse };
 

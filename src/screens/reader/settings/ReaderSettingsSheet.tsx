@@ -8,6 +8,7 @@ import { Stepper } from '../../../components/molecules/Stepper';
 import { Sheet, type SheetProps } from '../../../components/organisms/Sheet';
 import type { ReaderMode } from '../../../features/reader/position';
 import { ZOOM } from '../../../features/reader/readerSettings';
+import { useOptimisticInput } from '../../../hooks/useOptimisticInput';
 import { useReaderSettingsStore } from '../../../store/readerSettingsStore';
 import { TextSettings } from './TextSettings';
 import { ThemePicker } from './ThemePicker';
@@ -43,6 +44,7 @@ function MushafSettings(): ReactElement {
 /** Each change applies at once. */
 export function ReaderSettingsSheet({ mode, onModeChange, ...sheetProps }: Props): ReactElement {
   const { t } = useTranslation('quran');
+  const [chosenMode, chooseMode] = useOptimisticInput(mode, onModeChange);
   return (
     <Sheet {...sheetProps} title={t('settings')}>
       <SegmentedControl
@@ -51,8 +53,8 @@ export function ReaderSettingsSheet({ mode, onModeChange, ...sheetProps }: Props
           { value: 'text', label: t('textMode') },
           { value: 'mushaf', label: t('mushafMode') },
         ]}
-        value={mode}
-        onChange={onModeChange}
+        value={chosenMode}
+        onChange={chooseMode}
       />
       {mode === 'text' ? <TextSettings /> : <MushafSettings />}
       <LabelledField label={t('paper')}>
