@@ -82,6 +82,18 @@ test('pages logged offline for a part that was released meanwhile still count fo
   expect(logs).toMatchObject([{ unitId: null, pages: 1 }]);
 });
 
+test('Home stops showing the count of a part that was released after a tap', async () => {
+  const { member, groupId } = await createFamilyWithJuz5();
+  const phone = await openHomeAs(member);
+  await phone.press(ADD_PAGE);
+  await waitUntilSynced(phone);
+
+  await member.call('releaseUnit', { groupId, unitId: getJuzUnitId(5) });
+
+  await phone.waitForText('No longer open');
+  expect(await phone.getByText('1 of 20 pages').count()).toBe(0);
+});
+
 test('the pages of two phones on one account add up', async () => {
   const { member } = await createFamilyWithJuz5();
   const [offlinePhone, onlinePhone] = await Promise.all([openHomeAs(member), openHomeAs(member)]);

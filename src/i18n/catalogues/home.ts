@@ -4,6 +4,7 @@ export const home = defineCatalogue({
   en: {
     greeting: 'Assalamu alaikum, {{name}}',
     shortGreeting: 'Assalamu alaikum',
+    partClosed: 'No longer open',
     activeGroups: 'Active groups',
     moreParts_one: '{{count}} more part',
     moreParts_other: '{{count}} more parts',
@@ -17,6 +18,7 @@ export const home = defineCatalogue({
   tr: {
     greeting: 'Selamün aleyküm, {{name}}',
     shortGreeting: 'Selamün aleyküm',
+    partClosed: 'Artık açık değil',
     activeGroups: 'Devam eden gruplar',
     moreParts_one: '{{count}} bölüm daha',
     moreParts_other: '{{count}} bölüm daha',
@@ -30,6 +32,7 @@ export const home = defineCatalogue({
   ar: {
     greeting: 'السلام عليكم يا {{name}}',
     shortGreeting: 'السلام عليكم',
+    partClosed: 'لم يعد مفتوحًا',
     activeGroups: 'الختمات الجارية',
     moreParts_zero: '{{count}} ورد آخر',
     moreParts_one: 'ورد آخر',
@@ -47,6 +50,7 @@ export const home = defineCatalogue({
   de: {
     greeting: 'Assalamu alaikum, {{name}}',
     shortGreeting: 'Assalamu alaikum',
+    partClosed: 'Nicht mehr offen',
     activeGroups: 'Aktive Gruppen',
     moreParts_one: '{{count}} weiterer Teil',
     moreParts_other: '{{count}} weitere Teile',
@@ -60,6 +64,7 @@ export const home = defineCatalogue({
   es: {
     greeting: 'Assalamu alaikum, {{name}}',
     shortGreeting: 'Assalamu alaikum',
+    partClosed: 'Ya no está abierta',
     activeGroups: 'Grupos activos',
     moreParts_one: '{{count}} parte más',
     moreParts_other: '{{count}} partes más',
@@ -73,6 +78,7 @@ export const home = defineCatalogue({
   ja: {
     greeting: 'アッサラーム・\nアライクム、{{name}}さん',
     shortGreeting: 'アッサラーム・\nアライクム',
+    partClosed: '担当は終了しました',
     activeGroups: '進行中のグループ',
     moreParts_other: 'ほか{{count}}件の担当',
     toRamadan: 'ラマダーンまで',

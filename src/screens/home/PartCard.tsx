@@ -31,11 +31,13 @@ export function PartCard({
   isOpen,
   onAddPage,
 }: HomePart & { onAddPage: () => void }): ReactElement {
-  const { t } = useTranslation(['groups', 'groupTools']);
+  const { t } = useTranslation(['groups', 'groupTools', 'home']);
   const navigation = useNavigation();
   const { fontScale } = useTheme();
   const { getIndexName, getPagesName, getPartName } = useGroupText();
   const count = countPages(unit);
+  // A pinned part that was released or finished elsewhere has an outdated `pagesRead`.
+  const isOutdated = !isOpen && unit.status !== 'done';
   // The round precedes the title, which can be truncated.
   const labels = [
     unit.guestName ?? t('yourPart'),
@@ -66,7 +68,9 @@ export function PartCard({
                   { flexBasis: COUNT_WIDTH * Math.min(fontScale, MAX_DETAIL_SCALE) },
                 ]}
               >
-                {t('pageProgress', { pagesRead: unit.pagesRead, count })}
+                {isOutdated
+                  ? t('home:partClosed')
+                  : t('pageProgress', { pagesRead: unit.pagesRead, count })}
               </AppText>
             )}
           </Row>
@@ -75,7 +79,7 @@ export function PartCard({
               {getPagesName(unit)}
             </AppText>
           )}
-          <ProgressBar fraction={unit.pagesRead / count} />
+          <ProgressBar fraction={isOutdated ? 0 : unit.pagesRead / count} />
         </Tappable>
         {unit.status === 'done' ? (
           <IconBadge icon={Check} fill="accentFill" color="onAccentFill" size={BUTTON_SIZE} />
