@@ -1,13 +1,14 @@
 import { describeFamilyGroup } from '../../dev/seed/familyGroup';
-import { createTestGroup } from '../../dev/testing/createTestGroup';
+import { createTestGroup, getJuzUnitId } from '../../dev/testing/createTestGroup';
 import { createTestUser } from '../../dev/testing/createTestUser';
 import { BERLIN } from '../../dev/testing/sampleLocations';
 import { listDatesBefore, seedReadingDates } from '../../dev/testing/seedReadingDates';
 import { openPhone } from '../support/openPhone';
+import { waitUntilSynced } from '../support/queueSteps';
 import type { Scene } from '../support/scene';
 import { storePrayerLocation } from '../support/storePrayerLocation';
 
-/** Home for a new user, on an ordinary day, on a Friday in Ramadan and with many parts. */
+/** Home for a new user, on an ordinary day, on a Friday in Ramadan, with many parts and after a release. */
 export const runScene: Scene = async capture => {
   const elif = await createTestUser({ displayName: 'Elif' });
   const ayse = await createTestUser({ displayName: 'Ayşe' });
@@ -16,7 +17,7 @@ export const runScene: Scene = async capture => {
   await phone.waitForControl('New group');
   await capture(phone, 'new-user');
 
-  await createTestGroup(describeFamilyGroup(ayse, elif));
+  const { groupId } = await createTestGroup(describeFamilyGroup(ayse, elif));
   await seedReadingDates(elif.userId, listDatesBefore('2027-01-11', 6));
   await storePrayerLocation(phone, BERLIN);
   await phone.waitForControl('6 days Streak');
@@ -47,4 +48,10 @@ export const runScene: Scene = async capture => {
   });
   await phone.getByRole('button', '2 more parts').scrollIntoViewIfNeeded();
   await capture(phone, 'many-parts');
+
+  await phone.press('Log one page: Juz 5');
+  await waitUntilSynced(phone);
+  await elif.call('releaseUnit', { groupId, unitId: getJuzUnitId(5) });
+  await phone.getByText('No longer open').scrollIntoViewIfNeeded();
+  await capture(phone, 'part-released');
 };
