@@ -1,22 +1,16 @@
 import '../../dev/testing/mockNativeLibraries';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import { createFakeBackend } from '../../dev/fakes/backend';
-import { createFakeMediaStore } from '../../dev/fakes/mediaStore';
-import { getPorts } from '../../dev/ports';
-import { createDevSettings } from '../../dev/settings';
+import { createTestServices, findButton, openLink, resetLinks } from '../../dev/testing/nativeApp';
 import { getIstanbulTimestamp, ISTANBUL_PRAYER_STATE } from '../../dev/testing/istanbul';
 import { simulateNotifee } from '../../dev/testing/simulateNotifee';
 import { Skeleton } from '../components/atoms/Skeleton';
-import { createNativeServices } from '../services/native/createNativeServices';
-import { mediaFiles } from '../services/native/mediaFiles';
 import { usePrayerStore } from '../store/prayerStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { App } from './App';
 import { startAlertScheduler } from './startAlertScheduler';
 
-const ports = getPorts('0');
 const TAB_NAMES = ['Home', 'Groups', 'Quran', 'Prayer', 'More'];
 const ROUTE_NAME_BY_PATH = {
   'groups/family': 'Group',
@@ -33,18 +27,11 @@ const ROUTE_NAME_BY_PATH = {
 let stopAlertScheduler;
 
 async function launchApp() {
-  const services = {
-    ...createNativeServices(),
-    ...createFakeBackend(),
-    media: createFakeMediaStore(mediaFiles, ports),
-    settings: createDevSettings(ports),
-  };
+  const services = createTestServices();
   stopAlertScheduler = startAlertScheduler(services);
   render(<App services={services} />, { unstable_validateStringsRenderedWithinText: true });
   await findButton('Sign in');
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function signIn() {
   fireEvent.press(await findButton('Sign in'));
@@ -61,9 +48,8 @@ function waitUntilLoaded() {
   return waitFor(() => expect(countSkeletons()).toBe(0));
 }
 
-function openLink(path) {
-  const event = { url: `halqa://${path}` };
-  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener(event)));
+function openLinkedScreen(path) {
+  openLink(path);
   const routeKeys = listHostElements('RNSScreen').map(({ props }) => props.screenId);
   expect(routeKeys).toContainEqual(expect.stringMatching(`^${ROUTE_NAME_BY_PATH[path]}-`));
 }
@@ -77,7 +63,7 @@ async function visitEachScreen(language, checkScreen) {
   act(() => useSettingsStore.setState({ language }));
   const navigations = [
     ...tabs.map(tab => () => fireEvent.press(tab)),
-    ...Object.keys(ROUTE_NAME_BY_PATH).map(path => () => openLink(path)),
+    ...Object.keys(ROUTE_NAME_BY_PATH).map(path => () => openLinkedScreen(path)),
   ];
   for (const navigate of navigations) {
     navigate();
@@ -89,8 +75,7 @@ async function visitEachScreen(language, checkScreen) {
 beforeEach(() => {
   jest.useFakeTimers({ now: getIstanbulTimestamp('12:00') });
   simulateNotifee();
-  Linking.addEventListener.mockClear();
-  Linking.getInitialURL.mockResolvedValue(null);
+  resetLinks();
   useSettingsStore.setState({ language: 'en' });
 });
 

@@ -1,16 +1,8 @@
 import '../../dev/testing/mockNativeLibraries';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { createFakeBackend } from '../../dev/fakes/backend';
-import { createFakeMediaStore } from '../../dev/fakes/mediaStore';
-import { getPorts } from '../../dev/ports';
-import { createDevSettings } from '../../dev/settings';
+import { createTestServices, findButton, openLink, resetLinks } from '../../dev/testing/nativeApp';
 import { App } from '../app/App';
-import { createNativeServices } from '../services/native/createNativeServices';
-import { mediaFiles } from '../services/native/mediaFiles';
 import { useBlockedUsersStore } from '../store/blockedUsersStore';
-
-const ports = getPorts('0');
 
 const PUBLIC_GROUP = {
   id: 'mosque',
@@ -39,9 +31,8 @@ const NOTIFICATION = {
   readAt: null,
 };
 
-let fakes;
+let services;
 
-const findButton = name => screen.findByRole('button', { name });
 const press = async name => fireEvent.press(await findButton(name));
 const fill = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const runPendingTimers = () => act(() => jest.advanceTimersByTimeAsync(1000));
@@ -61,31 +52,20 @@ function holdResponse(service, methodName) {
 }
 
 async function launchApp() {
-  const services = {
-    ...createNativeServices(),
-    ...fakes,
-    media: createFakeMediaStore(mediaFiles, ports),
-    settings: createDevSettings(ports),
-  };
   render(<App services={services} />);
   await findButton('Sign in');
 }
 
 async function openGroupsTab() {
   await launchApp();
-  await act(() => fakes.auth.signIn());
+  await act(() => services.auth.signIn());
   await press('Groups');
-}
-
-function openLink(path) {
-  const event = { url: `halqa://${path}` };
-  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener(event)));
 }
 
 /** Opens the inbox, and returns a function that delivers a snapshot to it. */
 async function openInbox() {
   let observer;
-  fakes.inbox.watchNotifications = (_userId, newObserver) => {
+  services.inbox.watchNotifications = (_userId, newObserver) => {
     observer = newObserver;
     return () => undefined;
   };
@@ -100,9 +80,8 @@ async function openInbox() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  Linking.addEventListener.mockClear();
-  Linking.getInitialURL.mockResolvedValue(null);
-  fakes = createFakeBackend();
+  resetLinks();
+  services = createTestServices();
 });
 
 describe('a response that arrives after Back', () => {
@@ -113,8 +92,8 @@ describe('a response that arrives after Back', () => {
   }
 
   test('to a join leaves the tabs in place', async () => {
-    fakes.groups.getGroupPreview = async () => PUBLIC_GROUP;
-    const respond = holdResponse(fakes.groups, 'joinGroup');
+    services.groups.getGroupPreview = async () => PUBLIC_GROUP;
+    const respond = holdResponse(services.groups, 'joinGroup');
     await openGroupsTab();
     openLink('join/ABCD2345');
     await pressAndGoBack('Join');
@@ -125,7 +104,7 @@ describe('a response that arrives after Back', () => {
   });
 
   test('to an invite code lookup leaves the tabs in place', async () => {
-    const respond = holdResponse(fakes.groups, 'getGroupPreview');
+    const respond = holdResponse(services.groups, 'getGroupPreview');
     await openGroupsTab();
     await press('Enter a code');
     fill('Invite code', 'ABCD2345');
@@ -137,7 +116,7 @@ describe('a response that arrives after Back', () => {
   });
 
   test('to an e-mail code request leaves the password form on top', async () => {
-    const respond = holdResponse(fakes.auth, 'requestEmailCode');
+    const respond = holdResponse(services.auth, 'requestEmailCode');
     await launchApp();
     await press('Sign in');
     fill('E-mail address', 'reader@example.com');
@@ -153,7 +132,7 @@ describe('a response that arrives after Back', () => {
 describe('Discover', () => {
   test('lists the groups that follow whole pages of a blocked creator', async () => {
     const spam = [{ ...PUBLIC_GROUP, id: 'spam', title: 'Spam', creatorId: 'spammer' }];
-    fakes.discover.searchGroups = async () =>
+    services.discover.searchGroups = async () =>
       createPage(spam, createPage(spam, createPage([PUBLIC_GROUP])));
     await openGroupsTab();
     act(() => useBlockedUsersStore.setState({ userIds: ['spammer'] }));
@@ -169,7 +148,7 @@ describe('Discover', () => {
     await runPendingTimers();
     fill('Search public groups', 'no such title');
     await runPendingTimers();
-    holdResponse(fakes.discover, 'searchGroups');
+    holdResponse(services.discover, 'searchGroups');
 
     await press('Clear');
     await runPendingTimers();
@@ -180,15 +159,15 @@ describe('Discover', () => {
 
 describe('the inbox', () => {
   test('marks a notification that arrives behind another screen only when it is seen', async () => {
-    fakes.inbox.markAsRead = jest.fn(async () => undefined);
+    services.inbox.markAsRead = jest.fn(async () => undefined);
     const deliver = await openInbox();
     openLink('groups/family');
 
     await deliver([NOTIFICATION]);
-    expect(fakes.inbox.markAsRead).not.toHaveBeenCalled();
+    expect(services.inbox.markAsRead).not.toHaveBeenCalled();
 
     await press('Back');
-    expect(fakes.inbox.markAsRead).toHaveBeenCalledWith('reader', ['first']);
+    expect(services.inbox.markAsRead).toHaveBeenCalledWith('reader', ['first']);
   });
 
   test('shows a removal as text, because it leads to no screen', async () => {
@@ -202,7 +181,7 @@ describe('the inbox', () => {
 });
 
 test('signing out while offline names the changes that will be lost', async () => {
-  fakes.network = { isOnline: () => false, subscribe: () => () => undefined };
+  services.network = { isOnline: () => false, subscribe: () => () => undefined };
   await openGroupsTab();
   await press('More');
 

@@ -1,22 +1,18 @@
 import '../../../dev/testing/mockNativeLibraries';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { createFakeBackend } from '../../../dev/fakes/backend';
-import { createFakeMediaStore } from '../../../dev/fakes/mediaStore';
 import { createFakeNetwork } from '../../../dev/fakes/network';
 import { createMemoryStorage } from '../../../dev/fakes/storage';
-import { getPorts } from '../../../dev/ports';
-import { createDevSettings } from '../../../dev/settings';
+import {
+  createTestServices,
+  findButton,
+  openLink,
+  resetLinks,
+} from '../../../dev/testing/nativeApp';
 import { App } from '../../app/App';
 import { toLocalDate } from '../../features/dates/calendarDate';
-import { createNativeServices } from '../../services/native/createNativeServices';
-import { mediaFiles } from '../../services/native/mediaFiles';
 import { useSettingsStore } from '../../store/settingsStore';
 
-const ports = getPorts('0');
 let services;
-
-const findButton = name => screen.findByRole('button', { name });
 
 /** Presses the last button named `name`, which is the one in a sheet if there are two. */
 async function press(name) {
@@ -29,11 +25,6 @@ async function openHome() {
   await findButton('Sign in');
   await act(() => services.auth.signIn());
   await findButton('Home');
-}
-
-function openLink(path) {
-  const event = { url: `halqa://${path}` };
-  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener(event)));
 }
 
 async function openGroup() {
@@ -52,15 +43,11 @@ function changeSnapshots(methodName, change) {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 11, 12) });
-  Linking.addEventListener.mockClear();
-  Linking.getInitialURL.mockResolvedValue(null);
+  resetLinks();
   useSettingsStore.setState({ language: 'en', minFontScale: 0 });
   services = {
-    ...createNativeServices(),
-    ...createFakeBackend(),
-    media: createFakeMediaStore(mediaFiles, ports),
+    ...createTestServices(),
     network: createFakeNetwork(),
-    settings: createDevSettings(ports),
     storage: createMemoryStorage(),
   };
 });
